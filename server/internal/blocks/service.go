@@ -1,0 +1,19 @@
+// Package blocks lets a user hide another user's ratings and photos.
+package blocks
+
+import (
+	"time"
+
+	"nightpin.app/server/internal/db"
+)
+
+// Service holds the dependencies of the package's operations.
+type Service struct {
+	store *db.Store
+	now   func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(store *db.Store, now func() time.Time) *Service {
+	return &Service{store: store, now: now}
+}

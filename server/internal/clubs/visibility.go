@@ -1,0 +1,75 @@
+package clubs
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
+	"nightpin.app/server/internal/apperror"
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/users"
+)
+
+var (
+	// ErrNotFound also answers a club that the caller may not see.
+	ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that club.")
+
+	errNotApproved = apperror.New(api.ErrorCodeForbidden, "This club hasn't been approved.")
+	errClosed      = apperror.New(api.ErrorCodeForbidden, "This club has closed permanently.")
+)
+
+// IsPublic reports whether everyone can see a club with status.
+func IsPublic(status api.ClubStatus) bool {
+	return status == api.ClubStatusApproved || status == api.ClubStatusClosed
+}
+
+// GetVisibleClub returns the club, or ErrNotFound. Only its creator and moderators can see a
+// pending or rejected club.
+func GetVisibleClub(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
+	return loadVisibleClub(ctx, queries.GetClub, actor, clubID)
+}
+
+// LockVisibleClub is GetVisibleClub, and locks the row until the transaction ends.
+func LockVisibleClub(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
+	return loadVisibleClub(ctx, queries.LockClub, actor, clubID)
+}
+
+// LockForContribution begins a write that adds something of the actor's to a club, such as a
+// rating or a follow. It locks the user, then the club, and refuses a club that is not approved.
+func LockForContribution(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
+	if _, err := users.LockUser(ctx, queries, actor.UserID); err != nil {
+		return db.Club{}, err
+	}
+	club, err := LockVisibleClub(ctx, queries, actor, clubID)
+	if err != nil {
+		return db.Club{}, err
+	}
+	switch club.Status {
+	case api.ClubStatusApproved:
+		return club, nil
+	case api.ClubStatusClosed:
+		return db.Club{}, errClosed
+	default:
+		return db.Club{}, errNotApproved
+	}
+}
+
+type clubQuery func(ctx context.Context, clubID uuid.UUID) (db.Club, error)
+
+func loadVisibleClub(ctx context.Context, runQuery clubQuery, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
+	club, err := runQuery(ctx, clubID)
+	if db.IsNotFound(err) {
+		return db.Club{}, ErrNotFound
+	}
+	if err != nil {
+		return db.Club{}, fmt.Errorf("load club %s: %w", clubID, err)
+	}
+	isCreator := club.CreatedBy != nil && *club.CreatedBy == actor.UserID
+	if !IsPublic(club.Status) && !isCreator && !actor.IsModerator {
+		return db.Club{}, ErrNotFound
+	}
+	return club, nil
+}

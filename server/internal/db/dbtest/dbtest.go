@@ -1,0 +1,64 @@
+// Package dbtest gives each test its own migrated database on a real PostgreSQL server.
+package dbtest
+
+import (
+	"context"
+	"database/sql"
+	"net/url"
+	"os"
+	"strconv"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/migrations"
+)
+
+// NewStore returns a store on a new database.
+func NewStore(t testing.TB) *db.Store {
+	t.Helper()
+	store, err := db.Open(context.Background(), CreateDatabase(t))
+	require.NoError(t, err)
+	t.Cleanup(store.Close)
+	return store
+}
+
+// CreateDatabase clones the migrated template on the server at DATABASE_URL, by default the local
+// socket, and returns the clone's URL. The database is dropped if the test passes.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	server, err := pgconn.ParseConfig(os.Getenv("DATABASE_URL"))
+	require.NoError(t, err, "parse DATABASE_URL")
+
+	return pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName: "pgx",
+		User:       server.User,
+		Password:   url.QueryEscape(server.Password),
+		Port:       strconv.Itoa(int(server.Port)),
+		Database:   "postgres",
+		// The host of a URL cannot be a socket directory; the host parameter can.
+		Host:    "localhost",
+		Options: url.Values{"host": {server.Host}}.Encode(),
+		// pgtestdb's own role would fail peer authentication.
+		TestRole:                  &pgtestdb.Role{Username: server.User, Password: url.QueryEscape(server.Password)},
+		ForceTerminateConnections: true,
+	}, migrator{}).URL() + "&pool_max_conns=4"
+}
+
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
+}
+
+func (migrator) Migrate(_ context.Context, _ *sql.DB, template pgtestdb.Config) error {
+	database, err := template.Connect()
+	if err != nil {
+		return err
+	}
+	return db.MigrateAndClose(database)
+}

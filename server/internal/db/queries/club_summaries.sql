@@ -1,0 +1,19 @@
+-- name: ListClubSummaries :many
+-- The cover is the newest photo that the viewer can see.
+SELECT clubs.id, clubs.name, clubs.address, clubs.city, clubs.country, clubs.lat, clubs.lng,
+       clubs.status, clubs.genres, clubs.dress_code, clubs.price_level, clubs.average_tenths,
+       clubs.rating_count, clubs.fav_count, clubs.follower_count, clubs.time_zone, clubs.hours,
+       EXISTS (
+           SELECT FROM events
+           WHERE events.club_id = clubs.id AND events.kind = 'promotion'
+             AND events.starts_at <= sqlc.arg(now) AND events.ends_at > sqlc.arg(now)
+       ) AS has_promotion,
+       (
+           SELECT photos.id FROM photos
+           WHERE photos.club_id = clubs.id AND NOT photos.hidden
+             AND photos.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = sqlc.arg(viewer_id))
+           ORDER BY photos.created_at DESC, photos.id DESC
+           LIMIT 1
+       ) AS cover_photo_id
+FROM clubs
+WHERE clubs.id = ANY (sqlc.arg(ids)::uuid[]);

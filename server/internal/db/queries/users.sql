@@ -1,0 +1,2 @@
+-- name: LockUser :one
+SELECT * FROM users WHERE id = sqlc.arg(id) FOR NO KEY UPDATE;

@@ -1,0 +1,19 @@
+// Package discovery finds clubs: by position, by name and by the user's taste.
+package discovery
+
+import (
+	"time"
+
+	"nightpin.app/server/internal/db"
+)
+
+// Service holds the dependencies of the package's operations.
+type Service struct {
+	store *db.Store
+	now   func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(store *db.Store, now func() time.Time) *Service {
+	return &Service{store: store, now: now}
+}

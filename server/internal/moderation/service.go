@@ -1,0 +1,21 @@
+// Package moderation applies moderators' decisions on clubs and users.
+package moderation
+
+import (
+	"time"
+
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/live"
+)
+
+// Service holds the dependencies of the package's operations.
+type Service struct {
+	store     *db.Store
+	publisher live.Publisher
+	now       func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(store *db.Store, publisher live.Publisher, now func() time.Time) *Service {
+	return &Service{store: store, publisher: publisher, now: now}
+}

@@ -1,0 +1,59 @@
+// Package usertext cleans and checks the text that users type.
+package usertext
+
+import (
+	_ "embed" // for the go:embed directive
+	"encoding/json"
+	"fmt"
+	"slices"
+	"strings"
+	"sync"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+
+	"nightpin.app/server/internal/apperror"
+)
+
+// The app imports the same file.
+//
+//go:embed blocked_words.json
+var blockedWordsJSON []byte
+
+var loadBlockedWords = sync.OnceValue(func() []string {
+	var words []string
+	if err := json.Unmarshal(blockedWordsJSON, &words); err != nil {
+		panic(fmt.Sprintf("parse blocked_words.json: %v", err))
+	}
+	return words
+})
+
+// CleanLine trims text and replaces each run of white space with one space.
+func CleanLine(text string) string {
+	return strings.Join(strings.Fields(text), " ")
+}
+
+// CleanParagraphs trims text and writes each line break as "\n".
+func CleanParagraphs(text string) string {
+	return strings.TrimSpace(strings.ReplaceAll(text, "\r\n", "\n"))
+}
+
+// CheckNotBlank returns a validation error for field if text has no visible character.
+func CheckNotBlank(field, text string) error {
+	isVisible := func(character rune) bool { return unicode.IsGraphic(character) && !unicode.IsSpace(character) }
+	if !strings.ContainsFunc(text, isVisible) {
+		return apperror.NewInvalidField(field, "This can't be empty.")
+	}
+	return nil
+}
+
+// CheckLanguage returns a validation error for field if a whole word of text is a blocked word.
+func CheckLanguage(field, text string) error {
+	isSeparator := func(character rune) bool { return !unicode.In(character, unicode.Letter, unicode.Number) }
+	for word := range strings.FieldsFuncSeq(norm.NFC.String(strings.ToLower(text)), isSeparator) {
+		if slices.Contains(loadBlockedWords(), word) {
+			return apperror.NewInvalidField(field, fmt.Sprintf("Keep it friendly: please leave out “%s”.", word))
+		}
+	}
+	return nil
+}

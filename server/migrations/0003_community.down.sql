@@ -1,0 +1,1 @@
+DROP TABLE blocks, point_entries, follows, favourites, photos, ratings;

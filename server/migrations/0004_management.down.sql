@@ -1,0 +1,1 @@
+DROP TABLE decisions, events, claims, club_managers;
