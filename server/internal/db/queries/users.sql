@@ -1,2 +1,16 @@
 -- name: LockUser :one
 SELECT * FROM users WHERE id = sqlc.arg(id) FOR NO KEY UPDATE;
+
+-- name: GetUserProfile :one
+SELECT sqlc.embed(users),
+       ARRAY(SELECT club_id FROM club_managers WHERE user_id = users.id ORDER BY club_id)::uuid[] AS managed_club_ids,
+       ARRAY(SELECT club_id FROM favourites WHERE user_id = users.id ORDER BY club_id)::uuid[] AS favourite_club_ids,
+       ARRAY(SELECT club_id FROM follows WHERE user_id = users.id ORDER BY club_id)::uuid[] AS followed_club_ids
+FROM users
+WHERE users.id = sqlc.arg(id);
+
+-- name: UpdateUserProfile :exec
+UPDATE users
+SET display_name = sqlc.narg(display_name), bg_location = sqlc.arg(bg_location),
+    last_lat = sqlc.narg(last_lat), last_lng = sqlc.narg(last_lng)
+WHERE id = sqlc.arg(id);

@@ -1,0 +1,21 @@
+package events
+
+import (
+	"time"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/db"
+)
+
+// NewClubEvent returns event with its times in location, the club's time zone.
+func NewClubEvent(event db.Event, location *time.Location) api.ClubEvent {
+	return api.ClubEvent{
+		ID:          event.ID,
+		ClubID:      event.ClubID,
+		Kind:        event.Kind,
+		Title:       event.Title,
+		Description: event.Description,
+		StartsAt:    event.StartsAt.In(location),
+		EndsAt:      event.EndsAt.In(location),
+	}
+}
