@@ -1,10 +1,115 @@
-// Package geocoder looks cities up in the bundled GeoNames table.
+// Package geocoder looks cities up in the bundled GeoNames table. data/README.md has its credit and
+// format.
 package geocoder
 
-// Table is the in-memory index of cities. It is safe for concurrent use.
-type Table struct{}
+import (
+	_ "embed" // for the go:embed directives
+	"errors"
+	"fmt"
+	"strconv"
+	"strings"
+	"sync"
 
-// Load returns the table.
+	"github.com/klauspost/compress/zstd"
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/quadtree"
+
+	"nightpin.app/server/api"
+)
+
+var (
+	//go:embed data/cities.tsv.zst
+	compressedCities []byte
+	//go:embed data/names.tsv.zst
+	compressedNames []byte
+
+	loadOnce = sync.OnceValues(newTable)
+)
+
+// Table is the in-memory index of cities. It is safe for concurrent use.
+type Table struct {
+	// cities is sorted largest first.
+	cities    []City
+	names     nameIndex
+	positions *quadtree.Quadtree
+}
+
+// City is an entry of the table. Callers must not modify it.
+type City struct {
+	*Area
+	GeoNamesID int
+	Name       string
+	Position   api.Coordinates
+	Population int
+	// parentName is the name of the larger city that this one is part of, if any.
+	parentName string
+}
+
+// Area holds the values that many cities share.
+type Area struct {
+	Region, Country, TimeZone string
+}
+
+// Point implements orb.Pointer.
+func (c *City) Point() orb.Point {
+	return orb.Point{c.Position.Lng, c.Position.Lat}
+}
+
+// Load returns the table, which is built on the first call.
 func Load() (*Table, error) {
-	return &Table{}, nil
+	return loadOnce()
+}
+
+func newTable() (*Table, error) {
+	cityLines, citiesErr := decompressText(compressedCities)
+	nameLines, namesErr := decompressText(compressedNames)
+	if err := errors.Join(citiesErr, namesErr); err != nil {
+		return nil, fmt.Errorf("decompress city table: %w", err)
+	}
+	cities, err := parseCities(cityLines)
+	if err != nil {
+		return nil, err
+	}
+	positions := quadtree.New(orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}})
+	for index := range cities {
+		if err := positions.Add(&cities[index]); err != nil {
+			return nil, fmt.Errorf("index city %d: %w", cities[index].GeoNamesID, err)
+		}
+	}
+	return &Table{cities: cities, names: newNameIndex(nameLines), positions: positions}, nil
+}
+
+func decompressText(compressed []byte) (string, error) {
+	content, err := zstd.DecodeTo(nil, compressed)
+	return string(content), err
+}
+
+// parseCities copies each string that it keeps, so that text can be freed.
+func parseCities(text string) ([]City, error) {
+	cities := make([]City, 0, strings.Count(text, "\n"))
+	areasByColumns := map[string]*Area{}
+	for line := range strings.Lines(text) {
+		fields := strings.SplitN(strings.TrimSuffix(line, "\n"), "\t", 7)
+		id, idErr := strconv.Atoi(fields[0])
+		lat, latErr := strconv.ParseFloat(fields[3], 64)
+		lng, lngErr := strconv.ParseFloat(fields[4], 64)
+		population, populationErr := strconv.Atoi(fields[5])
+		if err := errors.Join(idErr, latErr, lngErr, populationErr); err != nil {
+			return nil, fmt.Errorf("parse city %q: %w", line, err)
+		}
+		areaColumns := fields[6]
+		if areasByColumns[areaColumns] == nil {
+			areaFields := strings.Split(strings.Clone(areaColumns), "\t")
+			areasByColumns[areaColumns] = &Area{Region: areaFields[0], Country: areaFields[1], TimeZone: areaFields[2]}
+		}
+		cities = append(cities, City{
+			Area:       areasByColumns[areaColumns],
+			GeoNamesID: id,
+			Name:       strings.Clone(fields[1]),
+			Position:   api.Coordinates{Lat: lat, Lng: lng},
+			Population: population,
+			parentName: strings.Clone(fields[2]),
+		})
+	}
+	return cities, nil
 }

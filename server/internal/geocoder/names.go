@@ -1,0 +1,62 @@
+package geocoder
+
+import (
+	"iter"
+	"slices"
+	"strconv"
+	"strings"
+)
+
+type nameKind string
+
+const (
+	primaryName nameKind = "p"
+	// nameSuffix is the primary name from a later word on, such as "vegas".
+	nameSuffix    nameKind = "s"
+	alternateName nameKind = "a"
+)
+
+type nameEntry struct {
+	name      string
+	kind      nameKind
+	cityIndex int
+}
+
+// nameIndex searches the sorted lines of names.tsv. It parses only the lines that match, because
+// half a million parsed entries would triple its memory.
+type nameIndex struct {
+	text        string
+	lineOffsets []int32
+}
+
+func newNameIndex(text string) nameIndex {
+	lineOffsets := make([]int32, 0, strings.Count(text, "\n"))
+	var offset int32
+	for line := range strings.Lines(text) {
+		lineOffsets = append(lineOffsets, offset)
+		offset += int32(len(line))
+	}
+	return nameIndex{text: text, lineOffsets: lineOffsets}
+}
+
+// findByPrefix yields the entries whose name starts with the normalized prefix, equal names first.
+func (n nameIndex) findByPrefix(prefix string) iter.Seq[nameEntry] {
+	first, _ := slices.BinarySearchFunc(n.lineOffsets, prefix, func(offset int32, prefix string) int {
+		return strings.Compare(n.text[offset:], prefix)
+	})
+	return func(yield func(nameEntry) bool) {
+		for _, offset := range n.lineOffsets[first:] {
+			if !strings.HasPrefix(n.text[offset:], prefix) || !yield(n.parseEntry(offset)) {
+				return
+			}
+		}
+	}
+}
+
+func (n nameIndex) parseEntry(offset int32) nameEntry {
+	line, _, _ := strings.Cut(n.text[offset:], "\n")
+	name, rest, _ := strings.Cut(line, "\t")
+	kind, indexText, _ := strings.Cut(rest, "\t")
+	cityIndex, _ := strconv.Atoi(indexText) // The file is generated and embedded.
+	return nameEntry{name: name, kind: nameKind(kind), cityIndex: cityIndex}
+}
