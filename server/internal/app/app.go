@@ -3,34 +3,17 @@
 package app
 
 import (
-	"log/slog"
 	"net/http"
-	"time"
 
-	"gocloud.dev/blob"
-
-	"nightpin.app/server/internal/config"
-	"nightpin.app/server/internal/db"
-	"nightpin.app/server/internal/geocoder"
 	"nightpin.app/server/internal/httpapi"
-	"nightpin.app/server/internal/live"
 )
-
-// Dependencies are what an entry point provides. It also closes them.
-type Dependencies struct {
-	Config    config.Config
-	Store     *db.Store
-	Bucket    *blob.Bucket
-	Cities    *geocoder.Table
-	Publisher live.Publisher
-	Logger    *slog.Logger
-	Now       func() time.Time
-}
 
 // App is one server.
 type App struct {
 	Handler  http.Handler
 	Services httpapi.Services
+
+	dependencies Dependencies
 }
 
 // New builds the services and the HTTP handler.
@@ -45,5 +28,5 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: handler, Services: services}, nil
+	return &App{Handler: handler, Services: services, dependencies: dependencies}, nil
 }

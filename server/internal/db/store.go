@@ -3,8 +3,10 @@
 package db
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,6 +17,9 @@ import (
 const (
 	connectTimeout  = 2 * time.Second
 	rollbackTimeout = 5 * time.Second
+	// defaultMaxConnectionCount lets five servers share PostgreSQL's default of 100 connections.
+	// pgx's own default follows the processor count, which is too few on a small machine.
+	defaultMaxConnectionCount = 16
 )
 
 // Store runs queries on a connection pool.
@@ -25,18 +30,34 @@ type Store struct {
 
 // Open creates a pool for databaseURL. It connects on first use.
 func Open(ctx context.Context, databaseURL string) (*Store, error) {
+	return OpenDatabase(ctx, databaseURL, "")
+}
+
+// OpenDatabase is like Open, but a non-empty databaseName replaces the one in databaseURL.
+func OpenDatabase(ctx context.Context, databaseURL, databaseName string) (*Store, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	if poolConfig.ConnConfig.ConnectTimeout == 0 {
-		poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	poolConfig.ConnConfig.Database = cmp.Or(databaseName, poolConfig.ConnConfig.Database)
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, connectTimeout)
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultMaxConnectionCount
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 	return &Store{Queries: New(pool), Pool: pool}, nil
+}
+
+// CheckConnection returns a one-line error that names DATABASE_URL if PostgreSQL is unreachable.
+func (s *Store) CheckConnection(ctx context.Context) error {
+	if err := s.Pool.Ping(ctx); err != nil {
+		// pgx writes one line for each address that it tried.
+		return fmt.Errorf("PostgreSQL is unreachable; start it or correct DATABASE_URL: %s", strings.Join(strings.Fields(err.Error()), " "))
+	}
+	return nil
 }
 
 // Close closes every connection.

@@ -1,0 +1,2 @@
+-- name: GrantModerator :execrows
+UPDATE users SET is_moderator = true WHERE email = sqlc.arg(email);
