@@ -1,4 +1,5 @@
 CREATE TABLE ratings (
+    -- Derived from user_id and club_id, so that reports still apply after a delete and a repost.
     id              uuid PRIMARY KEY,
     club_id         uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
     user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -72,3 +73,40 @@ CREATE TABLE blocks (
     CHECK (blocker_id <> blocked_id)
 );
 CREATE INDEX blocks_blocked_idx ON blocks (blocked_id);
+
+-- What the counters of each club must equal.
+CREATE VIEW expected_club_counters AS
+SELECT clubs.id AS club_id, counted.rating_sum, counted.rating_count, counted.rating_histogram,
+       (SELECT count(*) FROM favourites WHERE favourites.club_id = clubs.id)::integer AS fav_count,
+       (SELECT count(*) FROM follows WHERE follows.club_id = clubs.id)::integer AS follower_count
+FROM clubs
+CROSS JOIN LATERAL (
+    SELECT coalesce(sum(stars), 0)::integer AS rating_sum,
+           count(*)::integer AS rating_count,
+           ARRAY[
+               count(*) FILTER (WHERE stars = 1), count(*) FILTER (WHERE stars = 2),
+               count(*) FILTER (WHERE stars = 3), count(*) FILTER (WHERE stars = 4),
+               count(*) FILTER (WHERE stars = 5)
+           ]::integer[] AS rating_histogram
+    FROM ratings
+    WHERE ratings.club_id = clubs.id AND NOT ratings.is_removed
+) AS counted;
+
+-- The three most reported genres and the most reported dress code in each club's visible ratings.
+CREATE VIEW expected_member_values AS
+SELECT clubs.id AS club_id,
+       ARRAY(
+           SELECT genre FROM ratings, unnest(ratings.genres_heard) AS genre
+           WHERE ratings.club_id = clubs.id AND NOT ratings.hidden
+           GROUP BY genre
+           ORDER BY count(*) DESC, genre
+           LIMIT 3
+       )::text[] AS member_genres,
+       (
+           SELECT dress_code_seen FROM ratings
+           WHERE ratings.club_id = clubs.id AND NOT ratings.hidden AND dress_code_seen IS NOT NULL
+           GROUP BY dress_code_seen
+           ORDER BY count(*) DESC, dress_code_seen
+           LIMIT 1
+       ) AS member_dress_code
+FROM clubs;

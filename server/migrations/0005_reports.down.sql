@@ -1,1 +1,3 @@
+DROP VIEW reported_items;
+DROP FUNCTION is_content_hidden, is_content_removed;
 DROP TABLE reports;

@@ -9,15 +9,15 @@ import (
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
+	"nightpin.app/server/internal/clublists"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/paging"
-	"nightpin.app/server/internal/users"
 )
 
 // AddFavourite makes an approved club a favourite of the actor. It is idempotent.
 func (s *Service) AddFavourite(ctx context.Context, actor access.Actor, clubID uuid.UUID) error {
-	return s.changeFavourite(ctx, clubID, func(queries *db.Queries) (int64, error) {
+	return clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
 		if _, err := clubs.LockForContribution(ctx, queries, actor, clubID); err != nil {
 			return 0, err
 		}
@@ -27,8 +27,8 @@ func (s *Service) AddFavourite(ctx context.Context, actor access.Actor, clubID u
 
 // RemoveFavourite removes a club from the actor's favourites. It is idempotent.
 func (s *Service) RemoveFavourite(ctx context.Context, actor access.Actor, clubID uuid.UUID) error {
-	return s.changeFavourite(ctx, clubID, func(queries *db.Queries) (int64, error) {
-		if _, err := users.LockUser(ctx, queries, actor.UserID); err != nil {
+	return clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
+		if err := clubs.LockForRemoval(ctx, queries, actor, clubID); err != nil {
 			return 0, err
 		}
 		return queries.DeleteFavourite(ctx, db.DeleteFavouriteParams{UserID: actor.UserID, ClubID: clubID})
@@ -47,26 +47,6 @@ func (s *Service) ListFavourites(ctx context.Context, actor access.Actor, cursor
 	if err != nil {
 		return api.ClubList{}, fmt.Errorf("list favourites of user %s: %w", actor.UserID, err)
 	}
-	page, nextCursor := paging.CutPage(rows, func(row db.Favourite) paging.Key {
-		return paging.Key{Time: row.CreatedAt, ID: row.ClubID}
-	})
-	clubIDs := lo.Map(page, func(row db.Favourite, _ int) uuid.UUID { return row.ClubID })
-	summaries, err := clubs.ListSummaries(ctx, s.store.Queries, actor, s.now(), clubIDs)
-	return api.ClubList{Items: summaries, NextCursor: nextCursor}, err
-}
-
-// changeFavourite runs write in a transaction, and announces the club's count if a row changed.
-func (s *Service) changeFavourite(ctx context.Context, clubID uuid.UUID, write func(*db.Queries) (int64, error)) error {
-	var changedRowCount int64
-	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
-		changedRowCount, err = write(queries)
-		return err
-	})
-	if err != nil {
-		return fmt.Errorf("change favourite of club %s: %w", clubID, err)
-	}
-	if changedRowCount > 0 {
-		s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicClub, ClubID: clubID})
-	}
-	return nil
+	keys := lo.Map(rows, func(row db.Favourite, _ int) paging.Key { return paging.Key{Time: row.CreatedAt, ID: row.ClubID} })
+	return clublists.LoadPage(ctx, s.store.Queries, actor, s.now(), keys)
 }
