@@ -7,6 +7,8 @@ import (
 	"nightpin.app/server/internal/db"
 )
 
+const maxListLength = 20
+
 // Service holds the dependencies of the package's operations.
 type Service struct {
 	store *db.Store

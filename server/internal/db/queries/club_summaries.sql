@@ -4,9 +4,7 @@ SELECT clubs.id, clubs.name, clubs.address, clubs.city, clubs.country, clubs.lat
        clubs.status, clubs.genres, clubs.dress_code, clubs.price_level, clubs.average_tenths,
        clubs.rating_count, clubs.fav_count, clubs.follower_count, clubs.time_zone, clubs.hours,
        EXISTS (
-           SELECT FROM events
-           WHERE events.club_id = clubs.id AND events.kind = 'promotion'
-             AND events.starts_at <= sqlc.arg(now) AND events.ends_at > sqlc.arg(now)
+           SELECT FROM list_active_promotions(sqlc.arg(now)) AS promotions WHERE promotions.club_id = clubs.id
        ) AS has_promotion,
        (
            SELECT photos.id FROM photos
