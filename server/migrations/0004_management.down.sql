@@ -1,1 +1,2 @@
+DROP INDEX clubs_geohash_cell_idx;
 DROP TABLE decisions, events, claims, club_managers;

@@ -67,9 +67,13 @@ func loadVisibleClub(ctx context.Context, runQuery clubQuery, actor access.Actor
 	if err != nil {
 		return db.Club{}, fmt.Errorf("load club %s: %w", clubID, err)
 	}
-	isCreator := club.CreatedBy != nil && *club.CreatedBy == actor.UserID
-	if !IsPublic(club.Status) && !isCreator && !actor.IsModerator {
+	if !canSeeClub(actor, club.Status, club.CreatedBy) {
 		return db.Club{}, ErrNotFound
 	}
 	return club, nil
+}
+
+func canSeeClub(actor access.Actor, status api.ClubStatus, creatorID *uuid.UUID) bool {
+	isCreator := creatorID != nil && *creatorID == actor.UserID
+	return IsPublic(status) || isCreator || actor.IsModerator
 }

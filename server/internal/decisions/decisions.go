@@ -11,6 +11,7 @@ import (
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/usertext"
 )
 
 // Action is what a moderator did.
@@ -57,4 +58,10 @@ func Record(ctx context.Context, queries *db.Queries, decision Decision) error {
 		return fmt.Errorf("record decision %s on %s: %w", decision.Action, decision.TargetID, err)
 	}
 	return nil
+}
+
+// CleanReason returns a moderator's reason as it is stored. Its language is not checked, because a
+// reason may quote the words that it objects to.
+func CleanReason(reason string) (string, error) {
+	return usertext.CleanParagraphs(reason), usertext.CheckNotBlank("reason", reason)
 }

@@ -3,6 +3,8 @@ package events
 import (
 	"time"
 
+	"github.com/samber/lo"
+
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/db"
 )
@@ -18,4 +20,8 @@ func NewClubEvent(event db.Event, location *time.Location) api.ClubEvent {
 		StartsAt:    event.StartsAt.In(location),
 		EndsAt:      event.EndsAt.In(location),
 	}
+}
+
+func newClubEvents(events []db.Event, location *time.Location) []api.ClubEvent {
+	return lo.Map(events, func(event db.Event, _ int) api.ClubEvent { return NewClubEvent(event, location) })
 }

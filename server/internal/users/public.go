@@ -2,7 +2,9 @@ package users
 
 import (
 	"context"
+	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
@@ -25,4 +27,20 @@ func NewPublicUser(ctx context.Context, user db.User) api.PublicUser {
 		publicUser.PhotoURL = new(media.BuildPictureURL(ctx, *user.PictureID))
 	}
 	return publicUser
+}
+
+// NewPublicUsers applies NewPublicUser to each of rows.
+func NewPublicUsers(ctx context.Context, rows []db.User) []api.PublicUser {
+	return lo.Map(rows, func(user db.User, _ int) api.PublicUser { return NewPublicUser(ctx, user) })
+}
+
+// LoadPublicUsersByID returns the users with userIDs, without those who have deleted their account.
+func LoadPublicUsersByID(ctx context.Context, queries *db.Queries, userIDs []uuid.UUID) (map[uuid.UUID]api.PublicUser, error) {
+	rows, err := queries.ListPublicUsers(ctx, userIDs)
+	if err != nil {
+		return nil, fmt.Errorf("load %d users: %w", len(userIDs), err)
+	}
+	return lo.SliceToMap(rows, func(user db.User) (uuid.UUID, api.PublicUser) {
+		return user.ID, NewPublicUser(ctx, user)
+	}), nil
 }

@@ -14,3 +14,6 @@ UPDATE users
 SET display_name = sqlc.narg(display_name), bg_location = sqlc.arg(bg_location),
     last_lat = sqlc.narg(last_lat), last_lng = sqlc.narg(last_lng)
 WHERE id = sqlc.arg(id);
+
+-- name: ListPublicUsers :many
+SELECT * FROM users WHERE id = ANY (sqlc.arg(ids)::uuid[]);

@@ -1,0 +1,48 @@
+package accounts
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/media"
+	"nightpin.app/server/internal/users"
+)
+
+// ExportUserData returns everything that is stored about the user, with one key for each kind of
+// record. It leaves out the hashes of the password and of sign-in codes.
+func (s *Service) ExportUserData(ctx context.Context, userID uuid.UUID) (map[string]any, error) {
+	profile, err := users.LoadUser(ctx, s.store.Queries, userID)
+	if err != nil {
+		return nil, err
+	}
+	photoRows, err := s.store.ExportUserPhotos(ctx, userID)
+	if err != nil {
+		return nil, fmt.Errorf("export photos of user %s: %w", userID, err)
+	}
+	recordsJSON, err := s.store.ExportUserRecords(ctx, userID)
+	if err != nil {
+		return nil, fmt.Errorf("export records of user %s: %w", userID, err)
+	}
+
+	var export map[string]any
+	if err := json.Unmarshal(recordsJSON, &export); err != nil {
+		return nil, fmt.Errorf("decode records of user %s: %w", userID, err)
+	}
+	export["profile"] = profile
+	export["photos"] = lo.Map(photoRows, func(photo db.ExportUserPhotosRow, _ int) map[string]any {
+		return map[string]any{
+			"url":       media.BuildPhotoURLs(ctx, photo.ID).URL,
+			"clubId":    photo.ClubID,
+			"clubName":  photo.ClubName,
+			"caption":   photo.Caption,
+			"hidden":    photo.Hidden,
+			"createdAt": photo.CreatedAt.UTC(),
+		}
+	})
+	return export, nil
+}

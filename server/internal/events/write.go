@@ -1,0 +1,121 @@
+package events
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
+	"nightpin.app/server/internal/apperror"
+	"nightpin.app/server/internal/clubs"
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/geo"
+)
+
+var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that event.")
+
+// CreateEvents creates an event, or one for each of input.WeekCount weeks. Only the managers of an
+// approved club may call it.
+func (s *Service) CreateEvents(ctx context.Context, actor access.Actor, clubID uuid.UUID, input api.NewEventsInput) (api.ClubEventList, error) {
+	created, err := s.saveEvents(ctx, actor, clubID, input.EventInput, func(queries *db.Queries, event draft) ([]db.Event, error) {
+		startTimes, endTimes := event.repeatWeekly(lo.FromPtrOr(input.WeekCount, 1))
+		return queries.InsertEvents(ctx, db.InsertEventsParams{
+			ClubID: clubID, Kind: event.kind, Title: event.title, Description: event.description,
+			CreatedBy: actor.UserID, StartTimes: startTimes, EndTimes: endTimes,
+		})
+	})
+	if err != nil {
+		return api.ClubEventList{}, fmt.Errorf("create events of club %s: %w", clubID, err)
+	}
+	return api.ClubEventList{Items: created}, nil
+}
+
+// UpdateEvent replaces an event. Only the managers of its approved club may call it.
+func (s *Service) UpdateEvent(ctx context.Context, actor access.Actor, eventID uuid.UUID, input api.EventInput) (api.ClubEvent, error) {
+	clubID, err := s.getClubID(ctx, eventID)
+	if err != nil {
+		return api.ClubEvent{}, err
+	}
+	updated, err := s.saveEvents(ctx, actor, clubID, input, func(queries *db.Queries, event draft) ([]db.Event, error) {
+		row, err := queries.UpdateEvent(ctx, db.UpdateEventParams{
+			ID: eventID, Kind: event.kind, Title: event.title, Description: event.description,
+			StartsAt: event.startsAt, EndsAt: event.endsAt,
+		})
+		if db.IsNotFound(err) {
+			return nil, errNotFound
+		}
+		return []db.Event{row}, err
+	})
+	if err != nil {
+		return api.ClubEvent{}, fmt.Errorf("update event %s: %w", eventID, err)
+	}
+	return updated[0], nil
+}
+
+// DeleteEvent deletes an event. Only the managers of its club may call it, also after it has closed.
+func (s *Service) DeleteEvent(ctx context.Context, actor access.Actor, eventID uuid.UUID) error {
+	clubID, err := s.getClubID(ctx, eventID)
+	if err != nil {
+		return err
+	}
+	if err := clubs.CheckManager(ctx, s.store.Queries, actor, clubID); err != nil {
+		return err
+	}
+	if err := s.store.DeleteEvent(ctx, eventID); err != nil {
+		return fmt.Errorf("delete event %s: %w", eventID, err)
+	}
+	s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: clubID})
+	return nil
+}
+
+type eventWriter func(queries *db.Queries, event draft) ([]db.Event, error)
+
+// saveEvents checks the actor and input, runs write in a transaction, and announces the change.
+func (s *Service) saveEvents(ctx context.Context, actor access.Actor, clubID uuid.UUID, input api.EventInput, write eventWriter) ([]api.ClubEvent, error) {
+	var saved []api.ClubEvent
+	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
+		location, err := lockManagedClub(ctx, queries, actor, clubID)
+		if err != nil {
+			return err
+		}
+		event, err := parseInput(input, location)
+		if err != nil {
+			return err
+		}
+		rows, err := write(queries, event)
+		saved = newClubEvents(rows, location)
+		return err
+	})
+	if err != nil {
+		return nil, err
+	}
+	s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: clubID})
+	return saved, nil
+}
+
+// lockManagedClub locks an approved club that the actor manages, and returns its time zone.
+func lockManagedClub(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (*time.Location, error) {
+	club, err := clubs.LockForContribution(ctx, queries, actor, clubID)
+	if err != nil {
+		return nil, err
+	}
+	if err := clubs.CheckManager(ctx, queries, actor, clubID); err != nil {
+		return nil, err
+	}
+	return geo.LoadTimeZone(club.TimeZone)
+}
+
+func (s *Service) getClubID(ctx context.Context, eventID uuid.UUID) (uuid.UUID, error) {
+	clubID, err := s.store.GetEventClubID(ctx, eventID)
+	if db.IsNotFound(err) {
+		return uuid.Nil, errNotFound
+	}
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("load event %s: %w", eventID, err)
+	}
+	return clubID, nil
+}
