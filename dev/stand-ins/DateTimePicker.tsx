@@ -1,4 +1,5 @@
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/theme';
+import { textVariants } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DateTimePickerProps } from '@/lib/services/types';
 
@@ -28,7 +29,7 @@ export function DateTimePicker({ mode, value, accessibilityLabel, onChange }: Da
         background: colors.controlBackground,
         color: colors.text,
         colorScheme: scheme,
-        font: '500 15px -apple-system, Inter, system-ui, sans-serif',
+        ...textVariants.input,
       }}
     />
   );
