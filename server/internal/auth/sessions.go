@@ -69,6 +69,14 @@ func (s *Sessions) ResolveToken(ctx context.Context, token string) (access.Actor
 	return access.Actor{UserID: user.ID, SessionID: sessionID, IsModerator: user.IsModerator}, nil
 }
 
+// SignOut ends the actor's session. Their other sessions continue.
+func (s *Sessions) SignOut(ctx context.Context, actor access.Actor) error {
+	if err := s.store.DeleteSession(ctx, actor.SessionID); err != nil {
+		return fmt.Errorf("delete session %s: %w", actor.SessionID, err)
+	}
+	return nil
+}
+
 func (s *Sessions) parseSessionID(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },

@@ -8,3 +8,12 @@ SELECT users.id, users.is_moderator
 FROM sessions
 JOIN users ON users.id = sessions.user_id
 WHERE sessions.id = sqlc.arg(id) AND users.suspended_at IS NULL;
+
+-- name: DeleteSession :exec
+DELETE FROM sessions WHERE id = sqlc.arg(id);
+
+-- name: RevokeSessions :exec
+DELETE FROM sessions WHERE user_id = sqlc.arg(user_id);
+
+-- name: DeleteExpiredSessions :execrows
+DELETE FROM sessions WHERE expires_at <= sqlc.arg(now);
