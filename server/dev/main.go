@@ -61,6 +61,10 @@ func runServer(ctx context.Context, options options) error {
 	}
 	defer listener.Close()
 	apiURL := cmp.Or(settings.PublicURL, fmt.Sprintf("http://localhost:%d", listener.Addr().(*net.TCPAddr).Port))
+	mailer, err := newMailer(settings, apiURL)
+	if err != nil {
+		return err
+	}
 
 	store, err := prepareDatabase(ctx, settings.DatabaseURL, options)
 	if err != nil {
@@ -81,7 +85,7 @@ func runServer(ctx context.Context, options options) error {
 		settings.RedisURL = "redis://" + redisServer.Addr()
 	}
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
-	dependencies, closeDependencies, err := app.OpenDependencies(ctx, settings, store, nil, logger)
+	dependencies, closeDependencies, err := app.OpenDependencies(ctx, settings, store, mailer, logger)
 	if err != nil {
 		return err
 	}

@@ -11,6 +11,7 @@ import (
 
 	"nightpin.app/server/internal/app"
 	"nightpin.app/server/internal/config"
+	"nightpin.app/server/internal/mail"
 )
 
 func newServeCommand() *cobra.Command {
@@ -29,12 +30,16 @@ func runServe(command *cobra.Command, _ []string) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(command.OutOrStdout(), &slog.HandlerOptions{Level: settings.LogLevel}))
+	mailer, err := mail.NewSMTPMailer(settings)
+	if err != nil {
+		return err
+	}
 	store, err := openStore(ctx)
 	if err != nil {
 		return err
 	}
 	defer store.Close()
-	dependencies, closeDependencies, err := app.OpenDependencies(ctx, settings, store, nil, logger)
+	dependencies, closeDependencies, err := app.OpenDependencies(ctx, settings, store, mailer, logger)
 	if err != nil {
 		return err
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gocloud.dev/blob"
 
+	"nightpin.app/server/internal/apitest/redistest"
 	"nightpin.app/server/internal/app"
 	"nightpin.app/server/internal/config"
 	"nightpin.app/server/internal/db"
@@ -20,16 +21,24 @@ import (
 	"nightpin.app/server/internal/media"
 )
 
+// SupportEmail is the SUPPORT_EMAIL of a test server.
+const SupportEmail = "support@nightpin.example"
+
 // Server is a running server with its own database and media directory.
 type Server struct {
-	URL      string
-	Store    *db.Store
-	Bucket   *blob.Bucket
-	Services httpapi.Services
-	Clock    *Clock
-	Updates  *UpdateRecorder
+	URL         string
+	Application *app.App
+	Config      config.Config
+	Store       *db.Store
+	Bucket      *blob.Bucket
+	Services    httpapi.Services
+	Clock       *Clock
+	Updates     *UpdateRecorder
+	// Mailbox receives mail only after StartWorkers.
+	Mailbox *Mailbox
 
-	t testing.TB
+	dependencies app.Dependencies
+	t            testing.TB
 }
 
 // NewServer starts a server whose clock stands at dbtest.StartTime. Each override can replace
@@ -42,9 +51,15 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = bucket.Close() })
 
-	clock, updates := &Clock{now: dbtest.StartTime}, &UpdateRecorder{}
+	clock, updates, mailbox := &Clock{now: dbtest.StartTime}, &UpdateRecorder{}, newMailbox(t)
+	redisServer := redistest.NewServer(t)
 	dependencies := app.Dependencies{
-		Config:    config.Config{JWTSecret: "a-test-secret-of-at-least-32-bytes", RequestsPerMinute: 1_000_000},
+		Config: config.Config{
+			RedisURL: redisServer.URL, RedisNamespace: redisServer.Namespace,
+			JWTSecret: "a-test-secret-of-at-least-32-bytes", SupportEmail: SupportEmail, RequestsPerMinute: 1_000_000,
+		},
+		Redis:     redisServer.Client,
+		Mailer:    mailbox,
 		Store:     dbtest.NewStore(t),
 		Bucket:    bucket,
 		Cities:    cities,
@@ -55,15 +70,37 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	for _, override := range overrides {
 		override(&dependencies)
 	}
-	application, err := app.New(dependencies)
-	require.NoError(t, err)
-	httpServer := httptest.NewServer(application.Handler)
-	t.Cleanup(httpServer.Close)
-
-	return &Server{
-		URL: httpServer.URL, Store: dependencies.Store, Bucket: dependencies.Bucket,
-		Services: application.Services, Clock: clock, Updates: updates, t: t,
+	server := &Server{
+		Config: dependencies.Config, Store: dependencies.Store, Bucket: dependencies.Bucket,
+		Clock: clock, Updates: updates, Mailbox: mailbox, dependencies: dependencies, t: t,
 	}
+	server.startApplication()
+	return server
+}
+
+// StartPeer starts a second server on the same database, Redis, media directory and clock.
+func (s *Server) StartPeer() *Server {
+	s.t.Helper()
+	peer := *s
+	peer.startApplication()
+	return &peer
+}
+
+// StartWorkers runs the job worker and the live-update relay until the test ends.
+func (s *Server) StartWorkers() *Server {
+	workerErrors := make(chan error, 1)
+	go func() { workerErrors <- s.Application.RunWorkers(s.t.Context()) }()
+	s.t.Cleanup(func() { require.NoError(s.t, <-workerErrors) })
+	return s
+}
+
+func (s *Server) startApplication() {
+	s.t.Helper()
+	application, err := app.New(s.dependencies)
+	require.NoError(s.t, err)
+	httpServer := httptest.NewServer(application.Handler)
+	s.t.Cleanup(httpServer.Close)
+	s.URL, s.Application, s.Services = httpServer.URL, application, application.Services
 }
 
 // CreateClub inserts club and returns its id.

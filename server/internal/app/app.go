@@ -3,30 +3,44 @@
 package app
 
 import (
+	"cmp"
 	"net/http"
 
 	"nightpin.app/server/internal/httpapi"
+	"nightpin.app/server/internal/live"
+	"nightpin.app/server/internal/realtime"
+	"nightpin.app/server/internal/telemetry"
 )
 
 // App is one server.
 type App struct {
 	Handler  http.Handler
 	Services httpapi.Services
+	Metrics  *telemetry.Metrics
 
 	dependencies Dependencies
+	hub          *realtime.Hub
+	relay        *realtime.Relay
 }
 
-// New builds the services and the HTTP handler.
+// New builds the services and the HTTP handler. It starts no goroutine and opens no connection.
 func New(dependencies Dependencies) (*App, error) {
-	services := newServices(dependencies, dependencies.Publisher)
+	dependencies.Logger = telemetry.AddRequestIDs(dependencies.Logger)
+	hub := realtime.NewHub(dependencies.Config.AllowedOrigins)
+	relay := realtime.NewRelay(hub, dependencies.Redis, dependencies.Config.RedisNamespace, dependencies.Logger)
+	metrics := telemetry.NewMetrics(dependencies.Store.Pool, hub.CountClients)
+	services := newServices(dependencies, cmp.Or[live.Publisher](dependencies.Publisher, relay))
+
 	handler, err := httpapi.NewRouter(httpapi.Options{
-		Config:   dependencies.Config,
-		Services: services,
-		Store:    dependencies.Store,
-		Logger:   dependencies.Logger,
+		Config:      dependencies.Config,
+		Services:    services,
+		Store:       dependencies.Store,
+		LiveHandler: hub,
+		Metrics:     metrics,
+		Logger:      dependencies.Logger,
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: handler, Services: services, dependencies: dependencies}, nil
+	return &App{Handler: handler, Services: services, Metrics: metrics, dependencies: dependencies, hub: hub, relay: relay}, nil
 }

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 	"gocloud.dev/blob"
 
 	"nightpin.app/server/internal/auth"
@@ -16,6 +17,11 @@ import (
 	"nightpin.app/server/internal/live"
 	"nightpin.app/server/internal/media"
 )
+
+func init() {
+	// go-redis prints unstructured lines to standard error. Its callers log the same failures.
+	logging.Disable()
+}
 
 // Dependencies are what an entry point provides. It also closes them.
 type Dependencies struct {

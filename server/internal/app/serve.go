@@ -7,20 +7,38 @@ import (
 	"net"
 	"net/http"
 	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"nightpin.app/server/internal/httpapi"
 )
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	// transferTimeout lets a photo of 1.5 MB pass through a connection of 100 kbit/s.
-	transferTimeout = 150 * time.Second
-	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 32_000
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 20 * time.Second
+	maxHeaderBytes    = 32_000
 )
 
-// Serve answers requests on listener until ctx is done, and then lets the running ones finish.
+// Serve answers requests on listener, serves the metrics and runs the workers until ctx is done.
+// It then lets running requests and jobs finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	return a.serveHTTP(ctx, listener, a.Handler)
+	group, ctx := errgroup.WithContext(ctx)
+	if address := a.dependencies.Config.MetricsAddress; address != "" {
+		metricsListener, err := net.Listen("tcp", address)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		group.Go(func() error { return a.serveHTTP(ctx, metricsListener, a.Metrics.NewHandler()) })
+	}
+	// The workers stop after the last request, whose live update and mail they still handle.
+	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
+	group.Go(func() error { return a.RunWorkers(workerCtx) })
+	group.Go(func() error {
+		defer stopWorkers()
+		return a.serveHTTP(ctx, listener, a.Handler)
+	})
+	return group.Wait()
 }
 
 func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
@@ -28,8 +46,8 @@ func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       transferTimeout,
-		WriteTimeout:      transferTimeout,
+		ReadTimeout:       httpapi.TransferTimeout,
+		WriteTimeout:      httpapi.TransferTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),

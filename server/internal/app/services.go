@@ -14,6 +14,7 @@ import (
 	"nightpin.app/server/internal/follows"
 	"nightpin.app/server/internal/geosearch"
 	"nightpin.app/server/internal/httpapi"
+	"nightpin.app/server/internal/jobs"
 	"nightpin.app/server/internal/live"
 	"nightpin.app/server/internal/moderation"
 	"nightpin.app/server/internal/photos"
@@ -27,11 +28,14 @@ import (
 func newServices(dependencies Dependencies, publisher live.Publisher) httpapi.Services {
 	store, bucket, cities := dependencies.Store, dependencies.Bucket, dependencies.Cities
 	logger, now := dependencies.Logger, dependencies.Now
+	sessions := auth.NewSessions(store, dependencies.Config.JWTSecret, now)
+	mailQueue := jobs.NewQueue(dependencies.Redis, dependencies.Config.RedisNamespace)
 
 	return httpapi.Services{
-		Sessions:   auth.NewSessions(store, dependencies.Config.JWTSecret, now),
+		Sessions:   sessions,
 		Accounts:   accounts.NewService(store, bucket, publisher, logger),
 		Activity:   activity.NewService(store),
+		Auth:       auth.NewService(store, sessions, mailQueue, dependencies.Mailer, dependencies.Config, now),
 		Blocks:     blocks.NewService(store, now),
 		Claims:     claims.NewService(store, publisher, now),
 		ClubDetail: clubdetail.NewService(store, now),

@@ -4,8 +4,10 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apperror"
@@ -50,6 +52,18 @@ func (e errorWriter) writeDecodingError(w http.ResponseWriter, r *http.Request, 
 // newHandler returns a handler that answers every request with err.
 func (e errorWriter) newHandler(err error) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) { e.writeError(w, r, err) }
+}
+
+// recoverPanics answers a panic like any other internal error. chi's Recoverer sends no JSON.
+func (e errorWriter) recoverPanics(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		defer func() {
+			if value := recover(); value != nil {
+				e.writeError(w, r, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+			}
+		}()
+		next.ServeHTTP(w, r)
+	})
 }
 
 func newErrorBody(err error) api.ErrorBody {

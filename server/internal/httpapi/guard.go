@@ -24,29 +24,38 @@ func getActor(ctx context.Context) access.Actor {
 	return actor
 }
 
-// requestGuard authenticates, authorises and validates a request that chi has routed.
+// requestGuard limits, authenticates, authorises and validates a request that chi has routed.
 type requestGuard struct {
 	operations  map[operationKey]operation
+	limiters    rateLimiters
 	sessions    *auth.Sessions
 	errorWriter errorWriter
 }
 
 func (g requestGuard) wrap(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		actor, err := g.checkRequest(w, r)
+		key := operationKey{r.Method, chi.RouteContext(r.Context()).RoutePattern()}
+		operation, exists := g.operations[key]
+		if !exists {
+			g.errorWriter.writeError(w, r, fmt.Errorf("openapi.yaml has no operation %s %s", key.method, key.pathPattern))
+			return
+		}
+		ctx, cancel := context.WithTimeout(r.Context(), operation.getTimeout())
+		defer cancel()
+		r = r.WithContext(ctx)
+
+		actor, err := g.checkRequest(w, r, operation)
 		if err != nil {
 			g.errorWriter.writeError(w, r, err)
 			return
 		}
-		next.ServeHTTP(w, r.WithContext(context.WithValue(r.Context(), actorKey{}, actor)))
+		next.ServeHTTP(w, r.WithContext(context.WithValue(ctx, actorKey{}, actor)))
 	})
 }
 
-func (g requestGuard) checkRequest(w http.ResponseWriter, r *http.Request) (access.Actor, error) {
-	key := operationKey{r.Method, chi.RouteContext(r.Context()).RoutePattern()}
-	operation, exists := g.operations[key]
-	if !exists {
-		return access.Actor{}, fmt.Errorf("openapi.yaml has no operation %s %s", key.method, key.pathPattern)
+func (g requestGuard) checkRequest(w http.ResponseWriter, r *http.Request, operation operation) (access.Actor, error) {
+	if err := checkRateLimit(w, r, g.limiters.selectLimiter(operation)); err != nil {
+		return access.Actor{}, err
 	}
 	actor, err := g.authenticate(r, operation.accessLevel)
 	if err != nil {

@@ -2,7 +2,9 @@ package httpapi
 
 import (
 	"fmt"
+	"net/http"
 	"slices"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -14,6 +16,11 @@ const (
 	maxJSONBodyBytes = 64_000
 	// maxMultipartBodyBytes leaves room for the other fields beside a file of 1,500,000 bytes.
 	maxMultipartBodyBytes = 1_520_000
+
+	// requestTimeout is below the app's 15 s, so that the user sees the server's message.
+	requestTimeout = 10 * time.Second
+	// TransferTimeout lets a photo of 1.5 MB pass through a connection of 100 kbit/s.
+	TransferTimeout = 150 * time.Second
 )
 
 // accessLevel is who may call an operation.
@@ -35,6 +42,7 @@ type operation struct {
 	accessLevel accessLevel
 	// isMultipart marks an upload, whose handler reads and checks the body as a stream.
 	isMultipart bool
+	servesImage bool
 }
 
 func (o operation) getMaxBodyBytes() int64 {
@@ -42,6 +50,13 @@ func (o operation) getMaxBodyBytes() int64 {
 		return maxMultipartBodyBytes
 	}
 	return maxJSONBodyBytes
+}
+
+func (o operation) getTimeout() time.Duration {
+	if o.isMultipart || o.servesImage {
+		return TransferTimeout
+	}
+	return requestTimeout
 }
 
 func loadOperations() (map[operationKey]operation, error) {
@@ -56,12 +71,18 @@ func loadOperations() (map[operationKey]operation, error) {
 				route:       &routers.Route{Spec: document, Path: pathPattern, PathItem: pathItem, Method: method, Operation: definition},
 				accessLevel: readAccessLevel(definition),
 				isMultipart: definition.RequestBody != nil && definition.RequestBody.Value.Content["multipart/form-data"] != nil,
+				servesImage: hasImageResponse(definition),
 			}
 			// requestGuard authenticates. The validator would do so again, and buffer the body for it.
 			definition.Security = openapi3.NewSecurityRequirements()
 		}
 	}
 	return operations, nil
+}
+
+func hasImageResponse(definition *openapi3.Operation) bool {
+	response := definition.Responses.Status(http.StatusOK)
+	return response != nil && response.Value.Content["image/jpeg"] != nil
 }
 
 func readAccessLevel(definition *openapi3.Operation) accessLevel {

@@ -27,6 +27,7 @@ type Services struct {
 	Sessions   *auth.Sessions
 	Accounts   *accounts.Service
 	Activity   *activity.Service
+	Auth       *auth.Service
 	Blocks     *blocks.Service
 	Claims     *claims.Service
 	ClubDetail *clubdetail.Service
