@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -37,6 +38,11 @@ var districtFeatureCodes = []string{"PPLX", "PPLA5", "PPLH", "PPLQ"}
 // commonNames replaces GeoNames' name where visitors use another.
 var commonNames = map[string]string{"New York City": "New York"}
 
+var (
+	airportCodePattern = regexp.MustCompile(`^[A-Z]{3}$`)
+	capitalPattern     = regexp.MustCompile(`[A-Z]`)
+)
+
 type city struct {
 	id, population                int
 	name, parentName              string
@@ -46,6 +52,10 @@ type city struct {
 	// divisionPath lists the administrative divisions from the country down, such as "GB.ENG.GLA.".
 	divisionPath string
 	isDistrict   bool
+}
+
+func (c city) getRegionKey() string {
+	return c.country + "." + c.regionCode
 }
 
 // readCities returns the cities of at least minPopulation, largest first.
@@ -83,17 +93,26 @@ func parseCity(fields []string) (city, error) {
 		id:             id,
 		population:     population,
 		name:           cmp.Or(commonNames[name], name),
-		alternateNames: append(strings.Split(fields[alternateNamesColumn], ","), name),
+		alternateNames: listAlternateNames(name, fields[alternateNamesColumn]),
 		position:       api.Coordinates{Lat: lat, Lng: lng},
 		country:        country,
-		regionCode:     country + "." + fields[admin1Column],
+		regionCode:     fields[admin1Column],
 		timeZone:       fields[timeZoneColumn],
 		divisionPath:   strings.TrimRight(country+"."+divisions, ".") + ".",
 		isDistrict:     slices.Contains(districtFeatureCodes, fields[featureCodeColumn]),
 	}, errors.Join(idErr, populationErr, latErr, lngErr)
 }
 
-// readRegionNames returns the names by codes such as "DE.16".
+// listAlternateNames leaves out airport codes, which would make "Str" a name of Stuttgart, and
+// keeps initials such as NYC.
+func listAlternateNames(name, column string) []string {
+	initials := strings.Join(capitalPattern.FindAllString(name, -1), "")
+	return slices.DeleteFunc(append(strings.Split(column, ","), name), func(alternateName string) bool {
+		return airportCodePattern.MatchString(alternateName) && alternateName != initials
+	})
+}
+
+// readRegionNames returns the names by keys such as "DE.16".
 func readRegionNames(path string) (map[string]string, error) {
 	content, err := os.ReadFile(path)
 	if err != nil {
@@ -103,9 +122,9 @@ func readRegionNames(path string) (map[string]string, error) {
 	if err := json.Unmarshal(content, &regions); err != nil {
 		return nil, fmt.Errorf("parse %s: %w", path, err)
 	}
-	namesByCode := make(map[string]string, len(regions))
+	namesByKey := make(map[string]string, len(regions))
 	for _, region := range regions {
-		namesByCode[region.Code] = region.Name
+		namesByKey[region.Code] = region.Name
 	}
-	return namesByCode, nil
+	return namesByKey, nil
 }

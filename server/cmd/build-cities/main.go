@@ -45,9 +45,9 @@ func buildTable(citiesPath, regionsPath, outputDirectory string) error {
 func formatCities(cities []city, regionNames map[string]string) []string {
 	lines := make([]string, len(cities))
 	for index, city := range cities {
-		lines[index] = fmt.Sprintf("%d\t%s\t%s\t%.4f\t%.4f\t%d\t%s\t%s\t%s\n",
+		lines[index] = fmt.Sprintf("%d\t%s\t%s\t%.4f\t%.4f\t%d\t%s\t%s\t%s\t%s\n",
 			city.id, city.name, city.parentName, city.position.Lat, city.position.Lng, city.population,
-			regionNames[city.regionCode], city.country, city.timeZone)
+			regionNames[city.getRegionKey()], city.regionCode, city.country, city.timeZone)
 	}
 	return lines
 }

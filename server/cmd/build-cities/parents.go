@@ -23,11 +23,11 @@ const (
 func assignParents(cities []city) []city {
 	parentsByRegion := map[string][]city{}
 	for index, child := range cities {
-		parents := parentsByRegion[child.regionCode]
+		parents := parentsByRegion[child.getRegionKey()]
 		if parentIndex := slices.IndexFunc(parents, child.isPartOf); parentIndex >= 0 {
 			cities[index].parentName = parents[parentIndex].name
 		} else if !child.isDistrict {
-			parentsByRegion[child.regionCode] = append(parents, child)
+			parentsByRegion[child.getRegionKey()] = append(parents, child)
 		}
 	}
 	return slices.DeleteFunc(cities, func(entry city) bool { return entry.isDistrict && entry.parentName == "" })

@@ -7,10 +7,10 @@ import (
 	"strings"
 )
 
+// nameKind is "p" for a primary name, or one of the constants.
 type nameKind string
 
 const (
-	primaryName nameKind = "p"
 	// nameSuffix is the primary name from a later word on, such as "vegas".
 	nameSuffix    nameKind = "s"
 	alternateName nameKind = "a"
@@ -51,6 +51,11 @@ func (n nameIndex) findByPrefix(prefix string) iter.Seq[nameEntry] {
 			}
 		}
 	}
+}
+
+// findByName yields the entries with exactly the normalized name.
+func (n nameIndex) findByName(name string) iter.Seq[nameEntry] {
+	return n.findByPrefix(name + "\t")
 }
 
 func (n nameIndex) parseEntry(offset int32) nameEntry {

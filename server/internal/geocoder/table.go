@@ -45,11 +45,6 @@ type City struct {
 	parentName string
 }
 
-// Area holds the values that many cities share.
-type Area struct {
-	Region, Country, TimeZone string
-}
-
 // Point implements orb.Pointer.
 func (c *City) Point() orb.Point {
 	return orb.Point{c.Position.Lng, c.Position.Lat}
@@ -99,8 +94,7 @@ func parseCities(text string) ([]City, error) {
 		}
 		areaColumns := fields[6]
 		if areasByColumns[areaColumns] == nil {
-			areaFields := strings.Split(strings.Clone(areaColumns), "\t")
-			areasByColumns[areaColumns] = &Area{Region: areaFields[0], Country: areaFields[1], TimeZone: areaFields[2]}
+			areasByColumns[areaColumns] = parseArea(strings.Clone(areaColumns))
 		}
 		cities = append(cities, City{
 			Area:       areasByColumns[areaColumns],

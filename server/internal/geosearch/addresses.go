@@ -1,0 +1,110 @@
+package geosearch
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/samber/lo"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/geo"
+	"nightpin.app/server/internal/geocoder"
+	"nightpin.app/server/internal/searchtext"
+)
+
+// clubAddressLimit leaves room for the approximate suggestions, which a new club needs.
+const clubAddressLimit = 5
+
+// SearchAddresses suggests the matching addresses of approved clubs, and then the typed street in
+// each city that the query may name. If it names none, the city at params.Lat and params.Lng is used.
+func (s *Service) SearchAddresses(ctx context.Context, params api.SearchAddressesParams) (api.AddressList, error) {
+	if searchtext.Normalize(params.Q) == "" {
+		return api.AddressList{Items: []api.Address{}}, nil
+	}
+	hotspots, err := s.loadHotspots(ctx)
+	if err != nil {
+		return api.AddressList{}, err
+	}
+	var origin *api.Coordinates
+	if params.Lat != nil && params.Lng != nil {
+		origin = &api.Coordinates{Lat: *params.Lat, Lng: *params.Lng}
+	}
+	query := addressParser{cities: s.cities, hotspotIDs: listGeoNamesIDs(hotspots), origin: origin}.parseQuery(params.Q)
+
+	street, centre := query.text, origin
+	if query.isCityCertain {
+		street, centre = query.street, &query.cities[0].Position
+	}
+	addresses, err := s.searchClubAddresses(ctx, street, centre)
+	if err != nil {
+		return api.AddressList{}, err
+	}
+	addresses = append(addresses, s.listApproximateAddresses(query, origin)...)
+	// An Address has no region, so two entries with the same text could not be told apart.
+	addresses = lo.UniqBy(addresses, func(address api.Address) [3]string {
+		return [3]string{searchtext.Normalize(address.Address), address.City, address.Country}
+	})
+	return api.AddressList{Items: addresses[:min(len(addresses), resultLimit)]}, nil
+}
+
+// searchClubAddresses searches within cityRadiusKm of centre, or everywhere if centre is nil.
+func (s *Service) searchClubAddresses(ctx context.Context, street string, centre *api.Coordinates) ([]api.Address, error) {
+	searchStreet := searchtext.Normalize(removeDistrict(street))
+	if searchStreet == "" {
+		return nil, nil
+	}
+	box := geo.WorldBox
+	if centre != nil {
+		box = geo.ComputeBoundingBox(*centre, cityRadiusKm)
+	}
+	rows, err := s.store.SearchClubAddresses(ctx, db.SearchClubAddressesParams{
+		Street:           searchStreet,
+		WordPatterns:     lo.Map(strings.Fields(searchStreet), func(word string, _ int) string { return "% " + word + "%" }),
+		SouthWestGeohash: geo.EncodeGeohash(box.SouthWest),
+		NorthEastGeohash: geo.EncodeGeohash(box.NorthEast),
+		South:            box.SouthWest.Lat,
+		West:             box.SouthWest.Lng,
+		North:            box.NorthEast.Lat,
+		East:             box.NorthEast.Lng,
+		RowLimit:         clubAddressLimit,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("search club addresses: %w", err)
+	}
+	return lo.Map(rows, func(row db.SearchClubAddressesRow, _ int) api.Address {
+		return api.Address{
+			Address: row.Address, City: row.City, Country: row.Country, CountryName: geocoder.GetCountryName(row.Country),
+			Lat: row.Lat, Lng: row.Lng,
+		}
+	}), nil
+}
+
+// removeDistrict cuts "Rua Augusta, 765, Consolação" down to the street and its number.
+func removeDistrict(street string) string {
+	parts := strings.Split(street, ",")
+	hasName := func(part string) bool { return slices.ContainsFunc(strings.Fields(part), isStreetWord) }
+	nameIndex := slices.IndexFunc(parts, hasName)
+	return strings.Join(lo.Filter(parts, func(part string, index int) bool { return index == nameIndex || !hasName(part) }), " ")
+}
+
+func (s *Service) listApproximateAddresses(query addressQuery, origin *api.Coordinates) []api.Address {
+	var addresses []api.Address
+	if origin != nil && !query.isCityCertain {
+		location := s.cities.Locate(*origin)
+		addresses = append(addresses, newApproximateAddress(query.text, location.City, location.Country, *origin))
+	}
+	for _, city := range query.cities {
+		addresses = append(addresses, newApproximateAddress(query.street, city.Name, city.Country, city.Position))
+	}
+	return addresses
+}
+
+func newApproximateAddress(street, city, country string, position api.Coordinates) api.Address {
+	return api.Address{
+		Address: street, City: city, Country: country, CountryName: geocoder.GetCountryName(country),
+		Lat: position.Lat, Lng: position.Lng, IsApproximate: true,
+	}
+}
