@@ -7,7 +7,7 @@
   background: light-dark(#f7f7f9, #232326);
   box-shadow: 0 20px 60px #0006;
   color: light-dark(#000, #fff);
-  font-family: -apple-system, Inter, system-ui, sans-serif;
+  font-family: -apple-system, Inter_400Regular, system-ui, sans-serif;
 }
 .system-dialog::backdrop {
   background: #0007;
