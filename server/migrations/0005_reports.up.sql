@@ -36,7 +36,9 @@ SELECT DISTINCT ON (reports.target_id)
        reports.id, reports.target_type, reports.target_id, reports.author_id, reports.club_id,
        reports.created_at AS first_reported_at,
        (count(*) OVER (PARTITION BY reports.target_id))::integer AS report_count,
-       coalesce(ratings.hidden, photos.hidden, false)::boolean AS hidden
+       coalesce(ratings.hidden, photos.hidden, false)::boolean AS hidden,
+       -- Hidden items come first.
+       (CASE WHEN ratings.hidden OR photos.hidden THEN 0 ELSE 1 END)::integer AS queue_rank
 FROM reports
 LEFT JOIN ratings ON ratings.id = reports.target_id
 LEFT JOIN photos ON photos.id = reports.target_id

@@ -73,13 +73,13 @@ func ListVisiblePhotos(ctx context.Context, queries *db.Queries, actor access.Ac
 }
 
 // LoadPhotosByID returns those of photoIDs that exist, hidden ones included. It is for moderators.
-func LoadPhotosByID(ctx context.Context, queries *db.Queries, photoIDs []uuid.UUID) (map[uuid.UUID]*api.Photo, error) {
+func LoadPhotosByID(ctx context.Context, queries *db.Queries, photoIDs []uuid.UUID) (map[uuid.UUID]api.Photo, error) {
 	rows, err := queries.ListPhotosByID(ctx, photoIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list %d photos: %w", len(photoIDs), err)
 	}
-	return lo.SliceToMap(rows, func(row db.ListPhotosByIDRow) (uuid.UUID, *api.Photo) {
-		return row.Photo.ID, new(newPhoto(ctx, row.Photo, row.User))
+	return lo.SliceToMap(rows, func(row db.ListPhotosByIDRow) (uuid.UUID, api.Photo) {
+		return row.Photo.ID, newPhoto(ctx, row.Photo, row.User)
 	}), nil
 }
 

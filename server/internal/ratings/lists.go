@@ -78,13 +78,13 @@ func FindOwnRating(ctx context.Context, queries *db.Queries, actor access.Actor,
 }
 
 // LoadRatingsByID returns those of ratingIDs that exist, hidden ones included. It is for moderators.
-func LoadRatingsByID(ctx context.Context, queries *db.Queries, ratingIDs []uuid.UUID) (map[uuid.UUID]*api.Rating, error) {
+func LoadRatingsByID(ctx context.Context, queries *db.Queries, ratingIDs []uuid.UUID) (map[uuid.UUID]api.Rating, error) {
 	rows, err := queries.ListRatingsByID(ctx, ratingIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list %d ratings: %w", len(ratingIDs), err)
 	}
-	return lo.SliceToMap(rows, func(row db.ListRatingsByIDRow) (uuid.UUID, *api.Rating) {
-		return row.Rating.ID, new(newRating(ctx, row.Rating, row.User))
+	return lo.SliceToMap(rows, func(row db.ListRatingsByIDRow) (uuid.UUID, api.Rating) {
+		return row.Rating.ID, newRating(ctx, row.Rating, row.User)
 	}), nil
 }
 

@@ -5,9 +5,6 @@ VALUES (
     sqlc.arg(width), sqlc.arg(height), sqlc.arg(idempotency_key)::text, sqlc.arg(created_at)
 );
 
--- name: GetPhoto :one
-SELECT * FROM photos WHERE id = sqlc.arg(id);
-
 -- name: GetUploadedPhoto :one
 SELECT sqlc.embed(photos), sqlc.embed(users), coalesce(point_entries.points, 0)::integer AS points_awarded
 FROM photos

@@ -1,0 +1,25 @@
+package users
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"nightpin.app/server/internal/apperror"
+	"nightpin.app/server/internal/db"
+)
+
+// LockUserPair is LockUser for a write that also concerns another user. It locks both in the order
+// of their ids, so that two users who act on each other cannot deadlock.
+func LockUserPair(ctx context.Context, queries *db.Queries, callerID, otherID uuid.UUID) (otherExists bool, err error) {
+	lockedIDs, err := queries.LockUsersInOrder(ctx, []uuid.UUID{callerID, otherID})
+	if err != nil {
+		return false, fmt.Errorf("lock users %s and %s: %w", callerID, otherID, err)
+	}
+	if !slices.Contains(lockedIDs, callerID) {
+		return false, apperror.ErrUnauthenticated
+	}
+	return slices.Contains(lockedIDs, otherID), nil
+}
