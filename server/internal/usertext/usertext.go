@@ -40,11 +40,16 @@ func CleanParagraphs(text string) string {
 
 // CheckNotBlank returns a validation error for field if text has no visible character.
 func CheckNotBlank(field, text string) error {
-	isVisible := func(character rune) bool { return unicode.IsGraphic(character) && !unicode.IsSpace(character) }
 	if !strings.ContainsFunc(text, isVisible) {
 		return apperror.NewInvalidField(field, "This can't be empty.")
 	}
 	return nil
+}
+
+// isVisible also excludes marks, which need a base character, and blank letters such as the Hangul filler.
+func isVisible(character rune) bool {
+	return unicode.IsGraphic(character) &&
+		!unicode.In(character, unicode.White_Space, unicode.Mark, unicode.Other_Default_Ignorable_Code_Point)
 }
 
 // CheckLanguage returns a validation error for field if a whole word of text is a blocked word.
