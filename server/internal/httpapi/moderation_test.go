@@ -1,0 +1,240 @@
+package httpapi_test
+
+import (
+	"fmt"
+	"net/http"
+	"strings"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/apitest"
+	"nightpin.app/server/internal/db/dbtest"
+	"nightpin.app/server/internal/paging"
+)
+
+const decisionReason = "We couldn't verify this."
+
+// postDecision posts to /moderation/{queue}/{targetID}/{verb}, with decisionReason if the verb takes one.
+func postDecision(moderator *apitest.Client, queue string, targetID uuid.UUID, verb string) *apitest.Response {
+	path := fmt.Sprintf("/moderation/%s/%s/%s", queue, targetID, verb)
+	if verb == "reject" || verb == "suspend" {
+		return moderator.Post(path, api.ReasonInput{Reason: decisionReason})
+	}
+	return moderator.Post(path, nil)
+}
+
+func listDecisionActions(t *testing.T, server *apitest.Server) []string {
+	t.Helper()
+	return dbtest.QueryValue[[]string](t, server.Store, `SELECT ARRAY(SELECT action FROM decisions)`)
+}
+
+// countConcurrentStatuses calls send requestCount times at once, and counts the responses by status.
+func countConcurrentStatuses(requestCount int, send func() *apitest.Response) map[int]int {
+	statuses := make([]int, requestCount)
+	var group sync.WaitGroup
+	for index := range statuses {
+		group.Go(func() { statuses[index] = send().Status })
+	}
+	group.Wait()
+	return lo.CountValues(statuses)
+}
+
+// listIDsOfAllPages follows nextCursor from path to the end of the list.
+func listIDsOfAllPages(client *apitest.Client, path string) []uuid.UUID {
+	type idPage struct {
+		Items      []struct{ ID uuid.UUID }
+		NextCursor string
+	}
+	separator := lo.Ternary(strings.Contains(path, "?"), "&", "?")
+	var ids []uuid.UUID
+	for pagePath := path; ; {
+		page := apitest.Decode[idPage](client.Get(pagePath))
+		for _, item := range page.Items {
+			ids = append(ids, item.ID)
+		}
+		if page.NextCursor == "" {
+			return ids
+		}
+		pagePath = path + separator + "cursor=" + page.NextCursor
+	}
+}
+
+func TestConcurrentDecisionsOnOneItemApplyOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, member, clubID := server.SignInAsModerator(), server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	// In this order, reopen and reinstate each find the state that they reverse.
+	steps := []struct {
+		queue, verb string
+		targetID    uuid.UUID
+	}{
+		{"clubs", "approve", server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})},
+		{"clubs", "reject", server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})},
+		{"clubs", "close", clubID},
+		{"clubs", "reopen", clubID},
+		{"claims", "approve", createClaim(member, clubID)},
+		{"claims", "reject", createClaim(server.SignInAsMember(), clubID)},
+		{"users", "suspend", member.UserID},
+		{"users", "reinstate", member.UserID},
+	}
+
+	for _, step := range steps {
+		actual := countConcurrentStatuses(10, func() *apitest.Response { return postDecision(moderator, step.queue, step.targetID, step.verb) })
+		assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, actual, "%s %s", step.verb, step.queue)
+	}
+
+	assert.ElementsMatch(t, []string{
+		"approve_club", "reject_club", "close_club", "reopen_club", "approve_claim", "reject_claim", "suspend_user", "reinstate_user",
+	}, listDecisionActions(t, server))
+}
+
+func TestDecisionRecordsWhoMadeItAndWhen(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})
+	server.Clock.Advance(time.Hour)
+
+	postDecision(moderator, "clubs", clubID, "approve").RequireSuccess()
+
+	assert.Equal(t, moderator.UserID, dbtest.QueryValue[uuid.UUID](t, server.Store, `SELECT moderator_id FROM decisions WHERE target_id = $1`, clubID))
+	assert.WithinDuration(t, server.Clock.Now(), dbtest.QueryValue[time.Time](t, server.Store, `SELECT created_at FROM decisions`), 0)
+}
+
+func TestDecisionOnAMissingItemIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.SignInAsModerator()
+
+	for queue, verb := range map[string]string{"clubs": "approve", "claims": "approve", "users": "suspend"} {
+		assert.Equal(t, http.StatusNotFound, postDecision(moderator, queue, uuid.New(), verb).Status, queue)
+	}
+}
+
+func TestPendingClubCannotBePublishedByClosingOrReopeningIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})
+
+	for _, verb := range []string{"close", "reopen"} {
+		assert.Equal(t, http.StatusConflict, postDecision(moderator, "clubs", clubID, verb).Status, verb)
+	}
+}
+
+func TestCreatorSeesWhyTheirClubWasRejected(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	creator := server.SignInAsMember()
+
+	postDecision(server.SignInAsModerator(), "clubs", submitClub(creator, newClubInput("Lichthof")).ID, "reject").RequireSuccess()
+
+	actual := apitest.Decode[api.SubmittedClubList](creator.Get("/me/clubs")).Items[0]
+	assert.Equal(t, api.ClubStatusRejected, actual.Status)
+	assert.Equal(t, new(decisionReason), actual.RejectionReason)
+}
+
+func TestRejectedClubIsNotAnnounced(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	postDecision(server.SignInAsModerator(), "clubs", submitClub(server.SignInAsMember(), newClubInput("Lichthof")).ID, "reject").RequireSuccess()
+
+	assert.Empty(t, server.Updates.List())
+}
+
+func TestBlankRejectionReasonIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	path := fmt.Sprintf("/moderation/clubs/%s/reject", server.CreateClub(dbtest.Club{Status: api.ClubStatusPending}))
+
+	server.SignInAsModerator().Post(path, api.ReasonInput{Reason: "  "}).RequireInvalidField("reason")
+}
+
+func TestClubQueueHoldsPendingClubsOldestFirst(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateClub(dbtest.Club{})
+	expected := lo.Times(paging.PageSize+1, func(int) uuid.UUID {
+		server.Clock.Advance(time.Minute)
+		return submitClub(server.SignInAsMember(), newClubInput("Lichthof")).ID
+	})
+
+	assert.Equal(t, expected, listIDsOfAllPages(server.SignInAsModerator(), "/moderation/clubs"))
+}
+
+func TestPendingClubNamesItsCreator(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	submitClub(server.SignInAs(dbtest.User{DisplayName: "Mara K."}), newClubInput("Lichthof"))
+
+	queue := apitest.Decode[api.PendingClubList](server.SignInAsModerator().Get("/moderation/clubs")).Items
+
+	assert.Equal(t, "Mara K.", queue[0].Creator.DisplayName)
+}
+
+func TestEachPendingClubComesWithItsOwnDuplicates(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member, existingID := server.SignInAsMember(), server.CreateClub(dbtest.Club{Name: "Tresor", Position: moveNorthOfBerlin(0.03)})
+	submitClub(member, newClubInput("Lichthof"))
+	server.Clock.Advance(time.Minute)
+	submitClub(member, newClubInput("Tresor Club"))
+
+	queue := apitest.Decode[api.PendingClubList](server.SignInAsModerator().Get("/moderation/clubs")).Items
+
+	assert.Empty(t, queue[0].Duplicates)
+	require.Len(t, queue[1].Duplicates, 1)
+	assert.Equal(t, existingID, queue[1].Duplicates[0].ID)
+	assert.InDelta(t, 0.03, *queue[1].Duplicates[0].DistanceKm, 0.001)
+}
+
+func TestSuspensionTakesEffectOnTheNextRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInAsMember()
+
+	postDecision(server.SignInAsModerator(), "users", member.UserID, "suspend").RequireSuccess()
+
+	assert.Equal(t, http.StatusUnauthorized, member.Get("/me").Status)
+}
+
+func TestReinstatementDoesNotRestoreOldSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, member := server.SignInAsModerator(), server.SignInAsMember()
+	postDecision(moderator, "users", member.UserID, "suspend").RequireSuccess()
+
+	postDecision(moderator, "users", member.UserID, "reinstate").RequireSuccess()
+
+	assert.Equal(t, http.StatusUnauthorized, member.Get("/me").Status)
+}
+
+func TestModeratorCannotBeSuspended(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	response := postDecision(server.SignInAsModerator(), "users", server.SignInAsModerator().UserID, "suspend")
+
+	assert.Equal(t, http.StatusForbidden, response.Status)
+}
+
+func TestSuspendedUsersAreListedLatestFirstUntilReinstated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.SignInAsModerator()
+	userIDs := lo.Times(3, func(int) uuid.UUID { return server.SignInAsMember().UserID })
+	for _, userID := range userIDs {
+		server.Clock.Advance(time.Minute)
+		postDecision(moderator, "users", userID, "suspend").RequireSuccess()
+	}
+
+	postDecision(moderator, "users", userIDs[1], "reinstate").RequireSuccess()
+
+	assert.Equal(t, []uuid.UUID{userIDs[2], userIDs[0]}, listIDsOfAllPages(moderator, "/moderation/users"))
+}
