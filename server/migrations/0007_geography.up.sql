@@ -97,8 +97,8 @@ WHERE status = 'approved' AND search_address <> '';
 
 -- Imports
 
--- The name and position that a file gave a club without an OpenStreetMap id. They let the next
--- import of that file recognise the club after a person has renamed or moved it.
+-- The name and position that the last imported file gave a club. They let the next import recognise
+-- the club without an OpenStreetMap id, after a person has renamed or moved it.
 CREATE TABLE club_import_keys (
     club_id uuid PRIMARY KEY REFERENCES clubs ON DELETE CASCADE,
     name    text NOT NULL,

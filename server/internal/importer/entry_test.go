@@ -1,0 +1,121 @@
+package importer
+
+import (
+	"errors"
+	"testing"
+	"unicode/utf8"
+
+	"github.com/stretchr/testify/assert"
+
+	"nightpin.app/server/api"
+)
+
+// readRow reads a club in Berlin with further columns.
+func readRow(t *testing.T, columns, cells string) *entry {
+	t.Helper()
+	return readOnlyEntry(t, "name,lat,lng,"+columns+"\nA,52.51,13.42,"+cells)
+}
+
+func TestGenresAreReadAsPeopleSpellThem(t *testing.T) {
+	t.Parallel()
+	club := readRow(t, "genres", `"Techno, Hip-Hop; R&B | Drum & Bass / techno"`)
+
+	assert.Equal(t, []api.Genre{"techno", "hip_hop", "rnb", "drum_and_bass"}, club.genres)
+}
+
+func TestKnownGenresAreKeptBesideAnUnknownOne(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, []api.Genre{"house"}, readRow(t, "genres", "polka;house").genres)
+}
+
+func TestPriceLevelIsANumberOrCurrencySymbols(t *testing.T) {
+	t.Parallel()
+	for _, cell := range []string{"2", "2.0", "€€", "$$"} {
+		assert.Equal(t, new(2), readRow(t, "price_level", cell).priceLevel, cell)
+	}
+}
+
+func TestInvalidOptionalValueIsNamed(t *testing.T) {
+	t.Parallel()
+	for column, cell := range map[string]string{
+		"genres": "polka", "dress_code": "fancy", "price_level": "5", "country": "Atlantis", "website": "ftp://example.com",
+	} {
+		assert.ErrorContains(t, errors.Join(readRow(t, column, cell).ignoredValues...), `"`+cell+`"`)
+	}
+}
+
+func TestOnlyHTTPWebsitesAreKept(t *testing.T) {
+	t.Parallel()
+	for cell, expected := range map[string]string{
+		"http://example.com":                      "http://example.com",
+		"www.example.com":                         "https://www.example.com",
+		"https://example.com;https://example.org": "https://example.com",
+		"javascript:alert(1)":                     "",
+		"mailto:door@example.com":                 "",
+	} {
+		assert.Equal(t, expected, readRow(t, "website", cell).website, cell)
+	}
+}
+
+func TestOpenStreetMapIDNeedsItsType(t *testing.T) {
+	t.Parallel()
+	for cells, expected := range map[string]string{
+		"Node,12": "node/12", ",way/12": "way/12", ",https://www.openstreetmap.org/way/12": "way/12", ",12": "",
+	} {
+		assert.Equal(t, expected, readRow(t, "osm_type,osm_id", cells).osmID, cells)
+	}
+}
+
+func TestHouseNumberPrecedesTheStreetInNewYork(t *testing.T) {
+	t.Parallel()
+	club := readOnlyEntry(t, "name,lat,lng,addr:street,addr:housenumber\nA,40.72,-73.96,Wythe Avenue,74")
+
+	assert.Equal(t, "74 Wythe Avenue", club.address)
+}
+
+func TestEnglishNameIsUsedWhereTheNameIsEmpty(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "Studio", readOnlyEntry(t, "name,name_en,lat,lng\n,Studio,13.73,100.57").name)
+}
+
+func TestUncertainHoursAreKeptAsWritten(t *testing.T) {
+	t.Parallel()
+	club := readRow(t, "opening_hours", "Sa[1] 23:00-06:00")
+
+	assert.Empty(t, club.hours)
+	assert.Equal(t, "Sa[1] 23:00-06:00", club.hoursNote)
+}
+
+func FuzzTableGivesStorableClubs(f *testing.F) {
+	f.Add("name,lat,lng,address,country,website,hours,genres,price_level,osm_id\nA,1,2,B 1,UK,a.b,Fr 23:00+,R&B,$$,node/1")
+	fuzzFiles(f, tableVariants)
+}
+
+func FuzzJSONGivesStorableClubs(f *testing.F) {
+	fuzzFiles(f, osmExports)
+}
+
+func fuzzFiles(f *testing.F, seeds map[string]string) {
+	for _, content := range seeds {
+		f.Add(content)
+	}
+	f.Fuzz(func(t *testing.T, content string) {
+		records, err := readRecords([]byte(content))
+		if err != nil {
+			return
+		}
+		entries, _ := convertTestRecords(t, records)
+		for _, club := range entries {
+			row := buildRow(mergeEntry(storedClub{}, club))
+
+			text := row.Name + row.Address + row.City + row.Website + row.HoursNote
+			assert.True(t, utf8.ValidString(text), "%q", text)
+			assert.NotContains(t, text, "\x00")
+			assert.Regexp(t, `^.{1,80}$`, row.Name)
+			assert.Regexp(t, `^[A-Z]{2}$`, row.Country)
+			assert.Regexp(t, `^(https?://|$)`, row.Website)
+			assert.InDelta(t, 0, row.Lat, 90)
+			assert.InDelta(t, 0, row.Lng, 180)
+		}
+	})
+}

@@ -1,0 +1,148 @@
+// Package importer loads clubs from OpenStreetMap exports and spreadsheets. docs/importing.md
+// describes the formats and the matching rules.
+package importer
+
+import (
+	"context"
+	"fmt"
+	"reflect"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"nightpin.app/server/api"
+	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/geocoder"
+)
+
+const batchSize = 1000
+
+// ProgressFunc is called after each batch of clubs.
+type ProgressFunc func(completedCount, totalCount int)
+
+// Service holds the dependencies of the package's operations.
+type Service struct {
+	store  *db.Store
+	cities *geocoder.Table
+	now    func() time.Time
+}
+
+// NewService returns a Service.
+func NewService(store *db.Store, cities *geocoder.Table, now func() time.Time) *Service {
+	return &Service{store: store, cities: cities, now: now}
+}
+
+// ImportClubs creates and updates the clubs of a file in one transaction, so that an error changes
+// nothing.
+func (s *Service) ImportClubs(ctx context.Context, content []byte, reportProgress ProgressFunc) (Report, error) {
+	records, err := readRecords(content)
+	if err != nil {
+		return Report{}, err
+	}
+	report := Report{Skipped: map[SkipReason][]string{}}
+	entries := convertRecords(records, s.cities, &report)
+
+	err = s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
+		writer := clubWriter{queries: queries, report: &report, now: s.now()}
+		return writer.writeEntries(ctx, entries, reportProgress)
+	})
+	if err != nil {
+		return Report{}, err
+	}
+	return report, nil
+}
+
+// clubWriter holds the state of an import's transaction.
+type clubWriter struct {
+	queries *db.Queries
+	report  *Report
+	now     time.Time
+}
+
+func (w clubWriter) writeEntries(ctx context.Context, entries []*entry, reportProgress ProgressFunc) error {
+	if err := w.queries.LockImports(ctx); err != nil {
+		return fmt.Errorf("wait for other imports: %w", err)
+	}
+	knownClubs, err := w.queries.ListClubImportKeys(ctx)
+	if err != nil {
+		return fmt.Errorf("list known clubs: %w", err)
+	}
+	matches := matchEntries(entries, knownClubs, w.report)
+
+	// Every club is locked before the first write locks a hotspot, which is the order of other
+	// transactions too.
+	knownIDs := lo.FilterMap(matches, func(match match, _ int) (uuid.UUID, bool) { return match.clubID, !match.isNew })
+	storedClubs, err := w.queries.LockClubsForImport(ctx, knownIDs)
+	if err != nil {
+		return fmt.Errorf("lock %d clubs: %w", len(knownIDs), err)
+	}
+	storedByID := lo.KeyBy(storedClubs, func(club storedClub) uuid.UUID { return club.ID })
+
+	completedCount := 0
+	for batch := range slices.Chunk(matches, batchSize) {
+		if err := w.writeBatch(ctx, batch, storedByID); err != nil {
+			return err
+		}
+		completedCount += len(batch)
+		reportProgress(completedCount, len(matches))
+	}
+	return nil
+}
+
+func (w clubWriter) writeBatch(ctx context.Context, matches []match, storedByID map[uuid.UUID]storedClub) error {
+	inserts, updates := w.planWrites(matches, storedByID)
+	if _, err := w.queries.InsertImportedClubs(ctx, inserts); err != nil {
+		return fmt.Errorf("insert %d clubs: %w", len(inserts), err)
+	}
+	// Close reads every result, and returns the first error.
+	if err := w.queries.UpdateImportedClubs(ctx, updates).Close(); err != nil {
+		return fmt.Errorf("update %d clubs: %w", len(updates), err)
+	}
+	if err := w.queries.SaveClubImportKeys(ctx, buildImportKeys(matches)); err != nil {
+		return fmt.Errorf("save import keys: %w", err)
+	}
+	return nil
+}
+
+// planWrites decides what happens to each match, and adds that to the report.
+func (w clubWriter) planWrites(
+	matches []match, storedByID map[uuid.UUID]storedClub,
+) (inserts []db.InsertImportedClubsParams, updates []db.UpdateImportedClubsParams) {
+	for _, match := range matches {
+		stored := lo.ValueOr(storedByID, match.clubID, storedClub{ID: match.clubID, Status: api.ClubStatusApproved, CreatedAt: w.now})
+		if stored.Status != api.ClubStatusApproved {
+			w.report.addSkipped(match.entry, SkipNotApproved, "it is "+string(stored.Status))
+			continue
+		}
+		if stored.EditedAt != nil {
+			w.report.addSkipped(match.entry, SkipEdited, "")
+			continue
+		}
+		w.report.addValueWarnings(match.entry)
+
+		switch merged := mergeEntry(stored, match.entry); {
+		case !lo.HasKey(storedByID, match.clubID):
+			w.report.CreatedCount++
+			inserts = append(inserts, buildRow(merged))
+		case reflect.DeepEqual(merged, stored):
+			w.report.UnchangedCount++
+		default:
+			w.report.UpdatedCount++
+			updates = append(updates, db.UpdateImportedClubsParams(buildRow(merged)))
+		}
+	}
+	return inserts, updates
+}
+
+func buildImportKeys(matches []match) db.SaveClubImportKeysParams {
+	var keys db.SaveClubImportKeysParams
+	for _, match := range matches {
+		keys.ClubIDs = append(keys.ClubIDs, match.clubID)
+		keys.Names = append(keys.Names, match.name)
+		keys.Lats = append(keys.Lats, match.position.Lat)
+		keys.Lngs = append(keys.Lngs, match.position.Lng)
+	}
+	return keys
+}
