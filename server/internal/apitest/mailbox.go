@@ -3,21 +3,11 @@ package apitest
 import (
 	"context"
 	"testing"
-	"time"
-
-	"github.com/stretchr/testify/require"
 
 	"nightpin.app/server/internal/auth"
 )
 
-const (
-	// WaitTimeout bounds a wait for background work. Only a failing test waits that long.
-	WaitTimeout = 30 * time.Second
-	// PollInterval is the time between two checks during such a wait.
-	PollInterval = 20 * time.Millisecond
-
-	mailboxCapacity = 100
-)
+const mailboxCapacity = 100
 
 // Mailbox is an auth.Mailer that keeps what it is given.
 type Mailbox struct {
@@ -38,6 +28,5 @@ func (m *Mailbox) SendSignInMail(_ context.Context, mail auth.SignInMail) error 
 // WaitForMail returns the next mail.
 func (m *Mailbox) WaitForMail() auth.SignInMail {
 	m.t.Helper()
-	require.Eventually(m.t, func() bool { return len(m.mails) > 0 }, WaitTimeout, PollInterval, "no mail was sent")
-	return <-m.mails
+	return ReceiveValue(m.t, m.mails)
 }

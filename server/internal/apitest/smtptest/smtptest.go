@@ -1,0 +1,108 @@
+// Package smtptest receives mail on a real SMTP listener.
+package smtptest
+
+import (
+	"bytes"
+	"io"
+	"net"
+	"net/url"
+	"testing"
+
+	"github.com/emersion/go-sasl"
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+	gomail "github.com/wneessen/go-mail"
+
+	"nightpin.app/server/internal/apitest"
+)
+
+const (
+	requiredUsername = "nightpin"
+	requiredPassword = "p@ss/word"
+)
+
+// RejectedRecipient is an address that the server refuses, with a reply that quotes it.
+const RejectedRecipient = "rejected@example.com"
+
+const messageCapacity = 100
+
+// Server is an SMTP server on loopback, without TLS.
+type Server struct {
+	Address string
+
+	messages chan []byte
+	t        testing.TB
+}
+
+// NewServer starts a server that runs until the test ends.
+func NewServer(t testing.TB) *Server {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	server := &Server{Address: listener.Addr().String(), messages: make(chan []byte, messageCapacity), t: t}
+
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &session{messages: server.messages}, nil
+	}))
+	smtpServer.AllowInsecureAuth = true
+	go func() { _ = smtpServer.Serve(listener) }()
+	t.Cleanup(func() { _ = smtpServer.Close() })
+	return server
+}
+
+// BuildURL returns the SMTP_URL for a server that is reached at address.
+func BuildURL(address string) string {
+	return (&url.URL{Scheme: "smtp", User: url.UserPassword(requiredUsername, requiredPassword), Host: address}).String()
+}
+
+// WaitForMessage returns the next message.
+func (s *Server) WaitForMessage() *gomail.Msg {
+	s.t.Helper()
+	message, err := gomail.EMLToMsgFromReader(bytes.NewReader(apitest.ReceiveValue(s.t, s.messages)))
+	require.NoError(s.t, err)
+	return message
+}
+
+type session struct {
+	messages        chan<- []byte
+	isAuthenticated bool
+}
+
+func (*session) AuthMechanisms() []string {
+	return []string{sasl.Plain}
+}
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		if s.isAuthenticated = username == requiredUsername && password == requiredPassword; !s.isAuthenticated {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
+
+func (*session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient == RejectedRecipient {
+		return &smtp.SMTPError{Code: 550, Message: "no mailbox for " + recipient}
+	}
+	return nil
+}
+
+func (s *session) Data(reader io.Reader) error {
+	content, err := io.ReadAll(reader)
+	s.messages <- content
+	return err
+}
+
+func (*session) Reset() {}
+
+func (*session) Logout() error {
+	return nil
+}
