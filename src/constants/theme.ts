@@ -11,9 +11,21 @@ export interface ThemeColors {
   onAccent: string;
   /** The accent for text and icons on a surface. */
   accentText: string;
+  /** The accent for stars, bars and rings, which need a contrast of 3 where text needs 4.5. */
+  accentGraphic: string;
   success: string;
   favourite: string;
   danger: string;
+  warning: string;
+  /** The faint fill behind `accentText`. */
+  accentBackground: string;
+  /** Tints the blur of floating controls, so that their text is legible over any photo. */
+  glassTint: string;
+  /** A pressed or selected area, and Android's ripple. */
+  highlight: string;
+  /** Empty stars, tracks and sheet handles. */
+  track: string;
+  backdrop: string;
 }
 
 export type ColorName = keyof ThemeColors;
@@ -31,9 +43,16 @@ export const themeColors: Record<ColorScheme, ThemeColors> = {
     accent: '#D4FF3F',
     onAccent: '#0A0A0F',
     accentText: '#D4FF3F',
+    accentGraphic: '#D4FF3F',
     success: '#4FE3B5',
     favourite: '#FF5C9A',
     danger: '#FF7A66',
+    warning: '#FFC247',
+    accentBackground: '#1A1E12',
+    glassTint: 'rgba(32, 31, 42, 0.82)',
+    highlight: 'rgba(255, 255, 255, 0.1)',
+    track: '#3B3A48',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
   },
   light: {
     background: '#F6F5F2',
@@ -46,9 +65,16 @@ export const themeColors: Record<ColorScheme, ThemeColors> = {
     accent: '#D4FF3F',
     onAccent: '#0A0A0F',
     accentText: '#486000',
+    accentGraphic: '#6E9400',
     success: '#08705A',
     favourite: '#C2185B',
     danger: '#B93420',
+    warning: '#855600',
+    accentBackground: '#F1FBCF',
+    glassTint: 'rgba(255, 255, 255, 0.86)',
+    highlight: 'rgba(0, 0, 0, 0.07)',
+    track: '#CFCDC7',
+    backdrop: 'rgba(10, 10, 15, 0.45)',
   },
 };
 
@@ -58,3 +84,8 @@ export const radii = { sm: 8, md: 12, lg: 16, card: 20, sheet: 30, capsule: 999 
 
 export const SCREEN_MARGIN = spacing.lg;
 export const MIN_TOUCH_TARGET = 44;
+
+export const shadows = {
+  floating: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  marker: '0 2px 5px rgba(0, 0, 0, 0.35)',
+} as const;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Api } from '@/lib/api';
+import type { UploadFile } from '@/lib/api/form';
 import type { Coordinates } from '@/lib/api/schema';
 
 import type { MapService } from './mapTypes';
@@ -81,9 +82,6 @@ export interface ImagePickerService {
   /** Returns the image that was picked while Android had destroyed the activity. */
   getPendingImageUri(): Promise<string | null>;
 }
-
-/** A multipart file part: React Native takes a file reference, a browser takes a Blob. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
 
 export interface FileStorage {
   getFileSize(uri: string): Promise<number>;

@@ -1,3 +1,5 @@
+import { getLocales } from 'expo-localization';
+
 import { createPersistedStore } from './createPersistedStore';
 
 export type ThemePreference = 'dark' | 'light' | 'system';
@@ -11,5 +13,5 @@ interface Settings {
 /** Settings of this device. They apply to guests too and survive a sign-out. */
 export const useSettingsStore = createPersistedStore<Settings>('settings', {
   theme: 'dark',
-  distanceUnit: 'km',
+  distanceUnit: getLocales()[0].measurementSystem === 'us' ? 'mi' : 'km',
 });

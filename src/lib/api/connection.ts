@@ -1,0 +1,30 @@
+/** `sessionRejected` is a 401 for the current token. */
+type ConnectionEvent = 'unreachable' | 'sessionRejected';
+
+export type Connection = ReturnType<typeof createConnection>;
+
+/** The state that every request shares: the server's address, the token and who is listening. */
+export function createConnection(baseUrl: string) {
+  let sessionToken: string | null = null;
+  const listeners: Record<ConnectionEvent, Set<() => void>> = {
+    unreachable: new Set(),
+    sessionRejected: new Set(),
+  };
+
+  return {
+    baseUrl,
+    setToken(token: string | null): void {
+      sessionToken = token;
+    },
+    getAuthHeaders(): Record<string, string> {
+      return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+    },
+    subscribe(event: ConnectionEvent, listener: () => void): () => void {
+      listeners[event].add(listener);
+      return () => listeners[event].delete(listener);
+    },
+    emit(event: ConnectionEvent): void {
+      listeners[event].forEach((listener) => listener());
+    },
+  };
+}

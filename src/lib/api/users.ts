@@ -1,0 +1,15 @@
+import { createForm, type UploadFile } from './form';
+import type { HttpClient } from './httpClient';
+import type { UserInput } from './schema';
+
+export function createUsersApi({ request, upload }: HttpClient) {
+  return {
+    getUser: () => request('get', '/me'),
+    updateUser: (body: UserInput) => request('patch', '/me', { body }),
+    deleteUser: () => request('delete', '/me'),
+    savePicture: (file: UploadFile) => upload('put', '/me/picture', createForm({ file })),
+    deletePicture: () => request('delete', '/me/picture'),
+    getActivity: () => request('get', '/me/activity'),
+    exportUserData: () => request('get', '/me/export'),
+  };
+}

@@ -1,0 +1,70 @@
+import type { EventKind, EventPeriod } from '@/lib/api/schema';
+import type { QueryOf } from '@/lib/api/types';
+
+// Keys run from general to specific, so that a write invalidates by prefix. They share one module
+// because most writes affect several resources.
+
+export const clubKeys = {
+  all: ['clubs'],
+  lists: ['clubs', 'list'],
+  nearbyLists: ['clubs', 'list', 'nearby'],
+  recommendedLists: ['clubs', 'list', 'recommended'],
+  pinLists: ['clubs', 'pins'],
+  details: ['clubs', 'detail'],
+  nearby: (query: QueryOf<'listNearbyClubs'>) => ['clubs', 'list', 'nearby', query],
+  search: (query: QueryOf<'searchClubs'>) => ['clubs', 'list', 'search', query],
+  recommended: (query: QueryOf<'listRecommendedClubs'>) => ['clubs', 'list', 'recommended', query],
+  duplicates: (query: QueryOf<'listDuplicateClubs'>) => ['clubs', 'list', 'duplicates', query],
+  favourites: ['clubs', 'list', 'favourites'],
+  follows: ['clubs', 'list', 'follows'],
+  managed: ['clubs', 'list', 'managed'],
+  submitted: ['clubs', 'list', 'submitted'],
+  pins: (query: QueryOf<'listClubPins'>) => ['clubs', 'pins', query],
+  detail: (clubId: string) => ['clubs', 'detail', clubId],
+};
+
+export const ratingKeys = {
+  all: ['ratings'],
+  own: ['ratings', 'own'],
+  ofClub: (clubId: string) => ['ratings', 'club', clubId],
+};
+
+export const photoKeys = {
+  all: ['photos'],
+  own: ['photos', 'own'],
+  ofClub: (clubId: string) => ['photos', 'club', clubId],
+};
+
+export const eventKeys = {
+  all: ['events'],
+  feeds: ['events', 'feed'],
+  feed: (kind: EventKind | undefined) => ['events', 'feed', kind ?? 'all'],
+  ofClub: (clubId: string) => ['events', 'club', clubId],
+  ofClubIn: (clubId: string, period: EventPeriod) => ['events', 'club', clubId, period],
+};
+
+export const userKeys = {
+  all: ['user'],
+  profile: ['user', 'profile'],
+  activity: ['user', 'activity'],
+  pointEntries: ['user', 'pointEntries'],
+  claims: ['user', 'claims'],
+  blocks: ['user', 'blocks'],
+};
+
+export const pointKeys = {
+  rules: ['pointRules'],
+};
+
+export const geoKeys = {
+  hotspots: ['geo', 'hotspots'],
+  cities: (text: string) => ['geo', 'cities', text],
+  addresses: (query: QueryOf<'searchAddresses'>) => ['geo', 'addresses', query],
+};
+
+export const moderationKeys = {
+  all: ['moderation'],
+  counts: ['moderation', 'counts'],
+  queue: (name: 'clubs' | 'claims' | 'reports' | 'users') => ['moderation', 'queue', name],
+  managers: (clubId: string) => ['moderation', 'managers', clubId],
+};

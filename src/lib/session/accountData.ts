@@ -1,0 +1,31 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Services } from '@/lib/services/types';
+import { createPersistedStore, resetPersistedStores } from '@/lib/stores/createPersistedStore';
+
+/** Whose data the query cache, the account stores and the photo drafts hold. */
+const ownerStore = createPersistedStore<{ userId: string | null }>(
+  'accountOwner',
+  { userId: null },
+  'account',
+);
+
+/** Hands the device's data to `userId`, or to a guest, erasing what another account left. */
+export async function setDataOwner(
+  userId: string | null,
+  queryClient: QueryClient,
+  { files }: Pick<Services, 'files'>,
+): Promise<void> {
+  const previousUserId = ownerStore.getState().userId;
+  if (previousUserId !== null && previousUserId !== userId) {
+    queryClient.getMutationCache().clear();
+    // `reset` also empties the queries that mounted screens observe, which `clear` would not.
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .forEach((query) => query.reset());
+    resetPersistedStores('account');
+    await files.deleteAllDraftFiles();
+  }
+  ownerStore.setState({ userId });
+}

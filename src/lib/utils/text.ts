@@ -1,0 +1,40 @@
+const numberFormat = new Intl.NumberFormat('en');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Counts Unicode code points, as the server does. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Joins the parts that are present, as in "350 m · Techno". */
+export function joinDetails(
+  parts: (string | false | null | undefined)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+/** Returns the first character of each of the first two words, ignoring ASCII punctuation. */
+export function getInitials(name: string): string {
+  const words = name
+    .replace(/['’]/g, '')
+    .split(/[\s!-/:-@[-`{-~„“”«»–]+/)
+    .filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+/** Returns the same option for the same `seed` every time. */
+export function pickBySeed<Options extends readonly unknown[]>(
+  options: Options,
+  seed: string,
+): Options[number] {
+  const hash = [...seed].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
+  return options[hash % options.length];
+}
