@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
+import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ClubSummary } from '@/lib/api/schema';
+import { useNow } from '@/lib/hooks/useNow';
+import { describeAverage, formatGenres } from '@/lib/utils/clubText';
+import { getOpenStatus } from '@/lib/utils/openStatus';
+import { formatNumber, joinDetails } from '@/lib/utils/text';
+
+import { AverageRating } from './AverageRating';
+import { ClubCover } from './ClubCover';
+import { OpenStatus } from './OpenStatus';
+
+const COVER_SIZE = 64;
+
+interface ClubRowProps {
+  club: ClubSummary;
+  /** Starts the second line: a distance, or by default the city. */
+  locationLabel?: string;
+  /** Follows the open status, such as a walking time. */
+  note?: string;
+  /** A control of its own beside the row, such as Navigate. */
+  accessory?: ReactNode;
+  /** Defaults to opening Club detail. */
+  onPress?: () => void;
+}
+
+export function ClubRow({ club, locationLabel, note, accessory, onPress }: ClubRowProps) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { t } = useTranslation('clubs');
+  const details = joinDetails([
+    locationLabel ?? club.city,
+    formatGenres(club.genres) || club.address,
+  ]);
+  const spokenParts = [
+    club.name,
+    details,
+    getOpenStatus(club, useNow()).label,
+    note,
+    describeAverage(club.averageRating),
+    t('favouriteCount', { count: club.favCount }),
+    club.hasPromotion && t('hasPromotion'),
+  ];
+
+  return (
+    <View style={styles.container}>
+      <PressableSurface
+        shape="row"
+        accessibilityLabel={joinDetails(spokenParts, ', ')}
+        onPress={onPress ?? (() => navigation.navigate('ClubDetail', { clubId: club.id }))}
+        style={[styles.row, styles.fill]}
+      >
+        <View>
+          <ClubCover club={club} height={COVER_SIZE} style={styles.cover} />
+          {club.hasPromotion && (
+            <View style={[styles.promotion, { backgroundColor: colors.accent }]}>
+              <Icon icon={TicketIcon} size={12} color="onAccent" />
+            </View>
+          )}
+        </View>
+        <View style={styles.fill}>
+          <View style={styles.line}>
+            <Text variant="name" numberOfLines={1} style={styles.fill}>
+              {club.name}
+            </Text>
+            <AverageRating value={club.averageRating} />
+          </View>
+          <View style={styles.line}>
+            <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.fill}>
+              {details}
+            </Text>
+            <View style={styles.favourites}>
+              <Icon icon={HeartIcon} size={13} color={club.favCount > 0 ? 'favourite' : 'track'} />
+              <Text variant="detail" color="textMuted">
+                {formatNumber(club.favCount)}
+              </Text>
+            </View>
+          </View>
+          <Text variant="detail" color="textMuted" numberOfLines={1}>
+            <OpenStatus club={club} />
+            {note !== undefined && ` · ${note}`}
+          </Text>
+        </View>
+      </PressableSurface>
+      {accessory}
+    </View>
+  );
+}
+
+export function ClubRowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+  return Array.from({ length: rowCount }, (_, index) => (
+    <View key={index} style={styles.row}>
+      <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={radii.lg} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="55%" height={16} />
+        <Skeleton width="80%" height={11} />
+        <Skeleton width="40%" height={11} />
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  fill: { flex: 1 },
+  cover: { width: COVER_SIZE, borderRadius: radii.lg },
+  promotion: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    padding: spacing.xs,
+    borderRadius: radii.capsule,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 1 },
+  favourites: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  skeletonLines: { flex: 1, gap: spacing.sm },
+});

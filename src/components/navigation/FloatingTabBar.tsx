@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/layout/useBottomClearance';
+import { FloatingBackground } from '@/components/ui/FloatingBackground';
+import { springs } from '@/constants/motion';
+import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { TabButton } from './TabButton';
+import type { TabItem } from './tabItems';
+
+/** The iOS tab bar: a glass capsule whose highlight springs to the selected tab. */
+export function FloatingTabBar({ items }: { items: TabItem[] }) {
+  const bottom = useTabBarOffset();
+  const [framesByIndex, setFramesByIndex] = useState<Record<number, LayoutRectangle>>({});
+  const selectedFrame = framesByIndex[items.findIndex((item) => item.isSelected)];
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom }]}>
+      <FloatingBackground />
+      {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
+      {items.map((item, index) => (
+        <TabButton
+          key={item.label}
+          item={item}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setFramesByIndex((frames) => ({ ...frames, [index]: layout }))
+          }
+        />
+      ))}
+    </View>
+  );
+}
+
+function Highlight({ x, width }: { x: number; width: number }) {
+  const { colors } = useTheme();
+  const frameStyle = useAnimatedStyle(() => ({
+    width: withSpring(width, springs.movement),
+    transform: [{ translateX: withSpring(x, springs.movement) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.highlight, { backgroundColor: colors.highlight }, frameStyle]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.capsule,
+    boxShadow: shadows.floating,
+  },
+  highlight: {
+    position: 'absolute',
+    left: 0,
+    top: spacing.xs,
+    bottom: spacing.xs,
+    borderRadius: radii.capsule,
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Text } from './Text';
+
+interface FieldProps {
+  label?: string;
+  /** The current value in words, opposite the label. */
+  valueLabel?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** Puts a label above any input, and its hint or error below. */
+export function Field({ label, valueLabel, hint, error, children }: FieldProps) {
+  const message = error ?? hint;
+
+  return (
+    <View style={styles.field}>
+      {label !== undefined && (
+        <View style={styles.labels}>
+          <Text variant="overline" color="textMuted" style={styles.label}>
+            {label}
+          </Text>
+          {valueLabel !== undefined && <Text variant="bodyStrong">{valueLabel}</Text>}
+        </View>
+      )}
+      {children}
+      {message !== undefined && (
+        <Text
+          variant="detail"
+          color={error ? 'danger' : 'textMuted'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});

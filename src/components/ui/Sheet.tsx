@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { springs } from '@/constants/motion';
+import { SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { IconButton } from './IconButton';
+import { SheetBackground, SheetHandle } from './SheetChrome';
+import { Text } from './Text';
+
+const MAX_HEIGHT_FRACTION = 0.85;
+
+interface SheetProps {
+  title: string;
+  /** Stop rendering the sheet in response; it then slides out. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal sheet as high as its content, which is open while it is rendered. Its children render in
+ * a portal outside the screen, so they get the screen's values through props.
+ */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const closeOnBack = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBack);
+    return () => subscription.remove();
+  }, []);
+
+  // The library also reports the end of the slide-out, when the parent may show another sheet.
+  function handleDismiss() {
+    if (sheetRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={springs.sheet}
+      maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          accessibilityLabel={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon={XMarkIcon}
+              accessibilityLabel={t('actions.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('actions.dismiss')}
+      accessibilityHint={t('actions.close')}
+      style={[style, { backgroundColor: colors.backdrop }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import StarIcon from 'react-native-heroicons/solid/StarIcon';
+import StarRating, { StarRatingDisplay, type StarIconProps } from 'react-native-star-rating-widget';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { playHaptic } from '@/lib/utils/haptics';
+
+const MAX_STARS = 5;
+
+function StarGlyph({ size, color }: StarIconProps) {
+  return <StarIcon size={size} color={color} />;
+}
+
+function useStarAppearance() {
+  const { colors } = useTheme();
+  return { color: colors.accentGraphic, emptyColor: colors.track, StarIconComponent: StarGlyph };
+}
+
+interface StarsProps {
+  /** Rounded to whole stars. */
+  value: number;
+  size?: number;
+}
+
+export function Stars({ value, size = 16 }: StarsProps) {
+  const { t } = useTranslation();
+  const appearance = useStarAppearance();
+
+  return (
+    <View accessible role="img" accessibilityLabel={t('stars', { count: value })}>
+      <View aria-hidden>
+        <StarRatingDisplay
+          rating={Math.round(value)}
+          starSize={size}
+          starStyle={styles.displayStar}
+          {...appearance}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface StarInputProps {
+  /** 0 until the user has chosen. */
+  value: number;
+  accessibilityLabel: string;
+  size?: number;
+  onChange: (stars: number) => void;
+}
+
+export function StarInput({ value, accessibilityLabel, size = 44, onChange }: StarInputProps) {
+  const { t } = useTranslation();
+  const appearance = useStarAppearance();
+
+  // A swipe past either end reports a value outside the scale.
+  function selectStars(requestedStars: number) {
+    const stars = Math.min(Math.max(requestedStars, 1), MAX_STARS);
+    if (stars !== value) {
+      playHaptic('selection');
+      onChange(stars);
+    }
+  }
+
+  // The widget's own accessibility actions stage a value without applying it, so they are replaced.
+  return (
+    <View
+      accessible
+      role="slider"
+      accessibilityLabel={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={MAX_STARS}
+      aria-valuenow={value}
+      aria-valuetext={t('stars', { count: value })}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        selectStars(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+    >
+      <View aria-hidden>
+        <StarRating
+          rating={value}
+          step="full"
+          starSize={size}
+          starStyle={styles.inputStar}
+          onChange={selectStars}
+          {...appearance}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  displayStar: { marginHorizontal: 0.5 },
+  inputStar: { marginHorizontal: 3 },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
+import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
+import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
+import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ToastKind } from '@/lib/utils/toast';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+const TOAST_ICONS: Record<ToastKind, IconComponent> = {
+  success: CheckCircleIcon,
+  error: ExclamationCircleIcon,
+  offline: SignalSlashIcon,
+  points: BoltIcon,
+};
+
+// The library keeps the last toast mounted off screen, where a screen reader would still find it.
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  return isVisible ? <ToastMessage kind={type as ToastKind} message={text1} /> : null;
+}
+
+const toastConfig: ToastConfig = Object.fromEntries(
+  Object.keys(TOAST_ICONS).map((kind) => [kind, renderToast]),
+);
+
+/** Draws what `showToast` is given. A native `Modal` needs a host of its own. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
+  const { colors } = useTheme();
+  const backgroundColor = kind === 'points' ? colors.accent : colors.text;
+  const contentColor = kind === 'points' ? 'onAccent' : 'background';
+
+  return (
+    <View accessible role="alert" style={[styles.toast, { backgroundColor }]}>
+      <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
+      <Text variant="bodyStrong" color={contentColor} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card + 2,
+    boxShadow: shadows.floating,
+  },
+  message: { flexShrink: 1 },
+});

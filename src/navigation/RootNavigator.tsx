@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { AppEffects } from './AppEffects';
+import { renderAuthScreens } from './groups/authScreens';
+import { renderCatalogueScreens } from './groups/catalogueScreens';
+import { renderClubScreens } from './groups/clubScreens';
+import { renderProfileScreens } from './groups/profileScreens';
+import { linking } from './linking';
+import { Stack } from './Stack';
+import { Tabs } from './Tabs';
+
+export function RootNavigator() {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {renderClubScreens()}
+          {renderAuthScreens()}
+          {renderProfileScreens()}
+          {renderCatalogueScreens()}
+        </Stack.Navigator>
+        <AppEffects />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

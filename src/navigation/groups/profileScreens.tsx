@@ -1,0 +1,7 @@
+export type ProfileRoutes = {
+  Settings: undefined;
+};
+
+export function renderProfileScreens() {
+  return null;
+}
