@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestApp, pressControl } from '@dev/testing/testApp';
+
+test('the app opens on the Map tab', async () => {
+  await createTestApp().launch();
+
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('pressing a tab selects it', async () => {
+  await createTestApp().launch();
+
+  await pressControl('Search', 'tab');
+
+  expect(await screen.findByRole('tab', { name: 'Search', selected: true })).toBeOnTheScreen();
+});
+
+test('a cold-start link selects its tab', async () => {
+  await createTestApp().launch('feed');
+
+  expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+});
