@@ -17,8 +17,11 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"nightpin.app/server/dev/seed"
 	"nightpin.app/server/internal/app"
 )
+
+const seedDirectory = "../dev/seed"
 
 const startMessage = `
 Nightpin is running on the database %s.
@@ -90,6 +93,11 @@ func runServer(ctx context.Context, options options) error {
 		return err
 	}
 	defer closeDependencies()
+	if options.shouldSeed {
+		if err := seed.Load(ctx, dependencies, seedDirectory); err != nil {
+			return fmt.Errorf("load demo data: %w", err)
+		}
+	}
 
 	application, err := app.New(dependencies)
 	if err != nil {
