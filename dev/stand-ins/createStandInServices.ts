@@ -36,6 +36,6 @@ export function createStandInServices({ apiUrl, isMapAvailable }: StandInOptions
     imagePicker,
     files,
     reminders,
-    crashReporter: { reportError: (error) => console.error(error) },
+    crashReporter: { reportError: (error) => window.reportError(error) },
   };
 }

@@ -17,7 +17,7 @@ import { getVisibleRegion, getWorldSize, zoomViewport, type Viewport } from './m
 import { getEventPoint, useMapGestures } from './useMapGestures';
 import { useViewport } from './useViewport';
 
-const PATTERN_SIZE = 1024;
+const PATTERN_SIZE = 720;
 const SETTLE_DELAY_MS = 100;
 const DOUBLE_CLICK_ZOOM_DURATION_MS = 250;
 
