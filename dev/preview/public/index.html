@@ -44,5 +44,8 @@
   </head>
   <body>
     <div id="root"></div>
+    <!-- The load event waits for these, so a screenshot never shows a half-loaded map. -->
+    <img src="/map-dark.png" alt="" hidden />
+    <img src="/map-light.png" alt="" hidden />
   </body>
 </html>
