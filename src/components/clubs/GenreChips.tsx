@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { genreValues, type Genre } from '@/lib/api/schema';
+import { showToast } from '@/lib/utils/toast';
+
+interface GenreChipsProps {
+  value: Genre[];
+  maxCount: number;
+  onChange: (genres: Genre[]) => void;
+}
+
+/** Selects up to `maxCount` genres. Put it in a `Field`. */
+export function GenreChips({ value, maxCount, onChange }: GenreChipsProps) {
+  const { t } = useTranslation(['clubs', 'ratings']);
+
+  function toggleGenre(genre: Genre) {
+    if (value.includes(genre)) {
+      onChange(value.filter((other) => other !== genre));
+    } else if (value.length < maxCount) {
+      onChange([...value, genre]);
+    } else {
+      showToast('error', t('ratings:genreLimit', { count: maxCount }));
+    }
+  }
+
+  return (
+    <ChipGroup>
+      {genreValues.map((genre) => (
+        <Chip
+          key={genre}
+          label={t(`genres.${genre}`)}
+          isSelected={value.includes(genre)}
+          onPress={() => toggleGenre(genre)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,72 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import type { PublicUser } from '@/lib/api/schema';
+import { clubKeys, eventKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { removePagedItems } from '@/lib/query/pagedCache';
+import { showToast } from '@/lib/utils/toast';
+
+import { useConfirm } from './useConfirm';
+import { usePagedQuery } from './usePagedQuery';
+import { checkOnline, useWrite } from './useWrite';
+
+/** The queries that can hold a user's ratings or photos, the clubs' covers included. */
+const KEYS_AFFECTED_BY_BLOCK = [
+  userKeys.blocks,
+  ratingKeys.all,
+  photoKeys.all,
+  clubKeys.details,
+  clubKeys.lists,
+  eventKeys.feeds,
+];
+
+export function useBlockedUsers() {
+  const { api } = useServices();
+  const { isSignedIn } = useSession();
+
+  return usePagedQuery({
+    queryKey: userKeys.blocks,
+    fetchPage: (cursor) => api.blocks.listBlocks(cursor),
+    enabled: isSignedIn,
+  });
+}
+
+/** Returns a function that asks first, and then blocks the user. */
+export function useBlockUser(): (user: PublicUser) => Promise<void> {
+  const { api } = useServices();
+  const confirm = useConfirm();
+  const { t } = useTranslation('reports');
+  const { mutate } = useWrite({
+    write: (user: PublicUser) => api.blocks.addBlock(user.id),
+    invalidates: KEYS_AFFECTED_BY_BLOCK,
+    onSuccess: (_result, user) => showToast('success', t('block.done', { name: user.displayName })),
+  });
+
+  return async (user) => {
+    const question = {
+      title: t('block.title', { name: user.displayName }),
+      message: t('block.message'),
+      confirmLabel: t('block.confirm'),
+    };
+    if (checkOnline() && (await confirm(question))) {
+      mutate(user);
+    }
+  };
+}
+
+export function useUnblockUser() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation('reports');
+
+  return useWrite({
+    write: (user: PublicUser) => api.blocks.removeBlock(user.id),
+    invalidates: KEYS_AFFECTED_BY_BLOCK,
+    onSuccess: (_result, user) => {
+      removePagedItems<PublicUser>(queryClient, userKeys.blocks, ({ id }) => id === user.id);
+      showToast('success', t('block.undone', { name: user.displayName }));
+    },
+  });
+}

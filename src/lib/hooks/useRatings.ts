@@ -1,0 +1,98 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import type { Club, Rating, RatingInput } from '@/lib/api/schema';
+import { clubKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { removePagedItems } from '@/lib/query/pagedCache';
+import { showPointsToast, showToast } from '@/lib/utils/toast';
+
+import { useConfirm } from './useConfirm';
+import { useCurrentUser } from './useCurrentUser';
+import { usePagedQuery } from './usePagedQuery';
+import { checkOnline, useWrite } from './useWrite';
+
+/** A rating changes the club's average wherever it is shown, and the author's points. */
+const KEYS_AFFECTED_BY_RATING = [clubKeys.all, ratingKeys.all, userKeys.all];
+
+export function useClubRatings(clubId: string) {
+  const { api } = useServices();
+
+  return usePagedQuery({
+    queryKey: ratingKeys.ofClub(clubId),
+    fetchPage: (cursor) => api.ratings.listClubRatings(clubId, cursor),
+    // A closed screen hears no live updates, and the list must agree with the club's count.
+    staleTime: 0,
+  });
+}
+
+export function useOwnRatings() {
+  const { api } = useServices();
+  const { isSignedIn } = useSession();
+
+  return usePagedQuery({
+    queryKey: ratingKeys.own,
+    fetchPage: (cursor) => api.ratings.listOwnRatings(cursor),
+    enabled: isSignedIn,
+  });
+}
+
+export function useSaveRating(clubId: string) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation('ratings');
+
+  return useWrite({
+    write: (input: RatingInput) => api.ratings.saveRating(clubId, input),
+    invalidates: KEYS_AFFECTED_BY_RATING,
+    onSuccess: ({ pointsAwarded, ...rating }) => {
+      setOwnRating(queryClient, clubId, rating);
+      if (pointsAwarded > 0) {
+        showPointsToast(pointsAwarded);
+      } else {
+        showToast('success', t('form.saved'));
+      }
+    },
+  });
+}
+
+/** `deleteRating` asks first, and calls `onDeleted` once the user's rating of `club` is gone. */
+export function useDeleteRating() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const confirm = useConfirm();
+  const { t } = useTranslation(['ratings', 'common']);
+  const { mutate, isPending } = useWrite({
+    write: (clubId: string) => api.ratings.deleteRating(clubId),
+    invalidates: KEYS_AFFECTED_BY_RATING,
+    onSuccess: (_result, clubId) => {
+      setOwnRating(queryClient, clubId, undefined);
+      removePagedItems<Rating>(
+        queryClient,
+        ratingKeys.all,
+        (rating) => rating.clubId === clubId && rating.author.id === user?.id,
+      );
+      showToast('success', t('delete.done'));
+    },
+  });
+
+  async function deleteRating(club: Pick<Club, 'id' | 'name'>, onDeleted?: () => void) {
+    const question = {
+      title: t('delete.title'),
+      message: t('delete.message', { name: club.name }),
+      confirmLabel: t('common:actions.delete'),
+    };
+    if (checkOnline() && (await confirm(question))) {
+      mutate(club.id, { onSuccess: () => onDeleted?.() });
+    }
+  }
+
+  return { deleteRating, isPending };
+}
+
+/** Rate can reopen before the club has been refetched. */
+function setOwnRating(queryClient: QueryClient, clubId: string, ownRating: Rating | undefined) {
+  queryClient.setQueryData<Club>(clubKeys.detail(clubId), (club) => club && { ...club, ownRating });
+}
