@@ -1,0 +1,69 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { User } from '@/lib/api/schema';
+import { usePendingActionStore } from '@/lib/stores/pendingActionStore';
+import type { AuthRoutes } from '@/navigation/groups/authScreens';
+
+import { useCurrentUser } from './useCurrentUser';
+import { useMemberActions } from './useMemberActions';
+
+const AUTH_ROUTE_NAMES: string[] = [
+  'SignIn',
+  'SignInCode',
+  'SignInLink',
+  'PasswordSignIn',
+  'SetPassword',
+  'DisplayName',
+] satisfies (keyof AuthRoutes)[];
+
+/**
+ * Returns a function that removes every sign-in screen from the stack. It then asks for a display
+ * name if `user` has none, and otherwise resumes the guest's action.
+ */
+export function useFinishSignIn(): (user: User) => void {
+  const navigation = useNavigation();
+  const { resumePendingAction } = useMemberActions();
+
+  return ({ needsDisplayName }) => {
+    Keyboard.dismiss();
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter((route) => !AUTH_ROUTE_NAMES.includes(route.name));
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    if (needsDisplayName) {
+      navigation.navigate('DisplayName');
+    } else {
+      resumePendingAction();
+    }
+  };
+}
+
+/** Drops the guest's action when the user closes the calling screen. */
+export function useDropPendingActionOnClose(): void {
+  const navigation = useNavigation();
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        // A reset comes from `useFinishSignIn`, which still needs the action.
+        if (data.action.type !== 'RESET') {
+          usePendingActionStore.setState({ pending: null });
+        }
+      }),
+    [navigation],
+  );
+}
+
+/** Asks again, at each launch, a member who has not chosen a display name. Mount it once. */
+export function useDisplayNamePrompt(): void {
+  const navigation = useNavigation();
+  const needsDisplayName = useCurrentUser()?.needsDisplayName;
+
+  useEffect(() => {
+    if (needsDisplayName) {
+      navigation.navigate('DisplayName');
+    }
+  }, [navigation, needsDisplayName]);
+}
