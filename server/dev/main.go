@@ -94,8 +94,9 @@ func runServer(ctx context.Context, options options) error {
 	}
 	defer closeDependencies()
 	if options.shouldSeed {
+		fmt.Println("Loading the demo data.")
 		if err := seed.Load(ctx, dependencies, seedDirectory); err != nil {
-			return fmt.Errorf("load demo data: %w", err)
+			return err
 		}
 	}
 

@@ -47,7 +47,8 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	t.Helper()
 	cities, err := geocoder.Load()
 	require.NoError(t, err)
-	bucket, err := media.OpenBucket(t.Context(), "file://"+t.TempDir())
+	bucketURL := "file://" + t.TempDir()
+	bucket, err := media.OpenBucket(t.Context(), bucketURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = bucket.Close() })
 
@@ -55,7 +56,7 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 	redisServer := redistest.NewServer(t)
 	dependencies := app.Dependencies{
 		Config: config.Config{
-			RedisURL: redisServer.URL, RedisNamespace: redisServer.Namespace,
+			RedisURL: redisServer.URL, RedisNamespace: redisServer.Namespace, MediaBucketURL: bucketURL,
 			JWTSecret: "a-test-secret-of-at-least-32-bytes", SupportEmail: SupportEmail, RequestsPerMinute: 1_000_000,
 		},
 		Redis:     redisServer.Client,

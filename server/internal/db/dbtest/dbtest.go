@@ -31,6 +31,17 @@ func NewStore(t testing.TB) *db.Store {
 // socket, and returns the clone's URL. The database is dropped if the test passes.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return cloneTemplate(t, migrator{})
+}
+
+// CreateEmptyDatabase is like CreateDatabase, without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return cloneTemplate(t, pgtestdb.NoopMigrator{})
+}
+
+func cloneTemplate(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
 	server, err := pgconn.ParseConfig(os.Getenv("DATABASE_URL"))
 	require.NoError(t, err, "parse DATABASE_URL")
 
@@ -46,7 +57,7 @@ func CreateDatabase(t testing.TB) string {
 		// pgtestdb's own role would fail peer authentication.
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: url.QueryEscape(server.Password)},
 		ForceTerminateConnections: true,
-	}, migrator{}).URL() + "&pool_max_conns=4"
+	}, templateMigrator).URL() + "&pool_max_conns=4"
 }
 
 type migrator struct{}
