@@ -11,6 +11,9 @@ const (
 	minTypoLength = 4
 	// maxTypoLength bounds the number of variants, each of which is an index lookup.
 	maxTypoLength = 40
+	// A common prefix such as "club" fills the list from within regionRadiusKm, which spares
+	// sorting its matches in the rest of the world.
+	regionRadiusKm = 500
 )
 
 // alphabets hold the characters that a typo may have replaced or dropped.
@@ -27,6 +30,8 @@ type matchTier struct {
 	Prefixes []string `json:"prefixes,omitempty"`
 	// Patterns are LIKE patterns that must all match the name, with a space before it.
 	Patterns []string `json:"patterns,omitempty"`
+	// RadiusKm limits the tier to the clubs around the centre, unless it is 0.
+	RadiusKm float64 `json:"radiusKm,omitempty"`
 	// IsFallback skips the tier when an earlier one has matched.
 	IsFallback bool `json:"isFallback"`
 }
@@ -44,7 +49,9 @@ func buildMatchTiers(text string) []matchTier {
 	wordPatterns := lo.Map(words, func(word string, _ int) string { return "% " + word + "%" })
 	return []matchTier{
 		{Prefixes: []string{"^" + text + "$"}},
+		{Prefixes: []string{"^" + text}, RadiusKm: regionRadiusKm},
 		{Prefixes: []string{"^" + text}},
+		{Prefixes: []string{longestWord}, Patterns: wordPatterns, RadiusKm: regionRadiusKm},
 		{Prefixes: []string{longestWord}, Patterns: wordPatterns},
 		{Prefixes: listTypoVariants(text), IsFallback: true},
 	}

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"math"
 
 	"github.com/samber/lo"
 
@@ -64,8 +65,13 @@ func (s *Service) ListPins(ctx context.Context, actor access.Actor, query AreaQu
 	}
 	return api.ClubPinList{Items: lo.Map(rows, func(row db.ListNearestClubPinsRow, _ int) api.ClubPin {
 		return api.ClubPin{
-			ID: row.ID, Name: row.Name, Lat: row.Lat, Lng: row.Lng, HasPromotion: row.HasPromotion,
-			AverageRating: clubs.ConvertAverage(lo.EmptyableToPtr(row.AverageTenths)),
+			ID: row.ID, Name: row.Name, Lat: roundPinCoordinate(row.Lat), Lng: roundPinCoordinate(row.Lng),
+			AverageRating: clubs.ConvertAverage(lo.EmptyableToPtr(row.AverageTenths)), HasPromotion: row.HasPromotion,
 		}
 	})}, nil
+}
+
+// roundPinCoordinate keeps five decimals, about a metre. Further digits do not compress.
+func roundPinCoordinate(degrees float64) float64 {
+	return math.Round(degrees*1e5) / 1e5
 }

@@ -100,7 +100,7 @@ func TestListStopsAt20AndPinsAt2000(t *testing.T) {
 func TestPinsShowTheRoundedAverageAndAnActivePromotion(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	north := moveNorthOfBerlin(1)
+	north := api.Coordinates{Lat: 52.53, Lng: 13.405}
 	ratedID := server.CreateClub(dbtest.Club{Name: "Rated", RatingSum: 87, RatingCount: 20})
 	unratedID := server.CreateClub(dbtest.Club{Name: "Unrated", Position: north})
 	dbtest.CreateEvent(t, server.Store, ratedID, dbtest.Event{Kind: api.EventKindPromotion, StartsAt: server.Clock.Now()})
@@ -111,6 +111,16 @@ func TestPinsShowTheRoundedAverageAndAnActivePromotion(t *testing.T) {
 		{ID: ratedID, Name: "Rated", Lat: dbtest.Berlin.Lat, Lng: dbtest.Berlin.Lng, AverageRating: new(4.4), HasPromotion: true},
 		{ID: unratedID, Name: "Unrated", Lat: north.Lat, Lng: north.Lng},
 	}, actual)
+}
+
+func TestPinCoordinatesHaveFiveDecimals(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateClub(dbtest.Club{Position: api.Coordinates{Lat: 52.5111234, Lng: 13.4430567}})
+
+	pin := apitest.Decode[api.ClubPinList](server.NewGuest().Get("/clubs/pins?" + berlinQuery)).Items[0]
+
+	assert.Equal(t, api.Coordinates{Lat: 52.51112, Lng: 13.44306}, api.Coordinates{Lat: pin.Lat, Lng: pin.Lng})
 }
 
 func TestListedOpeningIntervalsHaveTheClubsOffset(t *testing.T) {

@@ -41,24 +41,9 @@ SELECT ARRAY(
        )::uuid[] AS known_clubs;
 
 -- name: RankClubsByScore :many
--- The score is 0.5 * average / 5 + 0.3 * genre match + 0.2 * (1 - distance / radius). It is summed
--- in hundredths, where the first two terms are exact, so that rounding does not break a tie.
-SELECT candidates.id,
-       ((
-           coalesce(candidates.average_tenths, 0)
-           + CASE WHEN candidates.genres && sqlc.arg(liked_genres)::text[] THEN (
-                 SELECT 30 * count(*)::float8 / cardinality(candidates.genres)
-                 FROM unnest(candidates.genres) AS genre WHERE genre = ANY (sqlc.arg(liked_genres)::text[])
-             ) ELSE 0 END
-           + 20 * (1 - candidates.distance_km / sqlc.arg(radius_km)::float8)
-       ) / 100)::float8 AS score
-FROM (
-    SELECT clubs.id, clubs.average_tenths, clubs.genres,
-           compute_distance_km(sqlc.arg(lat), sqlc.arg(lng), clubs.lat, clubs.lng) AS distance_km
-    FROM filter_clubs(sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)) AS clubs
-    WHERE clubs.status = 'approved' AND clubs.id <> ALL (sqlc.arg(excluded_clubs)::uuid[])
-      AND point(clubs.lng, clubs.lat) <@ ANY (compute_bounding_boxes(sqlc.arg(lat), sqlc.arg(lng), sqlc.arg(radius_km)))
-) AS candidates
-WHERE candidates.distance_km <= sqlc.arg(radius_km)::float8
-ORDER BY score DESC, candidates.distance_km, candidates.id
-LIMIT sqlc.arg(row_limit)::integer;
+SELECT ranked.id::uuid AS id, ranked.score::float8 AS score
+FROM rank_clubs_by_score(
+    sqlc.arg(liked_genres)::text[], sqlc.arg(excluded_clubs)::uuid[],
+    sqlc.arg(lat), sqlc.arg(lng), sqlc.arg(radius_km), sqlc.arg(row_limit),
+    sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)
+) AS ranked;
