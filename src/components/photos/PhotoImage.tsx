@@ -5,7 +5,10 @@ import type { Photo, PhotoSize } from '@/lib/api/schema';
 
 const FADE_DURATION_MS = 180;
 
-interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'blurRadius'> {
+interface PhotoImageProps extends Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'blurRadius' | 'allowDownscaling'
+> {
   photo: Pick<Photo, 'id' | 'url' | 'thumbnailUrl' | 'hidden'>;
   size: PhotoSize;
   /** Left out inside a labelled control, where the image is decorative. */
@@ -26,6 +29,7 @@ export function PhotoImage({ photo, size, accessibilityLabel = '', ...props }: P
       // The disk cache outlives the session, so it must not hold what only this account may see.
       cachePolicy={photo.hidden ? 'none' : 'disk'}
       recyclingKey={photo.id}
+      draggable={false}
       transition={FADE_DURATION_MS}
       accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}

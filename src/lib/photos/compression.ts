@@ -2,24 +2,12 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 
 import type { FileStorage } from '@/lib/services/types';
 
+import { fitSize } from './geometry';
+
 const MAX_EDGE_PX = 1600;
 const MAX_FILE_BYTES = 1_500_000;
 /** The encoder has no size limit option, so these are tried in order. */
 const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3, 0.1];
-
-interface Size {
-  width: number;
-  height: number;
-}
-
-/** Scales `size` down, never up, until it fits within `bounds`. */
-export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(1, bounds.width / size.width, bounds.height / size.height);
-  return {
-    width: Math.max(1, Math.round(size.width * scale)),
-    height: Math.max(1, Math.round(size.height * scale)),
-  };
-}
 
 /**
  * Returns the URI of a JPEG within the upload limits. Every image is encoded again, which converts
@@ -61,7 +49,9 @@ async function renderWithinLimits(sourceUri: string, cropToSquare: boolean): Pro
         ...size,
       });
     }
-    context.resize(fitSize(size, { width: MAX_EDGE_PX, height: MAX_EDGE_PX }));
+    if (Math.max(size.width, size.height) > MAX_EDGE_PX) {
+      context.resize(fitSize(size, { width: MAX_EDGE_PX, height: MAX_EDGE_PX }));
+    }
     return await context.renderAsync();
   } finally {
     context.release();

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import type { ScreenHeaderProps } from '@/components/layout/ScreenHeader';
+import { useRevealFields } from '@/components/layout/useRevealFields';
+import type { IconComponent } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+
+/** Below this window height the introduction shrinks, to leave room for the keyboard. */
+const TALL_WINDOW_HEIGHT = 700;
+
+interface AuthFormScreenProps extends Pick<ScreenHeaderProps, 'dismissKind'> {
+  icon: IconComponent;
+  title: string;
+  message: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The layout of each step after Sign-in. */
+export function AuthFormScreen({
+  icon,
+  title,
+  message,
+  dismissKind = 'back',
+  footer,
+  children,
+}: AuthFormScreenProps) {
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const { scrollRef, onFieldsLayout } = useRevealFields();
+
+  return (
+    <FormScreen header={{ dismissKind }} footer={footer} scrollRef={scrollRef}>
+      {isTall && <IconCircle icon={icon} size={56} color="onAccent" background="accent" />}
+      <View style={styles.introduction}>
+        <Text variant={isTall ? 'screenTitle' : 'title'} role="heading">
+          {title}
+        </Text>
+        <Text color="textMuted">{message}</Text>
+      </View>
+      <View style={styles.fields} onLayout={onFieldsLayout}>
+        {children}
+      </View>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm },
+  fields: { gap: spacing.lg },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
+
+import { Tag } from '@/components/ui/Tag';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface PhotoCounterProps {
+  index: number;
+  total: number;
+  onStep: (direction: 'next' | 'prev') => void;
+}
+
+/** Shows the position. A screen reader cannot swipe the carousel, so it pages by adjusting this. */
+export function PhotoCounter({ index, total, onStep }: PhotoCounterProps) {
+  const { t } = useTranslation('photos');
+  const position = index + 1;
+
+  return (
+    <View
+      accessible
+      role="slider"
+      accessibilityLabel={t('viewer.pager')}
+      aria-valuemin={1}
+      aria-valuemax={total}
+      aria-valuenow={position}
+      aria-valuetext={t('viewer.position', { position, total })}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onStep(nativeEvent.actionName === 'increment' ? 'next' : 'prev')
+      }
+    >
+      <Tag variant="floating" icon={PhotoIcon} label={t('viewer.counter', { position, total })} />
+    </View>
+  );
+}

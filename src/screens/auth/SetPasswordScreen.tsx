@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
+
+import { AuthFormScreen } from '@/components/auth/AuthFormScreen';
+import { EmailField } from '@/components/auth/EmailField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { Button } from '@/components/ui/Button';
+import { useRequestSignInMail } from '@/lib/hooks/useAuth';
+import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
+import { findNewPasswordError, MIN_PASSWORD_LENGTH, normalizeEmail } from '@/lib/utils/credentials';
+import { showRefusal } from '@/lib/utils/refusal';
+import type { ScreenProps } from '@/navigation/types';
+
+export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPassword'>) {
+  const { purpose, email: initialEmail = '' } = route.params;
+  const { t } = useTranslation('auth');
+  const memberEmail = useCurrentUser()?.email;
+  const form = useForm({ defaultValues: { email: initialEmail, newPassword: '' } });
+  const { mutate: requestMail, isPending } = useRequestSignInMail();
+
+  // This screen stays mounted under the code and link screens, for exactly as long as the flow.
+  useEffect(() => () => pendingPasswordStore.setState({ newPassword: undefined }), []);
+
+  const submitForm = form.handleSubmit((values) => {
+    const email = memberEmail ?? normalizeEmail(values.email);
+    requestMail(email, {
+      onSuccess: () => {
+        pendingPasswordStore.setState({ newPassword: values.newPassword });
+        navigation.navigate('SignInCode', { email });
+      },
+      onError: (error) => showRefusal(form, memberEmail ? 'newPassword' : 'email', error),
+    });
+  });
+
+  return (
+    <AuthFormScreen
+      icon={KeyIcon}
+      title={t(`setPassword.${purpose}.title`)}
+      message={t(`setPassword.${purpose}.message`)}
+      footer={
+        <Button label={t('setPassword.sendCode')} isLoading={isPending} onPress={submitForm} />
+      }
+    >
+      {memberEmail === undefined && (
+        <EmailField
+          control={form.control}
+          name="email"
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+      )}
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('password.newLabel')}
+        hint={t('password.hint', { count: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        findError={findNewPasswordError}
+        onSubmitEditing={() => submitForm()}
+      />
+    </AuthFormScreen>
+  );
+}

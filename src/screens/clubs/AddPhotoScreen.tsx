@@ -1,0 +1,107 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import HandRaisedIcon from 'react-native-heroicons/outline/HandRaisedIcon';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { useRevealFields } from '@/components/layout/useRevealFields';
+import { PickActions, PostActions } from '@/components/photos/AddPhotoActions';
+import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
+import { PhotoPreview } from '@/components/photos/PhotoPreview';
+import { PointsTag } from '@/components/points/PointsTag';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { textRules } from '@/constants/textRules';
+import { useCachedClubSummary, useClub } from '@/lib/hooks/useClub';
+import { useClubImagePick } from '@/lib/hooks/useClubImagePick';
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
+import { useActiveUpload, useUploadDraft } from '@/lib/hooks/usePhotoDrafts';
+import { usePhotoDraftStore } from '@/lib/photos/drafts';
+import type { ImageOrigin } from '@/lib/services/types';
+import { applyFieldErrors } from '@/lib/utils/validation';
+import type { ScreenProps } from '@/navigation/types';
+
+export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
+  const { clubId } = route.params;
+  const { t } = useTranslation('photos');
+  const cachedClub = useCachedClubSummary(clubId);
+  const clubName = (useClub(clubId).data ?? cachedClub)?.name ?? '';
+  const { image, isPreparing, startPick, initialCaption } = useClubImagePick(clubId);
+  const form = useForm({ defaultValues: { caption: initialCaption } });
+  const caption = useWatch({ control: form.control, name: 'caption' }).trim();
+  const { scrollRef, onFieldsLayout } = useRevealFields();
+  const { mutate: uploadDraft, isPending } = useUploadDraft();
+  const activeUpload = useActiveUpload(image?.draftId);
+  const savedDraft = usePhotoDraftStore().drafts.find(({ id }) => id === image?.draftId);
+  const { allowLeaving } = useDiscardGuard(image !== undefined && savedDraft?.caption !== caption);
+
+  const submitForm = form.handleSubmit(() => {
+    if (!image || isPending) {
+      return;
+    }
+    uploadDraft(
+      { draft: { id: image.draftId, clubId, clubName, caption }, imageUri: image.uri },
+      {
+        onSuccess: () => {
+          allowLeaving();
+          navigation.goBack();
+        },
+        onError: (error) => applyFieldErrors(form, error),
+      },
+    );
+  });
+
+  function pickFrom(origin: ImageOrigin) {
+    void startPick(origin, caption);
+  }
+
+  return (
+    <FormScreen
+      header={{ trailing: <PointsTag action="photo" /> }}
+      scrollRef={scrollRef}
+      footer={
+        image && !isPreparing ? (
+          <PostActions
+            activeUpload={activeUpload}
+            hasDraft={savedDraft !== undefined && !isPending}
+            onPost={submitForm}
+          />
+        ) : (
+          <PickActions isDisabled={isPreparing} onPick={pickFrom} />
+        )
+      }
+    >
+      <View>
+        <Text variant="title" role="heading">
+          {t('add.title')}
+        </Text>
+        <Text color="textMuted" numberOfLines={1}>
+          {clubName}
+        </Text>
+      </View>
+      <PhotoPreview
+        clubName={clubName}
+        imageUri={image?.uri}
+        isPreparing={isPreparing}
+        onPick={isPending ? undefined : pickFrom}
+      />
+      <View onLayout={onFieldsLayout}>
+        {image ? (
+          <FormTextField
+            control={form.control}
+            name="caption"
+            rule={textRules.photoCaption}
+            label={t('add.caption')}
+            placeholder={t('add.captionPlaceholder')}
+            multiline
+            readOnly={isPending}
+          />
+        ) : (
+          <Notice icon={HandRaisedIcon} message={t('add.etiquette')} />
+        )}
+      </View>
+      <PhotoDraftList excludedDraftId={image?.draftId} />
+    </FormScreen>
+  );
+}
