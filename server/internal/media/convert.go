@@ -8,7 +8,6 @@ import (
 	"image/jpeg"
 
 	"github.com/disintegration/imaging"
-	"golang.org/x/sync/semaphore"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apperror"
@@ -23,8 +22,6 @@ const (
 	// maxScanCount bounds the decoding time, since each scan is a pass over the whole image. A
 	// progressive JPEG has about 10.
 	maxScanCount = 200
-	// maxConcurrentConversions bounds the memory, since one conversion allocates up to 60 MB.
-	maxConcurrentConversions = 2
 )
 
 var (
@@ -35,8 +32,6 @@ var (
 	errDamaged       = apperror.NewInvalidField("file", "That photo is damaged or incomplete. Try another one.")
 	errTooManyPixels = apperror.NewInvalidField("file", "That photo is too large. The limit is 1,600 pixels on the long edge.")
 
-	// conversionSlots is shared by photos and pictures, because the memory belongs to the process.
-	conversionSlots = semaphore.NewWeighted(maxConcurrentConversions)
 	// jpegQualities are tried in order, because re-encoding can grow a file beyond MaxFileBytes.
 	jpegQualities = []int{85, 70, 50, 25}
 
@@ -73,13 +68,15 @@ func ConvertPicture(ctx context.Context, content []byte) ([]byte, error) {
 
 func convertImage[Result any](ctx context.Context, content []byte, encode func(upright image.Image) (Result, error)) (Result, error) {
 	var zero Result
-	if err := checkJPEG(content); err != nil {
+	header, err := decodeHeader(content)
+	if err != nil {
 		return zero, err
 	}
-	if err := conversionSlots.Acquire(ctx, 1); err != nil {
-		return zero, fmt.Errorf("acquire conversion slot: %w", err)
+	release, err := reserveCapacity(ctx, content, header)
+	if err != nil {
+		return zero, err
 	}
-	defer conversionSlots.Release(1)
+	defer release()
 
 	upright, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
@@ -88,22 +85,23 @@ func convertImage[Result any](ctx context.Context, content []byte, encode func(u
 	return encode(upright)
 }
 
-// checkJPEG decodes no pixels, because a few hundred bytes can declare an image of several gigabytes.
-func checkJPEG(content []byte) error {
+// decodeHeader checks content before any pixel is decoded, because a few hundred bytes can declare
+// an image of several gigabytes.
+func decodeHeader(content []byte) (image.Config, error) {
 	if len(content) > MaxFileBytes {
-		return ErrFileTooLarge
+		return image.Config{}, ErrFileTooLarge
 	}
 	if !bytes.HasPrefix(content, startOfImageMarker) {
-		return errNotJPEG
+		return image.Config{}, errNotJPEG
 	}
 	header, err := jpeg.DecodeConfig(bytes.NewReader(content))
 	if err != nil || min(header.Width, header.Height) == 0 || bytes.Count(content, startOfScanMarker) > maxScanCount {
-		return errDamaged
+		return image.Config{}, errDamaged
 	}
 	if max(header.Width, header.Height) > maxEdgePixels {
-		return errTooManyPixels
+		return image.Config{}, errTooManyPixels
 	}
-	return nil
+	return header, nil
 }
 
 func encodeJPEG(source image.Image) ([]byte, error) {
