@@ -2,11 +2,10 @@ package httpapi_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"nightpin.app/server/api"
@@ -20,6 +19,16 @@ func signInAsMembers(server *apitest.Server, memberCount int) []*apitest.Client 
 	return lo.Times(memberCount, func(int) *apitest.Client { return server.SignInAsMember() })
 }
 
+// runConcurrently calls run with each index below callCount at once. Unlike lo/parallel, it also returns
+// when a failed requirement ends one of its goroutines.
+func runConcurrently(callCount int, run func(index int)) {
+	var group sync.WaitGroup
+	for index := range callCount {
+		group.Go(func() { run(index) })
+	}
+	group.Wait()
+}
+
 func TestConcurrentContributionsOfOneUserKeepTheLimits(t *testing.T) {
 	t.Parallel()
 	for name, contribution := range contributions {
@@ -27,8 +36,9 @@ func TestConcurrentContributionsOfOneUserKeepTheLimits(t *testing.T) {
 			t.Parallel()
 			server := apitest.NewServer(t)
 			member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+			responses := make([]*apitest.Response, concurrentRequestCount)
 
-			responses := parallel.Times(concurrentRequestCount, func(int) *apitest.Response { return contribution.send(member, clubID) })
+			runConcurrently(len(responses), func(index int) { responses[index] = contribution.send(member, clubID) })
 
 			assert.Equal(t, contribution.maxDailyPoints, lo.SumBy(responses, decodePointsAwarded))
 			assert.Equal(t, contribution.maxDailyPoints, getPointTotal(member))
@@ -45,7 +55,7 @@ func TestConcurrentContributionsOfManyUsersKeepCountersEqualToRows(t *testing.T)
 			server := apitest.NewServer(t)
 			members, clubID := signInAsMembers(server, concurrentRequestCount), server.CreateClub(dbtest.Club{})
 
-			parallel.ForEach(members, func(member *apitest.Client, _ int) { contribution.send(member, clubID).RequireSuccess() })
+			runConcurrently(len(members), func(index int) { contribution.send(members[index], clubID).RequireSuccess() })
 
 			assertCountersEqualRows(t, server)
 		})
@@ -57,11 +67,9 @@ func TestConcurrentRetriesOfOneDraftCreateOnePhoto(t *testing.T) {
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 
-	photoIDs := parallel.Times(concurrentRequestCount, func(int) uuid.UUID {
-		return apitest.Decode[api.SavedPhoto](uploadDraft(member, clubID)).ID
-	})
+	runConcurrently(concurrentRequestCount, func(int) { uploadDraft(member, clubID).RequireSuccess() })
 
-	assert.Len(t, lo.Uniq(photoIDs), 1)
+	assert.Len(t, listClubPhotos(member, clubID), 1)
 	assertCountersEqualRows(t, server)
 }
 
@@ -71,9 +79,9 @@ func TestOnlyOneOfConcurrentReportDecisionsApplies(t *testing.T) {
 	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 	reportID := addReports(server, api.ReportTargetTypeRating, rateClub(author, clubID, 1).ID, 3)
 
-	statuses := parallel.Times(10, func(int) int { return upholdReport(server.SignInAsModerator(), reportID).Status })
+	actual := countConcurrentStatuses(10, func() *apitest.Response { return upholdReport(server.SignInAsModerator(), reportID) })
 
-	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, lo.CountValues(statuses))
+	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, actual)
 	assertCountersEqualRows(t, server)
 }
 
@@ -88,7 +96,7 @@ func TestUsersWhoReportedAndBlockedEachOtherCanDeleteTheirAccountsAtOnce(t *test
 		}
 	}
 
-	statuses := parallel.Map(members, func(member *apitest.Client, _ int) int { return member.Delete("/me").Status })
+	runConcurrently(len(members), func(index int) { members[index].Delete("/me").RequireSuccess() })
 
-	assert.Equal(t, []int{http.StatusNoContent}, lo.Uniq(statuses))
+	assert.Zero(t, dbtest.QueryValue[int](t, server.Store, `SELECT count(*) FROM users`))
 }

@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"testing"
 
-	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -79,11 +78,11 @@ func TestRepairCorrectsAPointTotal(t *testing.T) {
 func TestRepairLosesNoConcurrentWrite(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	clubID := server.CreateClub(dbtest.Club{})
+	members, clubID := signInAsMembers(server, concurrentRequestCount), server.CreateClub(dbtest.Club{})
 	dbtest.Execute(t, server.Store, `UPDATE clubs SET fav_count = 1000`)
 
-	parallel.ForEach(signInAsMembers(server, concurrentRequestCount), func(member *apitest.Client, _ int) {
-		addFavourite(member, clubID).RequireSuccess()
+	runConcurrently(len(members), func(index int) {
+		addFavourite(members[index], clubID).RequireSuccess()
 		repairCounters(t, server)
 	})
 

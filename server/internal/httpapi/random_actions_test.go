@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"nightpin.app/server/api"
@@ -102,10 +101,11 @@ func TestRandomActionSequenceKeepsCountersEqualToRows(t *testing.T) {
 func TestConcurrentRandomActionsKeepCountersEqualToRows(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
+	sessions := startRandomSessions(t, server, 7)
 
-	parallel.ForEach(startRandomSessions(t, server, 7), func(session *randomSession, _ int) {
+	runConcurrently(len(sessions), func(index int) {
 		for range 80 {
-			session.sendRequest()
+			sessions[index].sendRequest()
 		}
 	})
 

@@ -97,6 +97,18 @@ func TestRepostingARemovedRatingRegainsNothing(t *testing.T) {
 	assert.Zero(t, getClub(author, clubID).RatingCount)
 }
 
+func TestDeletingARatingBeforeTheDecisionDoesNotAvoidItsRemoval(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	reportID := addReports(server, api.ReportTargetTypeRating, rateClub(author, clubID, 1).ID, 1)
+	deleteRating(author, clubID).RequireSuccess()
+
+	upholdReport(server.SignInAsModerator(), reportID).RequireSuccess()
+
+	assert.True(t, rateClub(author, clubID, 1).Hidden)
+}
+
 func TestRemovedPhotoCannotBeReportedAgain(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
