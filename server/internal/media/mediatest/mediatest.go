@@ -53,9 +53,10 @@ func AddEXIF(content []byte, orientation byte, comment string) []byte {
 // NewJPEGWithFalseSize returns a small file whose header declares width and height.
 func NewJPEGWithFalseSize(width, height uint16) []byte {
 	content := NewJPEG(8, 8)
-	frameHeader := content[bytes.Index(content, []byte{0xFF, 0xC0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	startOfFrameMarker := []byte{0xFF, 0xC0}
+	_, frameHeader, _ := bytes.Cut(content, startOfFrameMarker)
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return content
 }
 
