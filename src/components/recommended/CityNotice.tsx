@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
+
+import { Notice } from '@/components/ui/Notice';
+import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
+
+/** Says that a city stands in for the device's position. */
+export function CityNotice({ cityName }: { cityName: string }) {
+  const { t } = useTranslation('recommended');
+  // The fix reaches the list through the location context.
+  const locateDevice = useLocateDevice(() => {});
+
+  return (
+    <Notice
+      icon={MapPinIcon}
+      message={t('cityNotice', { city: cityName })}
+      action={{ label: t('locate'), onPress: locateDevice }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import SparklesIcon from 'react-native-heroicons/solid/SparklesIcon';
+
+import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
+import { Card } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import type { Recommendation } from '@/lib/hooks/useRecommendations';
+
+import { TOP_PICK_HEIGHT, TopPickCard } from './TopPickCard';
+
+interface RecommendationListProps {
+  /** At most 20, best first. */
+  recommendations: Recommendation[];
+  isPersonalised: boolean;
+}
+
+export function RecommendationList({ recommendations, isPersonalised }: RecommendationListProps) {
+  const { t } = useTranslation('recommended');
+  const [topPick, ...otherPicks] = recommendations;
+
+  return (
+    <View style={styles.sections}>
+      {!isPersonalised && (
+        <Card style={styles.invitation}>
+          <IconCircle icon={SparklesIcon} color="onAccent" background="accent" />
+          <View style={styles.invitationText}>
+            <Text variant="name">{t('invitation.title')}</Text>
+            <Text variant="detail" color="textMuted">
+              {t('invitation.message')}
+            </Text>
+          </View>
+        </Card>
+      )}
+      {topPick && <TopPickCard {...topPick} />}
+      {otherPicks.length > 0 && (
+        <View>
+          <SectionHeader title={t(isPersonalised ? 'more.personalised' : 'more.general')} />
+          {otherPicks.map(({ club, distanceLabel, reason }) => (
+            <ClubRow key={club.id} club={club} locationLabel={distanceLabel} reason={reason} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RecommendationListSkeleton() {
+  return (
+    <>
+      <Skeleton height={TOP_PICK_HEIGHT} radius={radii.card} />
+      <View style={styles.skeletonHeading}>
+        <Skeleton width={132} height={20} />
+      </View>
+      <ClubRowsSkeleton rowCount={4} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.md },
+  invitation: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  invitationText: { flex: 1, gap: spacing.xxs },
+  skeletonHeading: { paddingTop: spacing.xl, paddingBottom: spacing.md },
+});
