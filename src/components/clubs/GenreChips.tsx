@@ -8,11 +8,12 @@ import { showToast } from '@/lib/utils/toast';
 interface GenreChipsProps {
   value: Genre[];
   maxCount: number;
+  layout?: 'wrap' | 'scroll';
   onChange: (genres: Genre[]) => void;
 }
 
 /** Selects up to `maxCount` genres. Put it in a `Field`. */
-export function GenreChips({ value, maxCount, onChange }: GenreChipsProps) {
+export function GenreChips({ value, maxCount, layout, onChange }: GenreChipsProps) {
   const { t } = useTranslation(['clubs', 'ratings']);
 
   function toggleGenre(genre: Genre) {
@@ -26,7 +27,7 @@ export function GenreChips({ value, maxCount, onChange }: GenreChipsProps) {
   }
 
   return (
-    <ChipGroup>
+    <ChipGroup layout={layout}>
       {genreValues.map((genre) => (
         <Chip
           key={genre}

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -38,16 +38,25 @@ export function useOwnRatings() {
   });
 }
 
+/** Loads the club past the cache, whose copy can be a guest's and so lack `ownRating`. */
+export function useClubForRating(clubId: string) {
+  const { api } = useServices();
+
+  return useQuery({
+    queryKey: clubKeys.forRating(clubId),
+    queryFn: () => api.clubs.getClub(clubId),
+    gcTime: 0,
+  });
+}
+
 export function useSaveRating(clubId: string) {
   const { api } = useServices();
-  const queryClient = useQueryClient();
   const { t } = useTranslation('ratings');
 
   return useWrite({
     write: (input: RatingInput) => api.ratings.saveRating(clubId, input),
     invalidates: KEYS_AFFECTED_BY_RATING,
-    onSuccess: ({ pointsAwarded, ...rating }) => {
-      setOwnRating(queryClient, clubId, rating);
+    onSuccess: ({ pointsAwarded }) => {
       if (pointsAwarded > 0) {
         showPointsToast(pointsAwarded);
       } else {
@@ -68,7 +77,6 @@ export function useDeleteRating() {
     write: (clubId: string) => api.ratings.deleteRating(clubId),
     invalidates: KEYS_AFFECTED_BY_RATING,
     onSuccess: (_result, clubId) => {
-      setOwnRating(queryClient, clubId, undefined);
       removePagedItems<Rating>(
         queryClient,
         ratingKeys.all,
@@ -90,9 +98,4 @@ export function useDeleteRating() {
   }
 
   return { deleteRating, isPending };
-}
-
-/** Rate can reopen before the club has been refetched. */
-function setOwnRating(queryClient: QueryClient, clubId: string, ownRating: Rating | undefined) {
-  queryClient.setQueryData<Club>(clubKeys.detail(clubId), (club) => club && { ...club, ownRating });
 }

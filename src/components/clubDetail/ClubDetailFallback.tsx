@@ -1,0 +1,76 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import MapIcon from 'react-native-heroicons/outline/MapIcon';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii, spacing } from '@/constants/theme';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+const ACTION_COUNT = 4;
+
+/** The whole screen while nothing is known of the club, as after a link. */
+export function ClubDetailFallback({ clubQuery }: { clubQuery: UseQueryResult }) {
+  return (
+    <Screen header={{}}>
+      <View style={styles.content}>
+        <QueryFallback query={clubQuery} skeleton={<PageSkeleton />} />
+      </View>
+    </Screen>
+  );
+}
+
+export function ClubNotFound() {
+  const { t } = useTranslation('clubDetail');
+  const openTab = useOpenTab();
+
+  return (
+    <Screen header={{}}>
+      <ScrollContent>
+        <EmptyState
+          icon={MapIcon}
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{ label: t('notFound.action'), onPress: () => openTab('Map') }}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function SectionsSkeleton() {
+  return (
+    <View style={styles.blocks}>
+      <Skeleton height={62} radius={radii.card} />
+      <Skeleton width="45%" height={22} />
+      <Skeleton height={76} radius={radii.card} />
+    </View>
+  );
+}
+
+function PageSkeleton() {
+  return (
+    <View style={styles.blocks}>
+      <Skeleton height={160} radius={radii.card} />
+      <Skeleton width="60%" height={36} />
+      <Skeleton width="75%" height={12} />
+      <Skeleton height={64} radius={radii.card} />
+      <View style={styles.actions}>
+        {Array.from({ length: ACTION_COUNT }, (_, index) => (
+          <Skeleton key={index} width={50} height={50} radius={radii.capsule} />
+        ))}
+      </View>
+      <SectionsSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, overflow: 'hidden', padding: spacing.lg },
+  blocks: { gap: spacing.lg },
+  actions: { flexDirection: 'row', justifyContent: 'space-around' },
+});

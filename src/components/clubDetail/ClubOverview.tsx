@@ -1,0 +1,59 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SCREEN_MARGIN, spacing } from '@/constants/theme';
+import type { Club, ClubSummary } from '@/lib/api/schema';
+import { isPublicClub } from '@/lib/utils/clubFacts';
+
+import { ClubActions } from './ClubActions';
+import { ClubCounts } from './ClubCounts';
+import { SectionsSkeleton } from './ClubDetailFallback';
+import { ClubHours } from './ClubHours';
+import { ClubLocation } from './ClubLocation';
+import { ClubRatingsHeader } from './ClubRatingsHeader';
+import { ClubStatusCard } from './ClubStatusCard';
+import { ContributionInvitation } from './ContributionInvitation';
+import { UpcomingEvents } from './UpcomingEvents';
+import { HERO_OVERLAP } from './useHeroLayout';
+
+interface ClubOverviewProps {
+  clubQuery: UseQueryResult<Club>;
+  /** Undefined while only a map pin is known. */
+  summary: ClubSummary | undefined;
+}
+
+/** The sections between the hero and the ratings. Those that a summary fills need no request. */
+export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
+  const club = clubQuery.data;
+  const fallback = <QueryFallback isCompact query={clubQuery} skeleton={<SectionsSkeleton />} />;
+
+  if (!summary) {
+    return <View style={styles.fallback}>{fallback}</View>;
+  }
+  return (
+    <View style={styles.sections}>
+      {isPublicClub(summary) && <ClubCounts club={summary} />}
+      {summary.status === 'approved' ? (
+        <ClubActions club={summary} hasOwnRating={club?.ownRating !== undefined} />
+      ) : (
+        <ClubStatusCard status={summary.status} rejectionReason={club?.rejectionReason} />
+      )}
+      {!club && fallback}
+      {club?.status === 'approved' && (
+        <>
+          <UpcomingEvents club={club} />
+          <ContributionInvitation club={club} />
+        </>
+      )}
+      <ClubLocation club={summary} website={club?.website} />
+      {club && club.status !== 'closed' && <ClubHours club={club} />}
+      {club && <ClubRatingsHeader club={club} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg, marginTop: -HERO_OVERLAP, paddingHorizontal: SCREEN_MARGIN },
+  fallback: { padding: SCREEN_MARGIN },
+});

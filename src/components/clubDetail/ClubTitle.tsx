@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OpenStatus } from '@/components/clubs/OpenStatus';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
+import type { Club, ClubPin, ClubSummary } from '@/lib/api/schema';
+import { useDistanceFromDevice } from '@/lib/hooks/useDistance';
+import { formatDressCode, formatPriceLevel } from '@/lib/utils/clubFacts';
+import { describeAverage } from '@/lib/utils/clubText';
+import { joinDetails } from '@/lib/utils/text';
+
+const SHORT_NAME_LENGTH = 14;
+const MEDIUM_NAME_LENGTH = 40;
+
+/** Shows as much as is known: a pin has the least, a list's summary more, the loaded club all. */
+export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
+  const distance = useDistanceFromDevice(club);
+  const facts = joinDetails(
+    'currencySymbol' in club
+      ? [distance, formatPriceLevel(club), formatDressCode(club)]
+      : [distance],
+  );
+
+  return (
+    <View style={styles.title}>
+      {'genres' in club && club.genres.length > 0 && <GenreTags club={club} />}
+      <Text variant={getNameVariant(club.name)} role="heading">
+        {club.name}
+      </Text>
+      <Text variant="detail" color="textMuted">
+        {'status' in club ? (
+          <OpenStatus club={club} />
+        ) : (
+          <Text variant="detailStrong">{describeAverage(club.averageRating)}</Text>
+        )}
+        {facts !== '' && ` · ${facts}`}
+      </Text>
+    </View>
+  );
+}
+
+function GenreTags({ club }: { club: Club | ClubSummary }) {
+  const { t } = useTranslation(['clubDetail', 'clubs']);
+
+  return (
+    <View style={styles.genres}>
+      {club.genres.map((genre) => (
+        <Tag key={genre} variant="floating" label={t(`clubs:genres.${genre}`)} />
+      ))}
+      {'areGenresFromMembers' in club && club.areGenresFromMembers && (
+        <Text variant="caption">{t('fromMembers')}</Text>
+      )}
+    </View>
+  );
+}
+
+function getNameVariant(name: string): TextVariant {
+  if (name.length <= SHORT_NAME_LENGTH) {
+    return 'hero';
+  }
+  return name.length <= MEDIUM_NAME_LENGTH ? 'title' : 'heading';
+}
+
+const styles = StyleSheet.create({
+  title: { gap: spacing.xs },
+  genres: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: spacing.xs,
+  },
+});
