@@ -93,6 +93,7 @@ visits:
     daysAgo: 111
     stars: 4
     text: Pay for the view, stay for the music.
+    photos: [club-06]
   - club: Sol Negro
     daysAgo: 132
     stars: 5

@@ -300,8 +300,8 @@
   photos: [club-11]
 
 - name: Schaltwarte
-  address: Michaelkirchstraße 19
-  position: { lat: 52.5112, lng: 13.4232 }
+  address: Koppenstraße 79
+  position: { lat: 52.5135, lng: 13.4348 }
   genres: [electro, industrial]
   dressCode: casual
   priceLevel: 2

@@ -30,9 +30,7 @@ func startServer(t *testing.T) (server *apitest.Server, dependencies app.Depende
 }
 
 func signIn(server *apitest.Server, email string) *apitest.Client {
-	client := server.NewGuest()
-	client.Token = apitest.Decode[api.Session](client.Post("/auth/password", api.PasswordInput{Email: email, Password: "nightpin-demo"})).Token
-	return client
+	return server.NewClient(apitest.Decode[api.Session](server.SignInWithPassword(email, "nightpin-demo")).Token)
 }
 
 func listPins(server *apitest.Server, query string) []api.ClubPin {
