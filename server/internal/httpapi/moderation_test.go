@@ -194,6 +194,25 @@ func TestEachPendingClubComesWithItsOwnDuplicates(t *testing.T) {
 	assert.InDelta(t, 0.03, *queue[1].Duplicates[0].DistanceKm, 0.001)
 }
 
+func TestClubQueueRunsAsManyQueriesForTenClubsAsForOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator := server.SignInAsModerator()
+	countQueriesAfterAdding := func(clubCount int) int64 {
+		for range clubCount {
+			submitClub(server.SignInAsMember(), newClubInput("Lichthof"))
+		}
+		// Outside a transaction, each query acquires a connection.
+		initialCount := server.Store.Pool.Stat().AcquireCount()
+		moderator.Get("/moderation/clubs").RequireSuccess()
+		return server.Store.Pool.Stat().AcquireCount() - initialCount
+	}
+
+	expected := countQueriesAfterAdding(1)
+
+	assert.Equal(t, expected, countQueriesAfterAdding(9))
+}
+
 func TestSuspensionTakesEffectOnTheNextRequest(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
