@@ -44,18 +44,20 @@ func cloneTemplate(t testing.TB, templateMigrator pgtestdb.Migrator) string {
 	t.Helper()
 	server, err := pgconn.ParseConfig(os.Getenv("DATABASE_URL"))
 	require.NoError(t, err, "parse DATABASE_URL")
+	// pgtestdb puts the password into a URL without escaping it.
+	escapedPassword := url.User(server.Password).String()
 
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName: "pgx",
 		User:       server.User,
-		Password:   url.QueryEscape(server.Password),
+		Password:   escapedPassword,
 		Port:       strconv.Itoa(int(server.Port)),
 		Database:   "postgres",
 		// The host of a URL cannot be a socket directory; the host parameter can.
 		Host:    "localhost",
 		Options: url.Values{"host": {server.Host}}.Encode(),
 		// pgtestdb's own role would fail peer authentication.
-		TestRole:                  &pgtestdb.Role{Username: server.User, Password: url.QueryEscape(server.Password)},
+		TestRole:                  &pgtestdb.Role{Username: server.User, Password: escapedPassword},
 		ForceTerminateConnections: true,
 	}, templateMigrator).URL() + "&pool_max_conns=4"
 }
