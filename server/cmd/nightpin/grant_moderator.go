@@ -4,8 +4,6 @@ import (
 	"fmt"
 
 	"github.com/spf13/cobra"
-
-	"nightpin.app/server/internal/auth"
 )
 
 func newGrantModeratorCommand() *cobra.Command {
@@ -18,23 +16,19 @@ func newGrantModeratorCommand() *cobra.Command {
 }
 
 func runGrantModerator(command *cobra.Command, arguments []string) error {
-	email, err := auth.NormalizeEmail(arguments[0])
-	if err != nil {
-		return fmt.Errorf("EMAIL %q is not an e-mail address", arguments[0])
-	}
-	store, err := openStore(command.Context())
+	ctx, email := command.Context(), arguments[0]
+	store, err := openStore(ctx)
 	if err != nil {
 		return err
 	}
 	defer store.Close()
 
-	updatedRowCount, err := store.GrantModerator(command.Context(), email)
+	userID, err := findUserID(ctx, store, email)
 	if err != nil {
-		return fmt.Errorf("grant moderator role to %s: %w", email, err)
+		return err
 	}
-	// Creating the account here would give the role to whoever owns a mistyped address.
-	if updatedRowCount == 0 {
-		return fmt.Errorf("no user has the address %s; sign in with it once, then run this command again", email)
+	if err := store.GrantModerator(ctx, userID); err != nil {
+		return fmt.Errorf("grant moderator role to user %s: %w", userID, err)
 	}
 	_, err = fmt.Fprintf(command.OutOrStdout(), "%s is a moderator.\n", email)
 	return err

@@ -27,6 +27,6 @@ func newRootCommand() *cobra.Command {
 		// Usage is printed for wrong arguments, but not for errors of a running command.
 		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
 	}
-	root.AddCommand(newMigrateCommand(), newServeCommand(), newImportClubsCommand(), newGrantModeratorCommand())
+	root.AddCommand(newMigrateCommand(), newServeCommand(), newImportClubsCommand(), newGrantModeratorCommand(), newDeleteUserCommand())
 	return root
 }

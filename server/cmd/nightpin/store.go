@@ -24,7 +24,7 @@ func openStore(ctx context.Context) (*db.Store, error) {
 }
 
 func connectToDatabase(ctx context.Context) (*db.Store, error) {
-	databaseURL, err := config.LoadDatabaseURL(env.ToMap(os.Environ()))
+	databaseURL, err := config.LoadVariable(env.ToMap(os.Environ()), "DATABASE_URL")
 	if err != nil {
 		return nil, err
 	}

@@ -47,9 +47,9 @@ func Load(environment map[string]string) (Config, error) {
 	return config, errors.Join(missingError, invalidError)
 }
 
-// LoadDatabaseURL returns DATABASE_URL, for the commands that need no other setting.
-func LoadDatabaseURL(environment map[string]string) (string, error) {
-	return strings.TrimSpace(environment["DATABASE_URL"]), requireVariables(environment, "DATABASE_URL")
+// LoadVariable returns one required variable, for the commands that do not need every setting.
+func LoadVariable(environment map[string]string, name string) (string, error) {
+	return strings.TrimSpace(environment[name]), requireVariables(environment, name)
 }
 
 // Parse reads and validates the variables that environment has, and requires none.

@@ -95,7 +95,7 @@ func TestListItemsAreTrimmed(t *testing.T) {
 
 func TestDatabaseURLHasNoDefault(t *testing.T) {
 	t.Parallel()
-	_, err := config.LoadDatabaseURL(map[string]string{})
+	_, err := config.LoadVariable(map[string]string{}, "DATABASE_URL")
 
 	assert.EqualError(t, err, "missing environment variables: DATABASE_URL")
 }

@@ -55,7 +55,7 @@ func OpenDatabase(ctx context.Context, databaseURL, databaseName string) (*Store
 func (s *Store) CheckConnection(ctx context.Context) error {
 	if err := s.Pool.Ping(ctx); err != nil {
 		// pgx writes one line for each address that it tried.
-		return fmt.Errorf("PostgreSQL is unreachable; start it or correct DATABASE_URL: %s", strings.Join(strings.Fields(err.Error()), " "))
+		return fmt.Errorf("cannot connect to PostgreSQL; start it or correct DATABASE_URL: %s", strings.Join(strings.Fields(err.Error()), " "))
 	}
 	return nil
 }

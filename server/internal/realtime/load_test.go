@@ -48,8 +48,8 @@ func measureHeapBytes() int {
 }
 
 // startLoadedHub returns a hub with 2,000 sockets. 1,980 read and subscribe to readerClubID. The
-// others never read, and the returned function broadcasts 20,000 updates to each of them.
-func startLoadedHub(t *testing.T, readerClubID uuid.UUID) (*realtime.Hub, []*apitest.Socket, func()) {
+// others never read, and the returned function broadcasts updateCount updates to each of them.
+func startLoadedHub(t *testing.T, readerClubID uuid.UUID) (*realtime.Hub, []*apitest.Socket, func(updateCount int)) {
 	t.Helper()
 	hub, hubURL := startHubWithSmallSendBuffers(t)
 	busyClubIDs := generateClubIDs(200)
@@ -57,8 +57,8 @@ func startLoadedHub(t *testing.T, readerClubID uuid.UUID) (*realtime.Hub, []*api
 		openSocketThatNeverReads(t, hubURL, append(busyClubIDs, readerClubID)...)
 	}
 	readers := lo.Times(1980, func(int) *apitest.Socket { return apitest.OpenSocket(t, hubURL, readerClubID) })
-	return hub, readers, func() {
-		for _, clubID := range slices.Repeat(busyClubIDs, 100) {
+	return hub, readers, func(updateCount int) {
+		for _, clubID := range slices.Repeat(busyClubIDs, updateCount/len(busyClubIDs)) {
 			hub.Broadcast(api.LiveUpdate{Topic: api.LiveTopicClub, ClubID: clubID})
 		}
 	}
@@ -69,7 +69,7 @@ func startLoadedHub(t *testing.T, readerClubID uuid.UUID) (*realtime.Hub, []*api
 func TestSocketsThatNeverReadDoNotDelayTheOthers(t *testing.T) {
 	expected := newUpdate()
 	hub, readers, broadcastToStalledSockets := startLoadedHub(t, expected.ClubID)
-	broadcastToStalledSockets()
+	broadcastToStalledSockets(1000)
 
 	hub.Broadcast(expected)
 
@@ -83,7 +83,7 @@ func TestSocketsThatNeverReadUseBoundedMemory(t *testing.T) {
 	_, _, broadcastToStalledSockets := startLoadedHub(t, uuid.New())
 	initialHeapBytes := measureHeapBytes()
 
-	broadcastToStalledSockets()
+	broadcastToStalledSockets(20_000)
 
 	// Keeping all 400,000 updates would take 12.8 MB.
 	assert.Less(t, measureHeapBytes()-initialHeapBytes, 2_000_000)

@@ -1,2 +1,0 @@
--- name: GrantModerator :execrows
-UPDATE users SET is_moderator = true WHERE email = sqlc.arg(email);
