@@ -32,7 +32,10 @@ function createScreenshotProject(width: number, height: number) {
     name: `screenshots-${width}`,
     testDir: 'e2e/screenshots',
     timeout: 240_000,
-    use: { viewport: { width, height }, deviceScaleFactor: 2 },
+    use: {
+      viewport: { width, height },
+      deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+    },
   };
 }
 
@@ -48,7 +51,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumPath, args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   projects: [

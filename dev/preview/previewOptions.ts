@@ -9,7 +9,11 @@ function readOption(name: string): string | null {
 }
 
 export const previewOptions = {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL || `http://${window.location.hostname}:8080`,
+  /** Playwright points an exported preview at its own server through localStorage. */
+  apiUrl:
+    localStorage.getItem('preview.apiUrl') ||
+    process.env.EXPO_PUBLIC_API_URL ||
+    `http://${window.location.hostname}:8080`,
   /** `?safeAreas=on` reserves the space of a phone's status bar and home indicator. */
   hasSafeAreas: readOption('safeAreas') === 'on',
   /** `?map=off` behaves like an Android build without a Google Maps key. */

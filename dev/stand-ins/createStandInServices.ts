@@ -2,6 +2,7 @@ import { createApi } from '@/lib/api';
 import { imagePicker } from '@/lib/services/native/imagePicker';
 import type { Services } from '@/lib/services/types';
 
+import { appearance } from './appearance';
 import { backgroundLocation } from './backgroundLocation';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
@@ -36,6 +37,7 @@ export function createStandInServices({ apiUrl, isMapAvailable }: StandInOptions
     imagePicker,
     files,
     reminders,
+    appearance,
     crashReporter: { reportError: (error) => window.reportError(error) },
   };
 }

@@ -1,7 +1,5 @@
 import './systemDialog.css';
 
-import { useSettingsStore } from '@/lib/stores/settingsStore';
-
 interface DialogButton<Value> {
   label: string;
   value: Value;
@@ -22,12 +20,10 @@ export function showSystemDialog<const Value>({
   message,
   buttons,
 }: SystemDialogOptions<Value>): Promise<Value | null> {
-  const { theme } = useSettingsStore.getState();
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.className = `system-dialog ${layout}`;
   dialog.role = layout === 'alert' ? 'alertdialog' : 'dialog';
   dialog.ariaLabel = title;
-  dialog.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   dialog.appendChild(document.createElement('h2')).textContent = title;
   dialog.appendChild(document.createElement('p')).textContent = message;
   const buttonGroup = dialog.appendChild(document.createElement('div'));

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { resetPersistedStores } from '@/lib/stores/createPersistedStore';
 
@@ -37,7 +37,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 afterEach(async () => {
-  cleanup();
+  await act(async () => cleanup());
   focusManager.setFocused(undefined);
   resetPersistedStores('device');
   resetPersistedStores('account');

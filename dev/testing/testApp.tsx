@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
@@ -34,7 +35,17 @@ export function createTestApp() {
   };
 }
 
+/** Waits until the persisted query cache, which is written with a delay, holds `text`. */
+export async function waitForPersistedCache(text: string): Promise<void> {
+  await waitFor(async () => expect(await readPersistedCache()).toContain(text));
+}
+
+export function readPersistedCache(): Promise<string | null> {
+  return AsyncStorage.getItem('nightpin.queries');
+}
+
 /** Waits for the control and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }

@@ -97,6 +97,7 @@ export function createTestServices(database: FakeDatabase, device: TestDevice): 
       replaceReminders: async (reminders) => void (device.reminders = reminders),
       subscribeToPresses: (listener) => addListener(device.reminderPressListeners, listener),
     },
+    appearance: { setTheme: jest.fn() },
     crashReporter: { reportError: jest.fn() },
   };
 }

@@ -22,6 +22,8 @@ export async function launchApp(page: Page, options: LaunchOptions = {}): Promis
 
   // Directions and websites open in a new page, which must not leave this machine.
   await context.route(/^https:/, (route) => route.fulfill({ body: '' }));
+  // Against a running Metro, saving a file would otherwise reload the page during the test.
+  await context.routeWebSocket('**/hot', () => {});
   if (typeof location === 'object') {
     await context.grantPermissions(['geolocation']);
     await context.setGeolocation({ latitude: location.lat, longitude: location.lng });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import { App } from '@/App';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 test('the app opens on the Map tab', async () => {
@@ -20,4 +21,18 @@ test('a cold-start link selects its tab', async () => {
   await createTestApp().launch('feed');
 
   expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+});
+
+test('a crash while rendering shows the error screen and is reported', async () => {
+  const { services } = createTestApp();
+  const error = new Error('The map crashed');
+  services.map.MapView = () => {
+    throw error;
+  };
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  render(<App services={services} />);
+
+  await screen.findByText('The music stopped');
+  expect(services.crashReporter.reportError).toHaveBeenCalledWith(error);
 });

@@ -27,3 +27,6 @@ export const photoScrim = [
   'rgba(10, 10, 15, 0.6)',
   'rgba(10, 10, 15, 0.94)',
 ] as const;
+
+/** Inside the search radius on the map. */
+export const radiusFill = 'rgba(212, 255, 63, 0.08)';

@@ -87,5 +87,5 @@ export const MIN_TOUCH_TARGET = 44;
 
 export const shadows = {
   floating: '0 6px 20px rgba(0, 0, 0, 0.22)',
-  marker: '0 2px 5px rgba(0, 0, 0, 0.35)',
+  control: '0 1px 4px rgba(0, 0, 0, 0.12)',
 } as const;

@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { Session } from '@/lib/api/schema';
 import { userKeys } from '@/lib/query/keys';
-import { setDataOwner } from '@/lib/session/accountData';
+import { eraseAccountData, setDataOwner } from '@/lib/session/accountData';
 
 import { useServices } from './ServicesContext';
 
@@ -34,8 +34,9 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
   }, [queryClient, status]);
 
   async function startSession({ token, user }: Session) {
-    await services.tokenStorage.saveToken(token);
+    // A change of password has revoked the old token, so no further request may use it.
     services.api.connection.setToken(token);
+    await services.tokenStorage.saveToken(token);
     await setDataOwner(user.id, queryClient, services);
     queryClient.setQueryData(userKeys.profile, user);
     setStatus({ isSignedIn: true, hasChanged: true });
@@ -45,7 +46,7 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
     services.api.connection.setToken(null);
     setStatus({ isSignedIn: false, hasChanged: true });
     await Promise.all([
-      setDataOwner(null, queryClient, services),
+      eraseAccountData(queryClient, services),
       services.tokenStorage.deleteToken(),
     ]);
   }

@@ -4,6 +4,7 @@ import { DockedTabBar } from '@/components/navigation/DockedTabBar';
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
 import { listTabItems } from '@/components/navigation/tabItems';
 import { IS_MATERIAL } from '@/constants/platform';
+import { DiscoveryProvider } from '@/contexts/DiscoveryContext';
 import { FeedScreen } from '@/screens/tabs/FeedScreen';
 import { MapScreen } from '@/screens/tabs/MapScreen';
 import { ProfileScreen } from '@/screens/tabs/ProfileScreen';
@@ -21,15 +22,17 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, animation: IS_MATERIAL ? 'fade' : 'none' }}
-    >
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Recommended" component={RecommendedScreen} />
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    <DiscoveryProvider>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, animation: IS_MATERIAL ? 'fade' : 'none' }}
+      >
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Search" component={SearchScreen} />
+        <Tab.Screen name="Recommended" component={RecommendedScreen} />
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </DiscoveryProvider>
   );
 }

@@ -29,13 +29,15 @@ interface ClubRowProps {
   locationLabel?: string;
   /** Follows the open status, such as a walking time. */
   note?: string;
+  /** A line of its own on why the club is listed. */
+  reason?: string;
   /** A control of its own beside the row, such as Navigate. */
   accessory?: ReactNode;
   /** Defaults to opening Club detail. */
   onPress?: () => void;
 }
 
-export function ClubRow({ club, locationLabel, note, accessory, onPress }: ClubRowProps) {
+export function ClubRow({ club, locationLabel, note, reason, accessory, onPress }: ClubRowProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation('clubs');
@@ -48,6 +50,7 @@ export function ClubRow({ club, locationLabel, note, accessory, onPress }: ClubR
     details,
     getOpenStatus(club, useNow()).label,
     note,
+    reason,
     describeAverage(club.averageRating),
     t('favouriteCount', { count: club.favCount }),
     club.hasPromotion && t('hasPromotion'),
@@ -91,6 +94,11 @@ export function ClubRow({ club, locationLabel, note, accessory, onPress }: ClubR
             <OpenStatus club={club} />
             {note !== undefined && ` · ${note}`}
           </Text>
+          {reason !== undefined && (
+            <Text variant="captionStrong" color="accentText" numberOfLines={1}>
+              {reason}
+            </Text>
+          )}
         </View>
       </PressableSurface>
       {accessory}

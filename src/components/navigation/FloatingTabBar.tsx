@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -18,19 +19,26 @@ export function FloatingTabBar({ items }: { items: TabItem[] }) {
   const selectedFrame = framesByIndex[items.findIndex((item) => item.isSelected)];
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <FloatingBackground />
-      {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
-      {items.map((item, index) => (
-        <TabButton
-          key={item.label}
-          item={item}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setFramesByIndex((frames) => ({ ...frames, [index]: layout }))
-          }
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.8]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <FloatingBackground />
+        {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
+        {items.map((item, index) => (
+          <TabButton
+            key={item.label}
+            item={item}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setFramesByIndex((frames) => ({ ...frames, [index]: layout }))
+            }
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -47,6 +55,8 @@ function Highlight({ x, width }: { x: number; width: number }) {
 }
 
 const styles = StyleSheet.create({
+  // Fades out the content that scrolls past below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SCREEN_MARGIN,

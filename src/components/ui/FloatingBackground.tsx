@@ -3,7 +3,7 @@ import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import { StyleSheet, View } from 'react-native';
 
 import { IS_MATERIAL } from '@/constants/platform';
-import { radii } from '@/constants/theme';
+import { radii, shadows } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 const BLUR_INTENSITY = 50;
@@ -22,14 +22,15 @@ export function FloatingBackground({ radius = radii.capsule }: { radius?: number
     return <GlassView colorScheme={scheme} style={shape} />;
   }
   return (
-    <BlurView tint={scheme} intensity={BLUR_INTENSITY} style={[shape, styles.clip]}>
+    <>
+      <BlurView tint={scheme} intensity={BLUR_INTENSITY} style={[shape, styles.clip]} />
       <View style={[outline, { backgroundColor: colors.glassTint }]} />
-    </BlurView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  outline: { borderWidth: 1 },
+  outline: { borderWidth: 1, boxShadow: shadows.control },
   clip: { overflow: 'hidden' },
 });

@@ -10,12 +10,11 @@ import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 're
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { springs } from '@/constants/motion';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { IconButton } from './IconButton';
-import { SheetBackground, SheetHandle } from './SheetChrome';
+import { SHEET_APPEARANCE } from './SheetChrome';
 import { Text } from './Text';
 
 const MAX_HEIGHT_FRACTION = 0.85;
@@ -58,14 +57,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   return (
     <BottomSheetModal
       ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={springs.sheet}
+      {...SHEET_APPEARANCE}
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
       backdropComponent={Backdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>

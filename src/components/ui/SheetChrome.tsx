@@ -1,10 +1,22 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 
+import { springs } from '@/constants/motion';
 import { radii, shadows, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+/** The props that every bottom sheet shares. */
+export const SHEET_APPEARANCE = {
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+  animationConfigs: springs.sheet,
+  // By default the sheet is one slider, which hides its content from a screen reader.
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const { colors } = useTheme();
 
   return (
@@ -18,7 +30,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   );
 }
 
-export function SheetHandle() {
+function SheetHandle() {
   const { colors } = useTheme();
 
   return <View style={[styles.handle, { backgroundColor: colors.track }]} />;

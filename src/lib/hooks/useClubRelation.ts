@@ -16,6 +16,14 @@ const RELATIONS = {
   follows: { idsField: 'followedClubIds', countField: 'followerCount' },
 } as const;
 
+const OUTDATED_KEYS = [
+  userKeys.all,
+  clubKeys.lists,
+  clubKeys.details,
+  clubKeys.pins({ favouritesOnly: true }),
+  eventKeys.feeds,
+];
+
 export type ClubRelation = keyof typeof RELATIONS;
 
 interface RelationChange {
@@ -81,9 +89,7 @@ export function useSetClubRelation(relation: ClubRelation) {
     onSettled: () => {
       const isLastChange = queryClient.isMutating({ mutationKey: [relation] }) === 1;
       if (isLastChange) {
-        [userKeys.all, clubKeys.lists, clubKeys.details, eventKeys.feeds].forEach(
-          (queryKey) => void queryClient.invalidateQueries({ queryKey }),
-        );
+        OUTDATED_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
       }
     },
   });

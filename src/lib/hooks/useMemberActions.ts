@@ -4,6 +4,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { usePendingActionStore, type MemberAction } from '@/lib/stores/pendingActionStore';
 
 import { useSetClubRelation } from './useClubRelation';
+import { useEnableReminder } from './useEnableReminder';
 import { useRecommendClub } from './useRecommendClub';
 import { checkOnline } from './useWrite';
 
@@ -16,6 +17,7 @@ export function useMemberActions() {
   const { mutate: setFavourite } = useSetClubRelation('favourites');
   const { mutate: setFollow } = useSetClubRelation('follows');
   const { mutate: recommendClub } = useRecommendClub();
+  const enableReminder = useEnableReminder();
 
   function runAction(action: MemberAction) {
     switch (action.type) {
@@ -25,6 +27,8 @@ export function useMemberActions() {
         return setFollow({ clubId: action.club.id, isActive: action.isActive });
       case 'recommend':
         return recommendClub(action.club);
+      case 'remind':
+        return enableReminder(action.event, action.club);
       case 'rate':
         return navigation.navigate('Rate', { clubId: action.club.id });
       case 'addPhoto':

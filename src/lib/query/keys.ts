@@ -11,15 +11,22 @@ export const clubKeys = {
   recommendedLists: ['clubs', 'list', 'recommended'],
   pinLists: ['clubs', 'pins'],
   details: ['clubs', 'detail'],
-  nearby: (query: QueryOf<'listNearbyClubs'>) => ['clubs', 'list', 'nearby', query],
+  nearby: (query: QueryOf<'listNearbyClubs'> | undefined) => ['clubs', 'list', 'nearby', query],
   search: (query: QueryOf<'searchClubs'>) => ['clubs', 'list', 'search', query],
-  recommended: (query: QueryOf<'listRecommendedClubs'>) => ['clubs', 'list', 'recommended', query],
+  recommended: (query: Partial<QueryOf<'listRecommendedClubs'>>) => [
+    'clubs',
+    'list',
+    'recommended',
+    query,
+  ],
   duplicates: (query: QueryOf<'listDuplicateClubs'>) => ['clubs', 'list', 'duplicates', query],
   favourites: ['clubs', 'list', 'favourites'],
   follows: ['clubs', 'list', 'follows'],
   managed: ['clubs', 'list', 'managed'],
   submitted: ['clubs', 'list', 'submitted'],
-  pins: (query: QueryOf<'listClubPins'>) => ['clubs', 'pins', query],
+  pins: (query: Partial<QueryOf<'listClubPins'>> | null) => ['clubs', 'pins', query],
+  /** The rating form's own copy of the club, which is never served from the cache. */
+  forRating: (clubId: string) => ['clubs', 'forRating', clubId],
   detail: (clubId: string) => ['clubs', 'detail', clubId],
 };
 
@@ -38,6 +45,7 @@ export const photoKeys = {
 export const eventKeys = {
   all: ['events'],
   feeds: ['events', 'feed'],
+  reminders: ['events', 'feed', 'reminders'],
   feed: (kind: EventKind | undefined) => ['events', 'feed', kind ?? 'all'],
   ofClub: (clubId: string) => ['events', 'club', clubId],
   ofClubIn: (clubId: string, period: EventPeriod) => ['events', 'club', clubId, period],

@@ -24,6 +24,8 @@ export interface MapViewProps {
   devicePosition?: Coordinates | null;
   /** False draws a static map that lets touches through. Defaults to true. */
   isInteractive?: boolean;
+  /** How much of the bottom edge is covered. The provider's logo and legal link stay above it. */
+  attributionInset?: number;
   style?: StyleProp<ViewStyle>;
   /** Called with the region of the whole view after a gesture or `moveToRegion`. */
   onRegionSettle?: (region: MapRegion) => void;

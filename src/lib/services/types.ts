@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Api } from '@/lib/api';
 import type { UploadFile } from '@/lib/api/form';
 import type { Coordinates } from '@/lib/api/schema';
+import type { ThemePreference } from '@/lib/stores/settingsStore';
 
 import type { MapService } from './mapTypes';
 
@@ -111,6 +112,11 @@ export interface ReminderService {
   subscribeToPresses(listener: (clubId: string) => void): Unsubscribe;
 }
 
+export interface AppearanceService {
+  /** Sets the theme of what the system draws: dialogs, pickers and the share sheet. */
+  setTheme(theme: ThemePreference): void;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -138,5 +144,6 @@ export interface Services {
   imagePicker: ImagePickerService;
   files: FileStorage;
   reminders: ReminderService;
+  appearance: AppearanceService;
   crashReporter: CrashReporter;
 }

@@ -10,22 +10,29 @@ const ownerStore = createPersistedStore<{ userId: string | null }>(
   'account',
 );
 
-/** Hands the device's data to `userId`, or to a guest, erasing what another account left. */
+export async function eraseAccountData(
+  queryClient: QueryClient,
+  { files }: Services,
+): Promise<void> {
+  queryClient.getMutationCache().clear();
+  // `reset` also empties the queries that mounted screens observe, which `clear` would not.
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .forEach((query) => query.reset());
+  resetPersistedStores('account');
+  await files.deleteAllDraftFiles();
+}
+
+/** Hands the device to `userId`, or to a guest, and erases any data that another account left. */
 export async function setDataOwner(
   userId: string | null,
   queryClient: QueryClient,
-  { files }: Pick<Services, 'files'>,
+  services: Services,
 ): Promise<void> {
   const previousUserId = ownerStore.getState().userId;
   if (previousUserId !== null && previousUserId !== userId) {
-    queryClient.getMutationCache().clear();
-    // `reset` also empties the queries that mounted screens observe, which `clear` would not.
-    queryClient
-      .getQueryCache()
-      .getAll()
-      .forEach((query) => query.reset());
-    resetPersistedStores('account');
-    await files.deleteAllDraftFiles();
+    await eraseAccountData(queryClient, services);
   }
   ownerStore.setState({ userId });
 }

@@ -1,7 +1,11 @@
 import type { Coordinates } from '@/lib/api/schema';
 import type { MapRegion } from '@/lib/services/mapTypes';
+import { roundCoordinates } from '@/lib/utils/distance';
 
 import { createPersistedStore } from './createPersistedStore';
+
+/** About 10 m. */
+const CENTRE_DECIMAL_COUNT = 4;
 
 export interface NamedPosition extends Coordinates {
   name: string;
@@ -29,3 +33,12 @@ export const useMapStore = createPersistedStore<MapState>('map', {
   camera: null,
   lastCity: null,
 });
+
+export type AreaChoice = Omit<SearchArea, 'pinsCentre'>;
+
+export function setSearchArea(choice: AreaChoice): void {
+  const centre = roundCoordinates(choice.centre, CENTRE_DECIMAL_COUNT);
+  useMapStore.setState(({ area }) => ({
+    area: { ...choice, centre, pinsCentre: area?.pinsCentre ?? centre },
+  }));
+}

@@ -1,4 +1,4 @@
-import type { ClubSummary, Coordinates, ReportTargetType } from '@/lib/api/schema';
+import type { ClubEvent, ClubSummary, Coordinates, ReportTargetType } from '@/lib/api/schema';
 
 import { createPersistedStore } from './createPersistedStore';
 
@@ -13,6 +13,7 @@ export interface ReportTarget {
 export type MemberAction =
   | { type: 'rate' | 'addPhoto' | 'recommend' | 'claim'; club: ClubSummary }
   | { type: 'favourite' | 'follow'; club: ClubSummary; isActive: boolean }
+  | { type: 'remind'; club: ClubSummary; event: ClubEvent }
   | { type: 'addClub'; name?: string; position?: Coordinates }
   | { type: 'report'; target: ReportTarget };
 

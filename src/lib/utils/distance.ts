@@ -45,3 +45,10 @@ function roundToStep(value: number, step: number): number {
 function formatLongDistance(value: number): string {
   return value < 9.95 ? value.toFixed(1) : formatNumber(Math.round(value));
 }
+
+/** Returns copies of `items` with their `distanceKm` from `origin`, nearest first. */
+export function sortByDistance<Item extends Coordinates>(items: Item[], origin: Coordinates) {
+  return items
+    .map((item) => ({ ...item, distanceKm: computeDistanceKm(origin, item) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+}

@@ -5,6 +5,7 @@ import { API_URL } from '@/config/environment';
 import { createApi } from '@/lib/api';
 
 import type { Services } from '../types';
+import { appearance } from './appearance';
 import { backgroundLocation } from './backgroundLocation';
 import { createConnectivity } from './connectivity';
 import { crashReporter } from './crashReporter';
@@ -34,6 +35,7 @@ export function createNativeServices(): Services {
     sharing,
     links,
     dialogs,
+    appearance,
     imagePicker,
     files,
     reminders: createReminders(),

@@ -42,12 +42,14 @@ function MapInstance({
   accessibilityLabel,
   devicePosition,
   isInteractive = true,
+  attributionInset = 0,
   style,
   onRegionSettle,
   children,
 }: MapInstanceProps) {
   const [initialRegion] = useState(() => convertToPlatformRegion(settledRegion));
   const mapRef = useRef<PlatformMapView>(null);
+  const [canSetPadding, setCanSetPadding] = useState(false);
   const isMapReady = useRef(false);
   const hasLayout = useRef(false);
   const pendingMove = useRef<{ region: MapRegion; durationMs: number } | null>(null);
@@ -63,6 +65,7 @@ function MapInstance({
 
   function handleMapReady() {
     isMapReady.current = true;
+    setCanSetPadding(true);
     applyPendingMove();
   }
 
@@ -89,6 +92,12 @@ function MapInstance({
         initialRegion={initialRegion}
         userInterfaceStyle={colorScheme}
         customMapStyle={googleMapStyle}
+        // The equal top padding keeps the camera's centre in the middle of the view.
+        mapPadding={
+          canSetPadding
+            ? { top: attributionInset, right: 0, bottom: attributionInset, left: 0 }
+            : undefined
+        }
         showsUserLocation={Boolean(devicePosition)}
         showsMyLocationButton={false}
         showsPointsOfInterests={false}

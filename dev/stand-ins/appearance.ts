@@ -1,0 +1,7 @@
+import type { AppearanceService } from '@/lib/services/types';
+
+export const appearance: AppearanceService = {
+  setTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+};

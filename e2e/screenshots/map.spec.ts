@@ -1,0 +1,96 @@
+import { expect, test } from '@playwright/test';
+
+import { signInToDemoAccount } from '../support/accounts';
+import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
+import { findEmptyArea } from '../support/clubs';
+import { getClubRow, getMap } from '../support/map';
+import { captureScreen, launchForScreenshots } from '../support/screenshots';
+
+test('map and list', async ({ page, context }) => {
+  await launchForScreenshots(page, { account: await signInToDemoAccount('member') });
+  await expect(getClubRow(page, 'Kesselraum')).toBeAttached();
+  await captureScreen(page, 'map');
+
+  await pressButton(page, 'What the pins mean');
+  await captureScreen(page, 'map-legend');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Expand the list');
+  await captureScreen(page, 'map-list-full');
+  await pressButton(page, 'Collapse the list');
+  await captureScreen(page, 'map-list-collapsed');
+
+  await pressButton(page, 'Expand the list');
+  await context.setOffline(true);
+  await captureScreen(page, 'map-offline');
+});
+
+test('hotspots', async ({ page }) => {
+  await launchForScreenshots(page);
+  await page.getByRole('radio', { name: 'Ibiza' }).click();
+  await expect(getClubRow(page, 'Sol Negro')).toBeAttached();
+  await captureScreen(page, 'map-city');
+
+  await page.mouse.move(60, 230);
+  await expect(async () => {
+    await page.mouse.wheel(0, 250);
+    expect(Number(await getMap(page).getAttribute('data-zoom'))).toBeLessThan(4);
+  }).toPass({ intervals: [100] });
+  await expect(page.getByRole('button', { name: 'Hotspot: Ibiza' })).toBeAttached();
+  await captureScreen(page, 'map-hotspots');
+});
+
+test('filters', async ({ page }) => {
+  await launchForScreenshots(page);
+  await pressButton(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'Techno' }).click();
+  await page.getByRole('checkbox', { name: 'House' }).click();
+  await captureScreen(page, 'filters');
+
+  await selectStars(page, 'Minimum rating', 4);
+  await page.getByRole('slider', { name: 'Radius' }).click({ position: { x: 22, y: 22 } });
+  await captureScreen(page, 'filters-scrolled');
+  await pressButton(page, /^Apply/);
+  await expect(page.getByRole('heading', { name: 'Filters' })).toBeHidden();
+  await captureScreen(page, 'map-radius');
+
+  await pressButton(page, /^Filters/);
+  await selectStars(page, 'Minimum rating', 5);
+  await page.getByRole('checkbox', { name: 'Themed' }).click();
+  await pressButton(page, 'Apply · 0 clubs');
+  await expect(page.getByRole('heading', { name: 'Filters' })).toBeHidden();
+  await captureScreen(page, 'map-no-match');
+});
+
+for (const location of ['denied', 'undetermined'] as const) {
+  test(`location ${location}`, async ({ page }) => {
+    await launchForScreenshots(page, { location });
+    await expect(getClubRow(page, 'Kesselraum')).toBeAttached();
+    await captureScreen(page, `map-location-${location}`);
+  });
+}
+
+test('empty area', async ({ page }) => {
+  await launchForScreenshots(page, { location: await findEmptyArea() });
+  await expect(page.getByText('No clubs here yet')).toBeVisible();
+  await captureScreen(page, 'map-empty');
+});
+
+test('loading', async ({ page }) => {
+  await stallRequests(page, /^\/clubs/);
+  await launchForScreenshots(page);
+  await captureScreen(page, 'map-loading');
+});
+
+test('error', async ({ page }) => {
+  await failRequests(page, /^\/clubs/);
+  await launchForScreenshots(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'map-error');
+});
+
+test('a build without a map key', async ({ page }) => {
+  await launchForScreenshots(page, { storage: { 'preview.map': 'off' } });
+  await expect(getClubRow(page, 'Kesselraum')).toBeAttached();
+  await captureScreen(page, 'map-unavailable');
+});

@@ -1,0 +1,41 @@
+import { expect, test } from '@playwright/test';
+
+import { failRequests, openTab, pressButton, stallRequests } from '../support/app';
+import { getClubRow, searchFor } from '../support/map';
+import { captureScreen, launchForScreenshots } from '../support/screenshots';
+
+test('search', async ({ page, context }) => {
+  await launchForScreenshots(page);
+  await openTab(page, 'Search');
+  await expect(page.getByRole('button', { name: /^Ibiza/ })).toBeVisible();
+  await captureScreen(page, 'search-hotspots');
+
+  await searchFor(page, 'Ber');
+  await expect(getClubRow(page, 'Bernstein')).toBeVisible();
+  await captureScreen(page, 'search-results');
+
+  await pressButton(page, /^Berlin, Germany/);
+  await openTab(page, 'Search');
+  await captureScreen(page, 'search-recent');
+
+  await searchFor(page, 'Qwxz');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await captureScreen(page, 'search-empty');
+
+  await context.setOffline(true);
+  await searchFor(page, 'raum');
+  await captureScreen(page, 'search-offline');
+});
+
+test('loading and error', async ({ page }) => {
+  const searchPaths = /^\/(clubs\/search|geo)/;
+  await stallRequests(page, searchPaths);
+  await launchForScreenshots(page);
+  await searchFor(page, 'Sol');
+  await captureScreen(page, 'search-loading');
+
+  await failRequests(page, searchPaths);
+  await searchFor(page, 'Sol Negro');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'search-error');
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
+
+import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { NavigateIcon } from '@/components/ui/NavigateIcon';
+import { Notice } from '@/components/ui/Notice';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import type { AreaClubs } from '@/lib/hooks/useAreaClubs';
+import { useDirections } from '@/lib/hooks/useDirections';
+import { useFormatDistance } from '@/lib/hooks/useDistance';
+import { estimateWalkingMinutes } from '@/lib/map/walkingTime';
+
+import { EmptyArea } from './EmptyArea';
+
+interface AreaClubListProps {
+  areaClubs: AreaClubs;
+  onAddClub: () => void;
+}
+
+export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
+  const { query, clubs, nearbyDevice, areFiltersIgnored } = areaClubs;
+  const formatDistance = useFormatDistance();
+  const openDirections = useDirections();
+  const { t } = useTranslation(['map', 'clubs']);
+
+  if (!clubs) {
+    return <QueryFallback isCompact query={query} skeleton={<ClubRowsSkeleton />} />;
+  }
+  if (clubs.length === 0) {
+    return <EmptyArea onAddClub={onAddClub} />;
+  }
+  return (
+    <>
+      {areFiltersIgnored && <Notice icon={SignalSlashIcon} message={t('list.filtersIgnored')} />}
+      {clubs.map((club) => {
+        const hasExactFix = nearbyDevice !== null && !nearbyDevice.isApproximate;
+        const walkingMinutes = hasExactFix ? estimateWalkingMinutes(club.distanceKm) : undefined;
+        return (
+          <ClubRow
+            key={club.id}
+            club={club}
+            locationLabel={formatDistance(club.distanceKm, nearbyDevice?.isApproximate)}
+            note={walkingMinutes ? t('list.walk', { count: walkingMinutes }) : undefined}
+            accessory={
+              <IconButton
+                icon={NavigateIcon}
+                color="accentText"
+                accessibilityLabel={t('clubs:navigateTo', { name: club.name })}
+                onPress={() => openDirections(club)}
+              />
+            }
+          />
+        );
+      })}
+    </>
+  );
+}

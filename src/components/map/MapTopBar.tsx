@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import FireIcon from 'react-native-heroicons/solid/FireIcon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FilterButton } from '@/components/filters/FilterButton';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FloatingBackground } from '@/components/ui/FloatingBackground';
+import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
+import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { useDiscovery } from '@/contexts/DiscoveryContext';
+import type { Coordinates } from '@/lib/api/schema';
+import { useHotspots } from '@/lib/hooks/useHotspots';
+import { computeDistanceKm } from '@/lib/utils/distance';
+
+import { LocationBanner } from './LocationBanner';
+
+/** A hotspot's chip is selected while the area's centre is this close to it. */
+const HOTSPOT_RADIUS_KM = 25;
+
+interface MapTopBarProps {
+  centre: Coordinates | undefined;
+  onLocate: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+export function MapTopBar({ centre, onLocate, onLayout }: MapTopBarProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { chooseCity } = useDiscovery();
+  const { data: hotspots = [] } = useHotspots();
+  const { t } = useTranslation('search');
+
+  return (
+    <View onLayout={onLayout} style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+      <View style={styles.searchRow}>
+        <PressableSurface
+          accessibilityLabel={t('open')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Search', params: { shouldFocus: true } })
+          }
+          style={styles.search}
+        >
+          <FloatingBackground />
+          <Icon icon={Logo} size={24} color="accentGraphic" />
+          <Text variant="input" color="textMuted" numberOfLines={1}>
+            {t('placeholder')}
+          </Text>
+        </PressableSurface>
+        <FilterButton variant="floating" />
+      </View>
+      <View style={styles.chips}>
+        <ChipGroup layout="scroll">
+          {hotspots.map((hotspot) => {
+            const isSelected =
+              centre !== undefined && computeDistanceKm(centre, hotspot) < HOTSPOT_RADIUS_KM;
+            return (
+              <Chip
+                key={hotspot.id}
+                role="radio"
+                isFloating
+                label={hotspot.city}
+                icon={isSelected ? FireIcon : undefined}
+                isSelected={isSelected}
+                onPress={() => chooseCity({ ...hotspot, name: hotspot.city })}
+              />
+            );
+          })}
+        </ChipGroup>
+      </View>
+      <LocationBanner onLocate={onLocate} />
+      <OfflineNotice />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.capsule,
+  },
+  chips: { minHeight: 44 },
+});

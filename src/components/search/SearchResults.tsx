@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import AdjustmentsHorizontalIcon from 'react-native-heroicons/outline/AdjustmentsHorizontalIcon';
+import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
+import PlusCircleIcon from 'react-native-heroicons/outline/PlusCircleIcon';
+import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
+
+import { ClubRowsSkeleton } from '@/components/clubs/ClubRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useDiscovery } from '@/contexts/DiscoveryContext';
+import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useCitySearch, useClubSearch } from '@/lib/hooks/useSearch';
+import type { SearchChoice } from '@/lib/stores/recentSearchesStore';
+import { countActiveFilters } from '@/lib/utils/filters';
+
+import { CityResults, ClubResults } from './ResultGroups';
+
+interface SearchResultsProps {
+  text: string;
+  onChoose: (choice: SearchChoice) => void;
+}
+
+export function SearchResults({ text, onChoose }: SearchResultsProps) {
+  const { filters, setFilters } = useDiscovery();
+  const { performAction } = useMemberActions();
+  const { t } = useTranslation(['search', 'filters']);
+  const { query, clubs, isFromCache } = useClubSearch(text, filters);
+  const { cities, isUnavailable: areCitiesUnavailable } = useCitySearch(text);
+
+  const hasCities = cities !== undefined && cities.length > 0;
+  const hasNoClubs = clubs?.length === 0;
+  const hasNoResults = hasNoClubs && (areCitiesUnavailable || cities?.length === 0);
+  const emptyTextKey = isFromCache ? 'noSavedResults' : 'noResults';
+
+  return (
+    <>
+      {!clubs && (
+        <QueryFallback isCompact query={query} skeleton={<ClubRowsSkeleton rowCount={3} />} />
+      )}
+      {clubs && clubs.length > 0 && (
+        <ClubResults
+          title={t(isFromCache ? 'savedClubs' : 'clubs')}
+          clubs={clubs}
+          isCollapsible={hasCities}
+          onChoose={onChoose}
+        />
+      )}
+      {hasNoClubs && !isFromCache && countActiveFilters(filters) > 0 && (
+        <Notice
+          icon={AdjustmentsHorizontalIcon}
+          message={t('filtersActive')}
+          action={{ label: t('filters:reset'), onPress: () => setFilters({}) }}
+        />
+      )}
+      {hasCities && <CityResults cities={cities} onChoose={onChoose} />}
+      {areCitiesUnavailable && <Notice icon={SignalSlashIcon} message={t('citiesUnavailable')} />}
+      {hasNoResults && (
+        <EmptyState
+          icon={MagnifyingGlassIcon}
+          title={t(`${emptyTextKey}.title`)}
+          message={t(`${emptyTextKey}.message`, { text })}
+        />
+      )}
+      {clubs && !isFromCache && (
+        <ListGroup>
+          <ListRow
+            icon={PlusCircleIcon}
+            label={t('addClub.title')}
+            description={t('addClub.description')}
+            onPress={() => performAction({ type: 'addClub', name: text })}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

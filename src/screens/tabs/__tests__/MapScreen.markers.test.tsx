@@ -1,0 +1,135 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { MapRegion } from '@/lib/services/mapTypes';
+import { useMapStore } from '@/lib/stores/mapStore';
+import { BERLIN } from '@dev/fake-api/database';
+import { insertClub } from '@dev/fake-api/factories';
+import { createTestApp, pressControl } from '@dev/testing/testApp';
+
+async function launchWithClub(app = createTestApp()) {
+  insertClub(app.database, { name: 'Kesselraum' });
+  await app.launch();
+  await screen.findByRole('button', { name: /^Pin: Kesselraum/ });
+  await screen.findByText('Kesselraum');
+  return app;
+}
+
+async function moveMap(getChanges: (camera: MapRegion) => Partial<MapRegion>) {
+  const camera = useMapStore.getState().camera!;
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Map of clubs'), 'regionSettle', {
+      ...camera,
+      ...getChanges(camera),
+    }),
+  );
+}
+
+test('a pin opens Club detail', async () => {
+  await launchWithClub();
+
+  await pressControl(/^Pin: Kesselraum/);
+
+  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+});
+
+test('a pin marks a favourite and a promotion', async () => {
+  const app = createTestApp();
+  const club = insertClub(app.database, { hasPromotion: true });
+  app.signInAsMember({ favouriteClubIds: [club.id] });
+  await app.launch();
+
+  expect(
+    await screen.findByRole('button', { name: /^Pin.*One of your favourites, Has a promotion/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a cluster at one coordinate lists its clubs', async () => {
+  const app = createTestApp();
+  insertClub(app.database, { name: 'Upstairs' });
+  insertClub(app.database, { name: 'Downstairs' });
+  await app.launch();
+
+  await pressControl('Group of 2 clubs');
+
+  expect(await screen.findByRole('heading', { name: '2 clubs at this address' })).toBeOnTheScreen();
+});
+
+test('a cluster of neighbours zooms in until they separate', async () => {
+  const app = createTestApp();
+  insertClub(app.database);
+  insertClub(app.database, { lng: BERLIN.lng + 0.001 });
+  await app.launch();
+
+  await pressControl('Group of 2 clubs');
+
+  expect(await screen.findAllByRole('button', { name: /^Pin/ })).toHaveLength(2);
+});
+
+test.each([
+  ['a small move', (camera: MapRegion) => ({ lng: camera.lng + 0.003 })],
+  [
+    'zooming out',
+    (camera: MapRegion) => ({ latDelta: camera.latDelta * 8, lngDelta: camera.lngDelta * 8 }),
+  ],
+])('%s needs no request', async (_name, getChanges) => {
+  const { clubs } = (await launchWithClub()).services.api;
+  const requests = [jest.spyOn(clubs, 'listNearbyClubs'), jest.spyOn(clubs, 'listClubPins')];
+
+  await moveMap(getChanges);
+
+  requests.forEach((request) => expect(request).not.toHaveBeenCalled());
+});
+
+test('an unchanged pin does not render again when the map moves', async () => {
+  const app = createTestApp();
+  const renderMarker = jest.fn(app.services.map.Marker as () => null);
+  app.services.map.Marker = renderMarker;
+  await launchWithClub(app);
+  renderMarker.mockClear();
+
+  await moveMap((camera) => ({ lng: camera.lng + 0.003 }));
+
+  expect(renderMarker).not.toHaveBeenCalled();
+});
+
+test('a long move loads the pins of the new area', async () => {
+  const app = createTestApp();
+  insertClub(app.database, { name: 'Eastern Club', lng: BERLIN.lng + 2 });
+  await launchWithClub(app);
+
+  await moveMap((camera) => ({ lng: camera.lng + 2 }));
+
+  expect(await screen.findByRole('button', { name: /^Pin: Eastern Club/ })).toBeOnTheScreen();
+});
+
+test('the list stays while the next area loads', async () => {
+  const app = await launchWithClub();
+  jest.spyOn(app.services.api.clubs, 'listNearbyClubs').mockReturnValue(new Promise(() => {}));
+
+  await moveMap((camera) => ({ lng: camera.lng + 0.05 }));
+
+  await screen.findByRole('heading', { name: 'Clubs in this area' });
+  expect(screen.getByText('Kesselraum')).toBeOnTheScreen();
+});
+
+test('zoomed far out, the map shows hotspots with their club counts', async () => {
+  const app = createTestApp();
+  app.database.hotspots[0]!.clubCount = 24;
+  await launchWithClub(app);
+
+  await moveMap(() => ({ latDelta: 40, lngDelta: 40 }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Hotspot: Berlin, 24 clubs' }),
+  ).toBeOnTheScreen();
+});
+
+test('a narrowed radius is drawn', async () => {
+  await launchWithClub();
+  await pressControl('Filters');
+  fireEvent(screen.getByLabelText('Radius'), 'change', { nativeEvent: { value: 5 } });
+
+  await pressControl(/^Apply/);
+
+  expect(await screen.findByTestId('map-circle')).toHaveProp('radiusKm', 5);
+});
