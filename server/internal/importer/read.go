@@ -2,6 +2,7 @@ package importer
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 
 	"golang.org/x/text/encoding"
@@ -15,10 +16,14 @@ func readRecords(content []byte) ([]record, error) {
 	if err != nil {
 		return nil, fmt.Errorf("line %d is not valid UTF-8; save the file with the UTF-8 encoding", countLines(text))
 	}
-	if bytes.HasPrefix(bytes.TrimSpace(text), []byte("{")) {
+	switch trimmed := bytes.TrimSpace(text); {
+	case len(trimmed) == 0:
+		return nil, errors.New("the file is empty")
+	case trimmed[0] == '{':
 		return readJSON(text)
+	default:
+		return readTable(string(text))
 	}
-	return readTable(string(text))
 }
 
 // countLines returns the number of the line on which text ends.

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -23,7 +24,27 @@ type osmDocument struct {
 type osmFeature struct {
 	ID         any
 	Properties map[string]any
-	Geometry   *geojson.Geometry
+	Geometry   geometryBounds
+}
+
+// geometryBounds is the bounding box of a GeoJSON geometry. It is zero for null and for a collection.
+type geometryBounds orb.Bound
+
+func (b *geometryBounds) UnmarshalJSON(content []byte) error {
+	var header *struct{ Type string }
+	if err := json.Unmarshal(content, &header); err != nil {
+		return err
+	}
+	// OpenStreetMap exports hold no collections, and orb panics on one with a null member.
+	if header == nil || header.Type == "GeometryCollection" {
+		return nil
+	}
+	geometry, err := geojson.UnmarshalGeometry(content)
+	if err != nil {
+		return err
+	}
+	*b = geometryBounds(geometry.Geometry().Bound())
+	return nil
 }
 
 type osmElement struct {
@@ -71,12 +92,7 @@ func convertFeatures(features []json.RawMessage) ([]record, error) {
 		if err := json.Unmarshal(content, &feature); err != nil {
 			return nil, fmt.Errorf("parse %s: %w", label, err)
 		}
-		var centre orb.Point
-		if feature.Geometry != nil && feature.Geometry.Coordinates != nil {
-			// Overpass's "center" is also that of the bounding box, so both formats agree.
-			centre = feature.Geometry.Coordinates.Bound().Center()
-		}
-		records[index] = newOSMRecord(label, formatValue(feature.ID), feature.Properties, centre)
+		records[index] = newOSMRecord(label, formatValue(feature.ID), feature.Properties, orb.Bound(feature.Geometry))
 	}
 	return records, nil
 }
@@ -93,23 +109,26 @@ func convertElements(elements []osmElement) []record {
 		// An element without tags is a corner of a building, not a record.
 		if len(element.Tags) > 0 {
 			osmID := fmt.Sprintf("%s/%d", element.Type, element.ID)
-			records = append(records, newOSMRecord(osmID, osmID, element.Tags, element.computeCentre(pointsByNodeID)))
+			records = append(records, newOSMRecord(osmID, osmID, element.Tags, element.computeBounds(pointsByNodeID)))
 		}
 	}
 	return records
 }
 
-// computeCentre reads a node, or a way as "out center", "out geom" or "out; >; out skel" prints it.
-func (e osmElement) computeCentre(pointsByNodeID map[int64]orb.Point) orb.Point {
+// computeBounds reads a node, or a way as "out center", "out geom" or "out; >; out skel" prints it.
+func (e osmElement) computeBounds(pointsByNodeID map[int64]orb.Point) orb.Bound {
 	bounds := orb.Bound{Min: orb.Point{e.Bounds.MinLon, e.Bounds.MinLat}, Max: orb.Point{e.Bounds.MaxLon, e.Bounds.MaxLat}}
 	corners := orb.MultiPoint(lo.Values(lo.PickByKeys(pointsByNodeID, e.Nodes)))
-	return cmp.Or(e.convertToPoint(), e.Center.convertToPoint(), bounds.Center(), corners.Bound().Center())
+	return cmp.Or(e.convertToPoint().Bound(), e.Center.convertToPoint().Bound(), bounds, corners.Bound())
 }
 
-func newOSMRecord(label, id string, tags map[string]any, centre orb.Point) record {
-	values := map[string]string{
-		latField[0]: strconv.FormatFloat(centre.Lat(), 'f', -1, 64),
-		lngField[0]: strconv.FormatFloat(centre.Lon(), 'f', -1, 64),
+func newOSMRecord(label, id string, tags map[string]any, bounds orb.Bound) record {
+	values := map[string]string{}
+	// A missing or null coordinate decodes as 0, which would move the club to another country.
+	if !slices.Contains([]float64{bounds.Left(), bounds.Right(), bounds.Bottom(), bounds.Top()}, 0) {
+		// Overpass's "center" is also that of the bounding box, so the formats agree.
+		centre := bounds.Center()
+		values[latField[0]], values[lngField[0]] = formatValue(centre.Lat()), formatValue(centre.Lon())
 	}
 	if osmIDPattern.MatchString(id) {
 		values[osmIDField[0]] = id

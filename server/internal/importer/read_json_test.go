@@ -48,7 +48,14 @@ func TestUnusableElementsAreSkippedWithTheirIDs(t *testing.T) {
 
 func TestFeatureWithoutAPositionIsSkipped(t *testing.T) {
 	t.Parallel()
-	for _, geometry := range []string{`null`, `{"type": "Polygon", "coordinates": []}`} {
+	for _, geometry := range []string{
+		`null`,
+		`{"type": "Point", "coordinates": [null, 52.5]}`,
+		`{"type": "Polygon", "coordinates": []}`,
+		`{"type": "MultiPolygon", "coordinates": [[], [[]]]}`,
+		`{"type": "GeometryCollection", "geometries": [null]}`,
+		`{"type": "Polygon", "coordinates": [[[null, 52.5], [13.43, 52.5], [13.43, 52.52]]]}`,
+	} {
 		_, report := readEntries(t, `{"features": [{"properties": `+clubTags+`, "geometry": `+geometry+`}]}`)
 
 		assert.Equal(t, []string{`feature 1 "Kühlhaus"`}, report.Skipped[SkipNoCoordinates], geometry)

@@ -29,11 +29,12 @@ var tableVariants = map[string]string{
 	"spaces":                     "name , lat, lng, dress_code\n\u00a0Kühlhaus , \"52.51\", 13.42 , casual\n",
 	"trailing delimiter":         "name,lat,lng,dress_code\nKühlhaus,52.51,13.42,casual,\n",
 	"decomposed accent":          strings.ReplaceAll(cleanTable, "ü", "u\u0308"),
+	"full-width digits":          strings.ReplaceAll(cleanTable, "52.51", "５２．５１"),
 	"placeholder":                "name,lat,lng,dress_code,website\nKühlhaus,52.51,13.42,casual,N/A\n",
 }
 
 var malformedTables = map[string]struct{ content, expected string }{
-	"empty file":      {"", "no header row"},
+	"empty file":      {"\n", "the file is empty"},
 	"no lng column":   {"name,lat\nA,52.5\n", "no header row"},
 	"Latin-1":         {"name,lat,lng\nK\xfchlhaus,52.5,13.4\n", "line 2 is not valid UTF-8"},
 	"unclosed quote":  {"name,lat,lng\n\"A,52.5,13.4\nB,52.6,13.4\n", "record on line 2"},

@@ -12,6 +12,7 @@ import (
 
 	"github.com/samber/lo"
 	"golang.org/x/text/language"
+	"golang.org/x/text/unicode/norm"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/clubs"
@@ -58,7 +59,7 @@ func parsePosition(latText, lngText string) (api.Coordinates, error) {
 }
 
 func parseCoordinate(name, text string, limit float64) (float64, error) {
-	value, err := strconv.ParseFloat(numberReplacer.Replace(text), 64)
+	value, err := strconv.ParseFloat(numberReplacer.Replace(norm.NFKC.String(text)), 64)
 	if err != nil || math.IsNaN(value) || math.Abs(value) > limit {
 		return 0, fmt.Errorf("%s %q is not a decimal number from -%g to %g", name, text, limit, limit)
 	}
@@ -116,6 +117,7 @@ func parseDressCode(text string) (*api.DressCode, error) {
 }
 
 func parsePriceLevel(text string) (*int, error) {
+	text = norm.NFKC.String(text)
 	switch {
 	case priceNumberPattern.MatchString(text):
 		level, err := strconv.Atoi(text[:1])
