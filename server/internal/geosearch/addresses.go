@@ -15,8 +15,15 @@ import (
 	"nightpin.app/server/internal/searchtext"
 )
 
-// clubAddressLimit leaves room for the approximate suggestions, which a new club needs.
-const clubAddressLimit = 5
+const (
+	// clubAddressLimit leaves room for the approximate suggestions, which a new club needs.
+	clubAddressLimit = 5
+
+	// A candidate is a club whose street starts with the query's first word. Worldwide, a word such
+	// as "Calle" has thousands.
+	cityCandidateLimit  = 1000
+	worldCandidateLimit = 50
+)
 
 // SearchAddresses suggests the matching addresses of approved clubs, and then the typed street in
 // each city that the query may name. If it names none, the city at params.Lat and params.Lng is used.
@@ -56,9 +63,9 @@ func (s *Service) searchClubAddresses(ctx context.Context, street string, centre
 	if searchStreet == "" {
 		return nil, nil
 	}
-	box := geo.WorldBox
+	box, candidateLimit := geo.WorldBox, worldCandidateLimit
 	if centre != nil {
-		box = geo.ComputeBoundingBox(*centre, cityRadiusKm)
+		box, candidateLimit = geo.ComputeBoundingBox(*centre, cityRadiusKm), cityCandidateLimit
 	}
 	rows, err := s.store.SearchClubAddresses(ctx, db.SearchClubAddressesParams{
 		Street:           searchStreet,
@@ -69,6 +76,7 @@ func (s *Service) searchClubAddresses(ctx context.Context, street string, centre
 		West:             box.SouthWest.Lng,
 		North:            box.NorthEast.Lat,
 		East:             box.NorthEast.Lng,
+		CandidateLimit:   int32(candidateLimit),
 		RowLimit:         clubAddressLimit,
 	})
 	if err != nil {
