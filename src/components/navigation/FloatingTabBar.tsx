@@ -14,6 +14,7 @@ import type { TabItem } from './tabItems';
 
 /** The iOS tab bar: a glass capsule whose highlight springs to the selected tab. */
 export function FloatingTabBar({ items }: { items: TabItem[] }) {
+  const { colors } = useTheme();
   const bottom = useTabBarOffset();
   const [framesByIndex, setFramesByIndex] = useState<Record<number, LayoutRectangle>>({});
   const selectedFrame = framesByIndex[items.findIndex((item) => item.isSelected)];
