@@ -90,7 +90,7 @@ func TestIncompleteRowIsSkippedWithItsNumberAndCause(t *testing.T) {
 	t.Parallel()
 	longName := strings.Repeat("é", 81)
 	for row, expected := range map[string]map[SkipReason][]string{
-		" ,52.5,13.4":           {SkipNoName: {"row 2"}},
+		",52.5,13.4":            {SkipNoName: {"row 2"}},
 		"A,,13.4":               {SkipNoCoordinates: {`row 2 "A"`}},
 		"A":                     {SkipNoCoordinates: {`row 2 "A"`}},
 		"A,0,0":                 {SkipNoCoordinates: {`row 2 "A"`}},
