@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"encoding/json"
-	"slices"
 	"sync"
 	"time"
 
@@ -35,21 +34,24 @@ type client struct {
 	readerDone chan struct{}
 
 	mutex sync.Mutex
-	// pendingUpdates has no duplicates. An update only names what changed, so sending it once is
+	// pendingUpdates is a set. An update only names what changed, so sending it once is
 	// enough, and a slow client holds at most one for each topic of each of its clubs.
-	pendingUpdates []api.LiveUpdate
+	pendingUpdates map[api.LiveUpdate]struct{}
 }
 
 func newClient(connection *websocket.Conn) *client {
-	return &client{connection: connection, hasUpdates: make(chan struct{}, 1), readerDone: make(chan struct{})}
+	return &client{
+		connection:     connection,
+		hasUpdates:     make(chan struct{}, 1),
+		readerDone:     make(chan struct{}),
+		pendingUpdates: map[api.LiveUpdate]struct{}{},
+	}
 }
 
 func (c *client) enqueueUpdate(update api.LiveUpdate) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if !slices.Contains(c.pendingUpdates, update) {
-		c.pendingUpdates = append(c.pendingUpdates, update)
-	}
+	c.pendingUpdates[update] = struct{}{}
 	select {
 	case c.hasUpdates <- struct{}{}:
 	default: // The writer has already been signalled.
@@ -102,13 +104,13 @@ func (c *client) writeUpdates() {
 func (c *client) flushUpdates() error {
 	c.mutex.Lock()
 	updates := c.pendingUpdates
-	c.pendingUpdates = nil
+	c.pendingUpdates = map[api.LiveUpdate]struct{}{}
 	c.mutex.Unlock()
 
 	if err := c.connection.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 		return err
 	}
-	for _, update := range updates {
+	for update := range updates {
 		if err := c.connection.WriteJSON(update); err != nil {
 			return err
 		}
