@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { PIN_SIZE, RatingPin } from '@/components/map/RatingPin';
+import { Icon } from '@/components/ui/Icon';
+import { Logo } from '@/components/ui/Logo';
+import { useServices } from '@/contexts/ServicesContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ClubPin, Coordinates } from '@/lib/api/schema';
+
+export const POSITION_MAP_HEIGHT = 132;
+
+const SPAN_DEGREES = 0.003;
+const MARKER_SIZE = 40;
+
+interface PositionMapProps {
+  position: Coordinates;
+  /** Other clubs to compare the position with. */
+  neighbours?: ClubPin[];
+}
+
+/** A static map of the streets around `position`. Render it only where `map.isAvailable`. */
+export function PositionMap({ position: { lat, lng }, neighbours = [] }: PositionMapProps) {
+  const { MapView, Marker } = useServices().map;
+  const { scheme } = useTheme();
+  const { t } = useTranslation('clubForm');
+
+  return (
+    <MapView
+      // The region is read once.
+      key={`${lat},${lng}`}
+      isInteractive={false}
+      initialRegion={{ lat, lng, latDelta: SPAN_DEGREES, lngDelta: SPAN_DEGREES }}
+      colorScheme={scheme}
+      accessibilityLabel={t('position.map')}
+      style={{ height: POSITION_MAP_HEIGHT }}
+    >
+      {neighbours.map((club) => (
+        <Marker
+          key={club.id}
+          lat={club.lat}
+          lng={club.lng}
+          {...PIN_SIZE}
+          anchor="bottom"
+          accessibilityLabel={club.name}
+        >
+          <RatingPin averageRating={club.averageRating} />
+        </Marker>
+      ))}
+      <Marker
+        lat={lat}
+        lng={lng}
+        width={MARKER_SIZE}
+        height={MARKER_SIZE}
+        anchor="bottom"
+        zIndex={1}
+        accessibilityLabel={t('position.pin')}
+      >
+        <Icon icon={Logo} size={MARKER_SIZE} color="accentText" />
+      </Marker>
+    </MapView>
+  );
+}

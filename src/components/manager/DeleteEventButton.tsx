@@ -1,0 +1,46 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
+import type { ClubEvent } from '@/lib/api/schema';
+import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useDeleteEvent } from '@/lib/hooks/useEventWrites';
+import { LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
+
+interface DeleteEventButtonProps {
+  event: ClubEvent;
+  onDeleted: () => void;
+}
+
+export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) {
+  const { t } = useTranslation(['manager', 'common']);
+  const confirm = useConfirm();
+  const { mutate: deleteEvent, isPending } = useDeleteEvent();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('event.deleteTitle', { title: event.title }),
+      message: t('event.deleteMessage', {
+        date: moment.parseZone(event.startsAt).format(LONG_DATE_FORMAT),
+      }),
+      confirmLabel: t('common:actions.delete'),
+    });
+    if (isConfirmed) {
+      deleteEvent(event, { onSuccess: onDeleted });
+    }
+  }
+
+  if (isPending) {
+    return <Spinner />;
+  }
+  return (
+    <IconButton
+      icon={TrashIcon}
+      color="danger"
+      accessibilityLabel={t(`event.${event.kind}.delete`)}
+      onPress={confirmDeletion}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ClubHeading } from '@/components/clubs/ClubHeading';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { Button } from '@/components/ui/Button';
+import { Stars } from '@/components/ui/Stars';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { radii } from '@/constants/theme';
+import type { PublicUser, ReportedItem } from '@/lib/api/schema';
+
+import { Quote } from './Quote';
+import { UserRow } from './UserRow';
+
+export function ReportedContent({ item }: { item: ReportedItem }) {
+  const { targetType, club, user, rating, photo } = item;
+  const navigation = useNavigation();
+  const { t } = useTranslation('moderation');
+  const text = rating?.text ?? photo?.caption ?? '';
+
+  if (targetType === 'club' && club) {
+    return (
+      <Quote>
+        <ClubHeading club={club} />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('reports.moderateClub')}
+          onPress={() => navigation.navigate('ModerateClub', { clubId: club.id })}
+        />
+      </Quote>
+    );
+  }
+  return (
+    <Quote>
+      {user && (
+        <UserRow
+          user={user}
+          detail={club && t('reports.postedOn', { name: club.name })}
+          accessory={<SuspendButton user={user} />}
+        />
+      )}
+      {rating && <Stars value={rating.stars} />}
+      {photo && (
+        // Cropping could hide the part that was reported.
+        <PhotoImage
+          photo={photo}
+          size="full"
+          contentFit="contain"
+          accessibilityLabel={t('reports.photoLabel')}
+          style={[styles.photo, { aspectRatio: Math.max(photo.width / photo.height, 1) }]}
+        />
+      )}
+      {text !== '' && <Text selectable>{text}</Text>}
+    </Quote>
+  );
+}
+
+function SuspendButton({ user: { id, displayName } }: { user: PublicUser }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('moderation');
+
+  return (
+    <TextButton
+      color="danger"
+      label={t('suspension.action')}
+      accessibilityLabel={t('suspension.actionFor', { name: displayName })}
+      onPress={() => navigation.navigate('SuspendUser', { userId: id, displayName })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', borderRadius: radii.md },
+});

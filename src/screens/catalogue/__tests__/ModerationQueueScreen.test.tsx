@@ -1,0 +1,244 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/lib/api/errors';
+import type { ClaimList, ReportTargetType } from '@/lib/api/schema';
+import {
+  getTimestamp,
+  insertClub,
+  insertPhoto,
+  insertRating,
+  insertUser,
+} from '@dev/fake-api/factories';
+import { fillField, insertClaim, type TestApp } from '@dev/testing/catalogue';
+import { createTestApp, pressControl } from '@dev/testing/testApp';
+
+jest.useFakeTimers();
+
+function createModeratorApp() {
+  const app = createTestApp();
+  const moderator = app.signInAsMember({ role: 'moderator' });
+  const member = insertUser(app.database, { displayName: 'Kevin' });
+  const club = insertClub(app.database, { name: 'Tresor Berlin' });
+  const pendingClub = insertClub(app.database, {
+    name: 'Tresor',
+    status: 'pending',
+    createdBy: member.id,
+  });
+  return { app, moderator, member, club, pendingClub };
+}
+
+function insertReport({ database }: TestApp, targetType: ReportTargetType, targetId: string) {
+  database.reports.push({
+    id: database.createId(),
+    targetType,
+    targetId,
+    reporterId: insertUser(database).id,
+    reason: 'Spam',
+    status: 'open',
+    createdAt: getTimestamp(),
+  });
+}
+
+async function openQueue(app: TestApp, name = /^Clubs/) {
+  await app.launch('profile');
+  await pressControl(/^Moderation queue/);
+  await pressControl(name, 'radio');
+}
+
+describe('clubs', () => {
+  test('a card shows the position and the duplicate candidates', async () => {
+    await openQueue(createModeratorApp().app);
+
+    expect(await screen.findByLabelText('Map showing the club’s position')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Tresor Berlin, \d+ m away/ })).toBeOnTheScreen();
+  });
+
+  test('an approved club leaves the queue and its count', async () => {
+    const { app, pendingClub } = createModeratorApp();
+    await openQueue(app, /^Clubs · 1/);
+
+    await pressControl('Approve club');
+
+    expect(await screen.findByRole('radio', { name: 'Clubs · 0' })).toBeOnTheScreen();
+    expect(screen.getByText('All clear')).toBeOnTheScreen();
+    expect(pendingClub.status).toBe('approved');
+  });
+
+  test('a rejection needs a reason', async () => {
+    await openQueue(createModeratorApp().app);
+    await pressControl('Reject club');
+
+    await pressControl('Reject club');
+
+    expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  });
+
+  test('picking common reasons keeps the typed words', async () => {
+    const { app, pendingClub } = createModeratorApp();
+    await openQueue(app);
+    await pressControl('Reject club');
+
+    await fillField('Your reason', 'It’s a bakery.');
+    await pressControl('This club has closed.', 'radio');
+    await pressControl('This isn’t a nightclub.', 'radio');
+    await pressControl('Reject club');
+
+    await screen.findByText('All clear');
+    expect(pendingClub.rejectionReason).toBe('This isn’t a nightclub. It’s a bakery.');
+  });
+
+  test('a conflict removes the card with a message', async () => {
+    const { app, pendingClub } = createModeratorApp();
+    await openQueue(app);
+    await screen.findByText('Tresor');
+    pendingClub.status = 'rejected';
+
+    await pressControl('Approve club');
+
+    expect(await screen.findByText('Someone else has already dealt with this.')).toBeOnTheScreen();
+    expect(await screen.findByText('All clear')).toBeOnTheScreen();
+  });
+
+  test('a failed decision keeps the card', async () => {
+    const { app } = createModeratorApp();
+    jest
+      .spyOn(app.services.api.moderation, 'approveClub')
+      .mockRejectedValue(new ApiError('internal', 'Try again.'));
+    await openQueue(app);
+
+    await pressControl('Approve club');
+
+    expect(await screen.findByText('Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Tresor')).toBeOnTheScreen();
+  });
+});
+
+describe('claims', () => {
+  test('approving makes the claimant a manager', async () => {
+    const { app, club, member } = createModeratorApp();
+    insertClaim(app.database, { club, claimant: member });
+    await openQueue(app, /^Claims/);
+
+    await pressControl('Approve claim');
+
+    await screen.findByText('Kevin now manages Tresor Berlin');
+    expect(member.managedClubIds).toEqual([club.id]);
+  });
+
+  test('a page that arrives after a decision does not bring the card back', async () => {
+    const { app, club, member } = createModeratorApp();
+    const firstClaim = insertClaim(app.database, { club, claimant: member, note: 'First page' });
+    const secondClaim = insertClaim(app.database, { club, claimant: member, note: 'Second page' });
+    const secondPage = Promise.withResolvers<ClaimList>();
+    jest
+      .spyOn(app.services.api.moderation, 'listOpenClaims')
+      .mockImplementation(async (cursor) =>
+        cursor ? secondPage.promise : { items: [firstClaim], nextCursor: '2' },
+      );
+    await openQueue(app, /^Claims/);
+
+    await pressControl('Approve claim');
+    await screen.findByText(/now manages/);
+    await act(async () => secondPage.resolve({ items: [secondClaim] }));
+
+    expect(await screen.findByText('Second page')).toBeOnTheScreen();
+    expect(screen.queryByText('First page')).toBeNull();
+  });
+});
+
+describe('reports', () => {
+  async function openReportedRating() {
+    const { app, club, member } = createModeratorApp();
+    const rating = insertRating(app.database, {
+      clubId: club.id,
+      author: member,
+      text: 'Buy tickets',
+    });
+    insertReport(app, 'rating', rating.id);
+    await openQueue(app, /^Reports/);
+    return { app, rating, member };
+  }
+
+  test('a card shows the text, its reasons and its visibility', async () => {
+    await openReportedRating();
+
+    expect(await screen.findByText('Buy tickets')).toBeOnTheScreen();
+    expect(screen.getByText('Spam')).toBeOnTheScreen();
+    expect(screen.getByText('Still visible')).toBeOnTheScreen();
+  });
+
+  test('"Remove rating" hides the rating', async () => {
+    const { rating } = await openReportedRating();
+
+    await pressControl('Remove rating');
+
+    await screen.findByText('Rating removed');
+    expect(rating.hidden).toBe(true);
+  });
+
+  test('declining the confirmation leaves the report open', async () => {
+    const { app } = await openReportedRating();
+    jest.spyOn(app.services.dialogs, 'confirm').mockResolvedValue(false);
+
+    await pressControl('Remove rating');
+
+    expect(app.database.reports[0]?.status).toBe('open');
+  });
+
+  test('the author can be suspended with a reason', async () => {
+    const { member } = await openReportedRating();
+
+    await pressControl('Suspend Kevin');
+    await pressControl('Fake ratings.', 'radio');
+    await pressControl('Suspend member');
+
+    await screen.findByText('Kevin is suspended');
+    expect(member.isSuspended).toBe(true);
+  });
+
+  test('"Restore photo" shows a hidden photo again', async () => {
+    const { app, club, member } = createModeratorApp();
+    const photo = insertPhoto(app.database, { clubId: club.id, author: member, hidden: true });
+    insertReport(app, 'photo', photo.id);
+    await openQueue(app, /^Reports/);
+
+    await pressControl('Restore photo');
+
+    await screen.findByText('Photo restored');
+    expect(photo.hidden).toBe(false);
+  });
+
+  test('a reported club leads to its moderation screen', async () => {
+    const { app, club } = createModeratorApp();
+    insertReport(app, 'club', club.id);
+    await openQueue(app, /^Reports/);
+
+    await pressControl('Edit or close club');
+
+    expect(await screen.findByRole('button', { name: 'Close permanently' })).toBeOnTheScreen();
+  });
+});
+
+test('a suspended member can be reinstated', async () => {
+  const { app, member } = createModeratorApp();
+  member.isSuspended = true;
+  await openQueue(app);
+
+  await pressControl('Suspended members');
+  await pressControl('Reinstate Kevin');
+
+  await screen.findByText('Nobody is suspended');
+  expect(member.isSuspended).toBe(false);
+});
+
+test('a former moderator is led back to the map', async () => {
+  const { app, moderator } = createModeratorApp();
+  await app.launch('profile');
+  await screen.findByText('Moderation queue');
+  moderator.role = 'member';
+
+  await pressControl(/^Moderation queue/);
+  await pressControl('Back to the map');
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
