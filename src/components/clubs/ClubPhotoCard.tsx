@@ -50,7 +50,8 @@ export function ClubPhotoCard({
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', overflow: 'hidden', borderRadius: radii.card },
-  cover: { position: 'absolute', inset: 0, height: 'auto' },
+  // The padding lifts a generated cover's initials clear of the caption.
+  cover: { position: 'absolute', inset: 0, height: 'auto', paddingBottom: spacing.xxxl },
   tag: { flexDirection: 'row', margin: spacing.md, marginRight: MIN_TOUCH_TARGET + spacing.lg },
   caption: { gap: spacing.xxs, padding: spacing.lg, paddingTop: spacing.xxxl },
   accessory: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -11,7 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { useNow } from '@/lib/hooks/useNow';
-import { formatEventTimes, getEventPhase, LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
+import {
+  formatEventClub,
+  formatEventTimes,
+  getEventPhase,
+  LONG_DATE_FORMAT,
+} from '@/lib/utils/eventTime';
 import { joinDetails } from '@/lib/utils/text';
 
 import { DATE_TILE_WIDTH, DateTile } from './DateTile';
@@ -33,7 +38,9 @@ export function EventRow({ event, club, isInFeed = false, accessory, onPress }: 
   const isActive = getEventPhase(event, nowMs) === 'active';
   const details = joinDetails([
     event.kind === 'promotion' && t('kinds.promotion'),
-    isInFeed ? club.name : !start.isSame(nowMs, 'month') && start.format('D MMM'),
+    isInFeed
+      ? formatEventClub(event, club)
+      : !start.isSame(nowMs, 'month') && start.format('D MMM'),
     formatEventTimes(event),
   ]);
   const spokenDate = isActive ? t('onNow') : start.format(LONG_DATE_FORMAT);

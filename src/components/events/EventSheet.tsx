@@ -22,7 +22,7 @@ import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { useDirections } from '@/lib/hooks/useDirections';
 import { useNow } from '@/lib/hooks/useNow';
 import { useEventReminder } from '@/lib/hooks/useReminders';
-import { getReminderTiming, REMINDER_LEAD_HOURS } from '@/lib/reminders/planner';
+import { REMINDER_LEAD_HOURS } from '@/lib/reminders/planner';
 import { formatAddress } from '@/lib/utils/clubText';
 import { formatEventTimes, getEventPhase, LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
 import { joinDetails } from '@/lib/utils/text';
@@ -47,7 +47,7 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
   const reminder = useEventReminder(event, club);
   const reminderDescription = joinDetails(
     [
-      t(`reminders:timing.${getReminderTiming(event.startsAt, nowMs)}`, {
+      t(`reminders:timing.${reminder.timing}`, {
         count: REMINDER_LEAD_HOURS,
       }),
       !reminder.isFollowing && t('reminders:alsoFollows', { name: club.name }),

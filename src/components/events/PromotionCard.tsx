@@ -11,6 +11,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { useNow } from '@/lib/hooks/useNow';
 import {
+  formatEventClub,
   formatEventEnd,
   formatEventTimes,
   getEventPhase,
@@ -40,7 +41,7 @@ export function PromotionCard({ event, club, isInFeed = false, onPress }: Promot
     ? t('kinds.promotion')
     : moment.parseZone(event.startsAt).format(SHORT_DATE_FORMAT);
   const details = joinDetails([
-    isInFeed ? club.name : prefix,
+    isInFeed ? formatEventClub(event, club) : prefix,
     isActive ? formatEventEnd(event, nowMs) : formatEventTimes(event),
   ]);
 

@@ -4,7 +4,7 @@ import { ClubPhotoCard } from '@/components/clubs/ClubPhotoCard';
 import { OnNowTag } from '@/components/events/OnNowTag';
 import { Text } from '@/components/ui/Text';
 import type { FeedEvent } from '@/lib/api/schema';
-import { formatEventTimes } from '@/lib/utils/eventTime';
+import { formatEventClub, formatEventTimes } from '@/lib/utils/eventTime';
 import { joinDetails } from '@/lib/utils/text';
 
 export const PARTY_CARD_HEIGHT = 216;
@@ -16,7 +16,7 @@ interface ActivePartyCardProps {
 
 export function ActivePartyCard({ event, onPress }: ActivePartyCardProps) {
   const { t } = useTranslation('events');
-  const details = joinDetails([event.club.name, formatEventTimes(event)]);
+  const details = joinDetails([formatEventClub(event, event.club), formatEventTimes(event)]);
 
   return (
     <ClubPhotoCard

@@ -7,8 +7,7 @@ import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
 /** Says that a city stands in for the device's position. */
 export function CityNotice({ cityName }: { cityName: string }) {
   const { t } = useTranslation('recommended');
-  // The fix reaches the list through the location context.
-  const locateDevice = useLocateDevice(() => {});
+  const locateDevice = useLocateDevice();
 
   return (
     <Notice

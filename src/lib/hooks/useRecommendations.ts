@@ -66,8 +66,10 @@ export function useRecommendations(filter: RecommendationFilter) {
       reason: describeRecommendation({ ...club, distanceKm }, cityName ? 'city' : 'device'),
     };
   });
+  // It is the same for every filter, so it stays known while another filter loads.
+  const isPersonalised = (list ?? findInterimList(queryClient, 'all', position))?.isPersonalised;
 
-  return { query, recommendations, isPersonalised: list?.isPersonalised, cityName };
+  return { query, recommendations, isPersonalised, cityName };
 }
 
 interface Origin {

@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { eventKeys } from '@/lib/query/keys';
 import { fetchParties } from '@/lib/reminders/fetchParties';
-import { mergeParties } from '@/lib/reminders/parties';
+import { hasEnabledReminders, mergeParties } from '@/lib/reminders/parties';
 import { planReminders } from '@/lib/reminders/planner';
 import { useReminderStore } from '@/lib/stores/reminderStore';
 
@@ -26,9 +26,7 @@ function useStoredPartyUpdates(): void {
   const { api } = useServices();
   const { isSignedIn } = useSession();
   const user = useCurrentUser();
-  const hasReminders = useReminderStore(
-    ({ areAllEnabled, parties }) => areAllEnabled || parties.some((party) => party.isEnabled),
-  );
+  const hasReminders = useReminderStore(hasEnabledReminders);
   const { data: fetched } = useQuery({
     queryKey: eventKeys.reminders,
     queryFn: () => fetchParties(api.events.listFeed, useReminderStore.getState()),

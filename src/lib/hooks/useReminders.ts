@@ -1,11 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
+import { useServices } from '@/contexts/ServicesContext';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { eventKeys } from '@/lib/query/keys';
+import { hasEnabledReminders } from '@/lib/reminders/parties';
+import { getReminderTiming } from '@/lib/reminders/planner';
 import { setAllReminders, setPartyReminder, useReminderStore } from '@/lib/stores/reminderStore';
 import { getEventPhase } from '@/lib/utils/eventTime';
 
 import { useHasClubRelation } from './useClubRelation';
+import { useIsInForeground } from './useConnectivity';
 import { useEnableReminder, useRequestReminderPermission } from './useEnableReminder';
 import { useMemberActions } from './useMemberActions';
 import { useNow } from './useNow';
@@ -17,13 +22,13 @@ export function useEventReminder(event: ClubEvent, club: ClubSummary) {
   const { performAction } = useMemberActions();
   const enableReminder = useEnableReminder();
   const isFollowing = useHasClubRelation('follows', club.id);
-  const isChosen = useReminderStore(
-    ({ parties, areAllEnabled }) =>
-      parties.find((party) => party.id === event.id)?.isEnabled ?? areAllEnabled,
-  );
+  const { areAllEnabled, parties } = useReminderStore();
+  const storedParty = parties.find((party) => party.id === event.id);
+  const isEnabled = isFollowing && (storedParty?.isEnabled ?? areAllEnabled);
+  const setAtMs = isEnabled && storedParty ? storedParty.changedAt : nowMs;
 
-  function setEnabled(isEnabled: boolean) {
-    if (!isEnabled) {
+  function setEnabled(shouldEnable: boolean) {
+    if (!shouldEnable) {
       setPartyReminder({ ...event, club }, false);
     } else if (isFollowing) {
       void enableReminder(event, club);
@@ -34,8 +39,9 @@ export function useEventReminder(event: ClubEvent, club: ClubSummary) {
 
   return {
     isAvailable: event.kind === 'party' && getEventPhase(event, nowMs) === 'upcoming',
-    isEnabled: isFollowing && isChosen,
+    isEnabled,
     isFollowing,
+    timing: getReminderTiming(event.startsAt, setAtMs),
     setEnabled,
   };
 }
@@ -55,4 +61,22 @@ export function useAllReminders() {
   }
 
   return { areAllEnabled, setAllEnabled };
+}
+
+/** True while reminders are on and the system does not allow notifications. */
+export function useAreRemindersBlocked(): boolean {
+  const { reminders } = useServices();
+  const hasReminders = useReminderStore(hasEnabledReminders);
+  const isInForeground = useIsInForeground();
+  const [areBlocked, setAreBlocked] = useState(false);
+
+  useEffect(() => {
+    if (isInForeground) {
+      void reminders
+        .getPermission()
+        .then((status) => setAreBlocked(hasReminders && status !== 'granted'));
+    }
+  }, [reminders, hasReminders, isInForeground]);
+
+  return areBlocked;
 }

@@ -20,6 +20,10 @@ export interface FetchedParties {
   requestedAt: number;
 }
 
+export function hasEnabledReminders({ areAllEnabled, parties }: ReminderState): boolean {
+  return areAllEnabled || parties.some((party) => party.isEnabled);
+}
+
 export function createStoredParty(event: FeedEvent, changedAt: number): StoredParty {
   const { id, clubId, title, startsAt, club } = event;
   return { id, clubId, title, startsAt, clubName: club.name, changedAt };

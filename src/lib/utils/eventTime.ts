@@ -1,6 +1,6 @@
 import moment, { type Moment } from 'moment';
 
-import type { ClubEvent } from '@/lib/api/schema';
+import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
 export const SHORT_DATE_FORMAT = 'ddd D MMM';
@@ -22,12 +22,14 @@ export function dropEndedEvents<Item extends EventTimes>(events: Item[], nowMs: 
   return events.filter((event) => getEventPhase(event, nowMs) !== 'ended');
 }
 
-/** Returns "23:00 – 06:00" in the club's time, with weekdays or dates for a longer event. */
+/** Returns "23:00 – 06:00" in the club's time, with the end's weekday or date for a longer event. */
 export function formatEventTimes(event: EventTimes): string {
   const start = moment.parseZone(event.startsAt);
   const end = moment.parseZone(event.endsAt);
-  const format = selectTimeFormat(start, end);
-  return i18n.t('events:timeRange', { start: start.format(format), end: end.format(format) });
+  return i18n.t('events:timeRange', {
+    start: start.format('HH:mm'),
+    end: end.format(selectTimeFormat(start, end)),
+  });
 }
 
 /** Returns "ends in 19 min" in the last hour, and "until 02:00" in the club's time before that. */
@@ -37,6 +39,16 @@ export function formatEventEnd(event: EventTimes, nowMs: number): string {
   return remainingMinutes < 60
     ? i18n.t('events:endsIn', { count: remainingMinutes })
     : i18n.t('events:until', { time: end.format(selectTimeFormat(moment(nowMs), end)) });
+}
+
+/** Adds the city to the club's name when its time differs from the phone's. */
+export function formatEventClub(
+  event: EventTimes,
+  club: Pick<ClubSummary, 'name' | 'city'>,
+): string {
+  const isPhoneOffset =
+    moment.parseZone(event.startsAt).utcOffset() === moment(event.startsAt).utcOffset();
+  return isPhoneOffset ? club.name : `${club.name}, ${club.city}`;
 }
 
 function selectTimeFormat(start: Moment, end: Moment): string {

@@ -8,6 +8,7 @@ import { FollowSuggestions } from '@/components/feed/FollowSuggestions';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabTitle } from '@/components/layout/TabTitle';
+import { BlockedRemindersNotice } from '@/components/reminders/BlockedRemindersNotice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
@@ -47,6 +48,7 @@ function MemberFeed() {
               onChange={setFilter}
             />
           )}
+          <BlockedRemindersNotice />
         </View>
       }
     />

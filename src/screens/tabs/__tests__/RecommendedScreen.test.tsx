@@ -1,0 +1,179 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/lib/api/errors';
+import type { ClubSummary } from '@/lib/api/schema';
+import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
+import { BERLIN, IBIZA } from '@dev/fake-api/database';
+import { getTimestamp, insertClub } from '@dev/fake-api/factories';
+import { createTestApp, pressControl } from '@dev/testing/testApp';
+
+const INVITATION = 'Follow or rate a club to get tailored picks';
+
+jest.useFakeTimers();
+
+beforeEach(() => void useSettingsStore.setState({ distanceUnit: 'km' }));
+
+/** A member who follows Kesselraum, and whose top pick is Prisma. */
+function createMemberApp() {
+  const app = createTestApp();
+  const topPick = insertClub(app.database, {
+    name: 'Prisma',
+    genres: ['techno'],
+    averageRating: 4.8,
+  });
+  const followedClub = insertClub(app.database, { name: 'Kesselraum', genres: ['techno'] });
+  const user = app.signInAsMember({ followedClubIds: [followedClub.id] });
+  const listRecommendedClubs = jest.spyOn(app.services.api.clubs, 'listRecommendedClubs');
+  return { ...app, user, topPick, listRecommendedClubs };
+}
+
+function saveBackgroundList(club: ClubSummary) {
+  const list = { items: [{ ...club, score: 1, matchingGenres: [] }], isPersonalised: true };
+  useSavedRecommendationsStore.setState({
+    saved: { position: { lat: club.lat, lng: club.lng }, recordedAt: Date.now(), list },
+  });
+}
+
+test('each pick says why it was picked', async () => {
+  const { database, launch } = createMemberApp();
+  insertClub(database, { name: 'Goldfisch', genres: ['disco'], averageRating: 4.6 });
+
+  await launch('recommended');
+
+  expect(
+    await screen.findByRole('button', { name: /^Prisma, .*Because you like Techno/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Goldfisch, .*Top rated/ })).toBeOnTheScreen();
+});
+
+test('a guest sees the invitation above the top-rated clubs', async () => {
+  const { database, launch } = createTestApp();
+  insertClub(database, { name: 'Goldfisch', averageRating: 4.6 });
+
+  await launch('recommended');
+
+  expect(await screen.findByText(INVITATION)).toBeOnTheScreen();
+  expect(screen.getByText('Goldfisch')).toBeOnTheScreen();
+});
+
+test('a first favourite ends the invitation', async () => {
+  const { database, signInAsMember, launch } = createTestApp();
+  insertClub(database, { genres: ['disco'] });
+  signInAsMember();
+  await launch('recommended');
+
+  await pressControl('Add to favourites');
+
+  expect(await screen.findByText('Because you like Disco')).toBeOnTheScreen();
+  expect(screen.queryByText(INVITATION)).not.toBeOnTheScreen();
+});
+
+test('New to me leaves the followed club out', async () => {
+  await createMemberApp().launch('recommended');
+  await screen.findByText('Kesselraum');
+
+  await pressControl('New to me', 'radio');
+
+  expect(await screen.findByText('Prisma')).toBeOnTheScreen();
+  expect(screen.queryByText('Kesselraum')).not.toBeOnTheScreen();
+});
+
+test('Open tonight keeps only the clubs that open', async () => {
+  const { database, launch } = createMemberApp();
+  const opening = { opensAt: getTimestamp(1), closesAt: getTimestamp(9), isOpenEnded: false };
+  insertClub(database, { name: 'Goldfisch', openingIntervals: [opening] });
+  await launch('recommended');
+  await screen.findByText('Prisma');
+
+  await pressControl('Open tonight', 'radio');
+
+  expect(await screen.findByText('Goldfisch')).toBeOnTheScreen();
+  expect(screen.queryByText('Prisma')).not.toBeOnTheScreen();
+});
+
+test('a filter without a match leads back to all picks', async () => {
+  await createMemberApp().launch('recommended');
+  await pressControl('Open tonight', 'radio');
+
+  await pressControl('Show all picks');
+
+  expect(await screen.findByText('Prisma')).toBeOnTheScreen();
+});
+
+test('without a location the screen names the city that stands in', async () => {
+  const { device, launch } = createMemberApp();
+  device.locationPermission = 'blocked';
+
+  await launch('recommended');
+
+  expect(
+    await screen.findByText('Picked for your taste, within 25 km of Berlin'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Without your location, these picks are for Berlin.')).toBeOnTheScreen();
+});
+
+test('Locate me replaces the city with the device', async () => {
+  const { device, launch } = createMemberApp();
+  device.locationPermission = 'undetermined';
+  await launch('recommended');
+
+  await pressControl('Locate me');
+
+  expect(await screen.findByText('Picked for your taste, within 25 km of you')).toBeOnTheScreen();
+});
+
+test('after a move the picks stay, with new distances, while the next list loads', async () => {
+  const { device, listRecommendedClubs, launch } = createMemberApp();
+  await launch('recommended');
+  await screen.findByText('Prisma');
+  listRecommendedClubs.mockReturnValue(new Promise(() => {}));
+
+  act(() => device.setPosition({ ...BERLIN, lat: BERLIN.lat + 0.01, isApproximate: false }));
+
+  expect(screen.getByRole('button', { name: /^Prisma, 1\.1 km/ })).toBeOnTheScreen();
+});
+
+test('Retry loads the picks after a failure', async () => {
+  const { listRecommendedClubs, launch } = createMemberApp();
+  listRecommendedClubs.mockRejectedValueOnce(new ApiError('internal', 'Try again.'));
+  await launch('recommended');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Prisma')).toBeOnTheScreen();
+});
+
+describe("the background task's list", () => {
+  test('shows before a fix or a response has arrived', async () => {
+    const { database, device, user, listRecommendedClubs, launch } = createMemberApp();
+    user.bgLocation = true;
+    saveBackgroundList(insertClub(database, { name: 'Sol Negro', ...IBIZA }));
+    device.position = null;
+    listRecommendedClubs.mockReturnValue(new Promise(() => {}));
+
+    await launch('recommended');
+
+    expect(await screen.findByText('Sol Negro')).toBeOnTheScreen();
+  });
+
+  test('shows offline', async () => {
+    const { device, topPick, launch } = createMemberApp();
+    saveBackgroundList(topPick);
+    device.isConnected = false;
+
+    await launch('recommended');
+
+    expect(await screen.findByText('Prisma')).toBeOnTheScreen();
+  });
+
+  test('does not show in another city', async () => {
+    const { database, device, launch } = createMemberApp();
+    saveBackgroundList(insertClub(database, { name: 'Sol Negro', ...IBIZA }));
+    device.isConnected = false;
+
+    await launch('recommended');
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+});
