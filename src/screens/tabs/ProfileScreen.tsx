@@ -1,5 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GuestPrompt } from '@/components/auth/GuestPrompt';
+import { BadgeShowcase } from '@/components/badges/BadgeShowcase';
 import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { TabTitle } from '@/components/layout/TabTitle';
+import { EarningRules } from '@/components/points/EarningRules';
+import { LevelList } from '@/components/points/LevelList';
+import { MemberIdentity } from '@/components/profile/MemberIdentity';
+import { MemberSections } from '@/components/profile/MemberSections';
+import { ProfileGlow } from '@/components/profile/ProfileGlow';
+import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/contexts/SessionContext';
+import { useRefreshProfile } from '@/lib/hooks/useAccount';
+import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
 
 export function ProfileScreen() {
-  return <Screen>{null}</Screen>;
+  const { isSignedIn } = useSession();
+
+  return (
+    <Screen backdrop={<ProfileGlow />}>{isSignedIn ? <MemberProfile /> : <GuestProfile />}</Screen>
+  );
 }
+
+function MemberProfile() {
+  const { t } = useTranslation('profile');
+  const query = useCurrentUserQuery();
+  const refreshControl = usePullToRefresh(useRefreshProfile());
+  const user = query.data;
+
+  return (
+    <ScrollContent refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ProfileHeader>
+        {user ? (
+          <MemberIdentity user={user} />
+        ) : (
+          <TabTitle title={t('title')} subtitle={t('subtitle')} />
+        )}
+      </ProfileHeader>
+      {user ? (
+        <MemberSections user={user} />
+      ) : (
+        <QueryFallback query={query} skeleton={<ProfileSkeleton />} />
+      )}
+    </ScrollContent>
+  );
+}
+
+function GuestProfile() {
+  const { t } = useTranslation('profile');
+
+  return (
+    <ScrollContent contentContainerStyle={styles.content}>
+      <ProfileHeader>
+        <TabTitle title={t('title')} subtitle={t('subtitle')} />
+      </ProfileHeader>
+      <GuestPrompt />
+      <BadgeShowcase />
+      <EarningRules title={t('rules.earning')} />
+      <LevelList />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: 0 },
+});

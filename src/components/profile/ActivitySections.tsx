@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BadgeGrid } from '@/components/badges/BadgeGrid';
+import { NightMapSection } from '@/components/nightMap/NightMapSection';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useActivity } from '@/lib/hooks/useActivity';
+import { listEarnedBadges, selectFeaturedBadges } from '@/lib/utils/badges';
+
+import { GenreMixSection } from './GenreMixSection';
+import { LatestPhotosSection } from './LatestPhotosSection';
+import { LatestRatingsSection } from './LatestRatingsSection';
+import { ActivitySkeleton } from './ProfileSkeleton';
+
+const FEATURED_BADGE_COUNT = 4;
+
+export function ActivitySections() {
+  const navigation = useNavigation();
+  const { t } = useTranslation('badges');
+  const query = useActivity();
+
+  if (!query.data) {
+    return <QueryFallback isCompact query={query} skeleton={<ActivitySkeleton />} />;
+  }
+  const { badges, genreMix, ratingCount, photoCount } = query.data;
+
+  return (
+    <>
+      <View>
+        <SectionHeader
+          title={t('title')}
+          detail={t('progress', {
+            progress: listEarnedBadges(badges).length,
+            target: badges.length,
+          })}
+          onPress={() => navigation.navigate('Badges')}
+        />
+        <BadgeGrid
+          badges={selectFeaturedBadges(badges, FEATURED_BADGE_COUNT)}
+          columnCount={FEATURED_BADGE_COUNT}
+        />
+      </View>
+      <NightMapSection activity={query.data} />
+      <GenreMixSection genreMix={genreMix} />
+      {ratingCount > 0 && <LatestRatingsSection ratingCount={ratingCount} />}
+      {photoCount > 0 && <LatestPhotosSection photoCount={photoCount} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii } from '@/constants/theme';
+import { useOwnPhotos } from '@/lib/hooks/usePhotos';
+
+import { OwnPhotoTile } from './OwnPhotoTile';
+
+const MAX_PHOTO_COUNT = 6;
+const CELL_PADDING = 3;
+const SKELETON_HEIGHT = 112;
+
+export function LatestPhotosSection({ photoCount }: { photoCount: number }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('profile');
+  const query = useOwnPhotos();
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('photos.title')}
+        detail={t('seeAll', { count: photoCount })}
+        onPress={() => navigation.navigate('OwnPhotos')}
+      />
+      {query.data ? (
+        <View style={styles.grid}>
+          {query.data.slice(0, MAX_PHOTO_COUNT).map((photo) => (
+            <View key={photo.id} style={styles.cell}>
+              <OwnPhotoTile photo={photo} />
+            </View>
+          ))}
+        </View>
+      ) : (
+        <QueryFallback
+          isCompact
+          query={query}
+          skeleton={<Skeleton height={SKELETON_HEIGHT} radius={radii.lg} />}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { width: '33.33%', padding: CELL_PADDING },
+});

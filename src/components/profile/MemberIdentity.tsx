@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import PencilIcon from 'react-native-heroicons/solid/PencilIcon';
+
+import { IconCircle } from '@/components/ui/IconCircle';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import type { User } from '@/lib/api/schema';
+import { formatMonth } from '@/lib/utils/pointHistory';
+import { countCharacters } from '@/lib/utils/text';
+
+import { LevelRingAvatar } from './LevelRingAvatar';
+
+const AVATAR_SIZE = 80;
+const EDIT_ICON_SIZE = 26;
+/** A longer name is set in smaller type, so that it does not break within a word. */
+const MAX_LARGE_NAME_LENGTH = 10;
+
+export function MemberIdentity({ user }: { user: User }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('profile');
+  const isNameLong = countCharacters(user.displayName) > MAX_LARGE_NAME_LENGTH;
+
+  return (
+    <View style={styles.identity}>
+      <PressableSurface
+        shape="chip"
+        accessibilityLabel={t('edit.title')}
+        onPress={() => navigation.navigate('EditProfile')}
+        style={styles.avatar}
+      >
+        <LevelRingAvatar user={user} size={AVATAR_SIZE} />
+        <View style={styles.editIcon}>
+          <IconCircle
+            icon={PencilIcon}
+            size={EDIT_ICON_SIZE}
+            color="background"
+            background="text"
+          />
+        </View>
+      </PressableSurface>
+      <View style={styles.labels}>
+        <Text variant={isNameLong ? 'heading' : 'title'} role="heading" numberOfLines={3}>
+          {user.displayName}
+        </Text>
+        <Text variant="detail" color="textMuted">
+          {t('memberSince', { month: formatMonth(user.createdAt) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingTop: spacing.md },
+  avatar: { borderRadius: radii.md },
+  editIcon: { position: 'absolute', right: 0, bottom: 0 },
+  labels: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
+import { EarningRules } from '@/components/points/EarningRules';
+import { Button } from '@/components/ui/Button';
+import { Entrance } from '@/components/ui/Entrance';
+import type { User } from '@/lib/api/schema';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+import { ActivitySections } from './ActivitySections';
+import { FavouritesSection } from './FavouritesSection';
+import { PointsCard } from './PointsCard';
+import { RoleEntries } from './RoleEntries';
+
+export function MemberSections({ user }: { user: User }) {
+  const { t } = useTranslation('profile');
+  const openTab = useOpenTab();
+  const favouriteCount = user.favouriteClubIds.length;
+  const isNewMember = user.points === 0 && favouriteCount === 0;
+
+  return (
+    <>
+      <Entrance>
+        <PointsCard user={user} />
+      </Entrance>
+      <RoleEntries user={user} />
+      <PhotoDraftList />
+      {isNewMember && (
+        <EarningRules
+          title={t('firstSteps.title')}
+          footer={<Button label={t('findClubs')} onPress={() => openTab('Map')} />}
+        />
+      )}
+      <FavouritesSection favouriteCount={favouriteCount} />
+      <ActivitySections />
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CameraIcon from 'react-native-heroicons/outline/CameraIcon';
+import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import UserIcon from 'react-native-heroicons/outline/UserIcon';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { textRules } from '@/constants/textRules';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
+import type { User } from '@/lib/api/schema';
+import { getProfileValues, useSaveProfile, type ProfileValues } from '@/lib/hooks/useAccount';
+import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
+import { usePickImage } from '@/lib/hooks/usePickImage';
+import type { ImageOrigin } from '@/lib/services/types';
+import { showErrorToast } from '@/lib/utils/toast';
+import { applyFieldErrors } from '@/lib/utils/validation';
+
+import { LevelRingAvatar } from './LevelRingAvatar';
+
+const AVATAR_SIZE = 132;
+
+export function ProfileForm({ user }: { user: User }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation(['profile', 'auth', 'common']);
+  const form = useForm({ defaultValues: getProfileValues(user) });
+  const { control } = form;
+  const displayName = useWatch({ control, name: 'displayName' });
+  const { value: pictureUri, onChange: setPictureUri } = useController({
+    control,
+    name: 'pictureUri',
+  }).field;
+  const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
+  const { pickImage, isPreparing } = usePickImage();
+  const { mutate: saveProfile, isPending } = useSaveProfile(user);
+
+  async function pickPicture(origin: ImageOrigin) {
+    const uri = await pickImage(origin, { cropToSquare: true });
+    if (uri !== null) {
+      setPictureUri(uri);
+    }
+  }
+
+  function showFailure(error: Error) {
+    if (error instanceof ApiError && error.fields.displayName) {
+      applyFieldErrors(form, error);
+    } else if (!hasErrorCode(error, 'offline')) {
+      showErrorToast(error);
+    }
+  }
+
+  function submitValues(values: ProfileValues) {
+    saveProfile(
+      { ...values, displayName: values.displayName.trim() },
+      {
+        onSuccess: () => {
+          allowLeaving();
+          navigation.goBack();
+        },
+        onError: showFailure,
+      },
+    );
+  }
+
+  return (
+    <FormScreen
+      header={{ title: t('edit.title') }}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={isPending || isPreparing}
+          onPress={form.handleSubmit(submitValues)}
+        />
+      }
+    >
+      <View style={styles.avatar}>
+        <LevelRingAvatar
+          user={{ ...user, displayName, photoUrl: pictureUri ?? undefined }}
+          size={AVATAR_SIZE}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="displayName"
+        rule={textRules.displayName}
+        label={t('auth:displayName.label')}
+        hint={t('edit.nameHint')}
+        icon={UserIcon}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <ListGroup title={t('edit.picture')}>
+        <ListRow icon={CameraIcon} label={t('edit.camera')} onPress={() => pickPicture('camera')} />
+        <ListRow
+          icon={PhotoIcon}
+          label={t('edit.library')}
+          onPress={() => pickPicture('library')}
+        />
+        {pictureUri !== null && (
+          <ListRow
+            isDestructive
+            icon={TrashIcon}
+            label={t('edit.removePicture')}
+            onPress={() => setPictureUri(null)}
+          />
+        )}
+      </ListGroup>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center' },
+});

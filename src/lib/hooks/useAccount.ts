@@ -1,0 +1,114 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import type { User } from '@/lib/api/schema';
+import { clubKeys, moderationKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { showToast } from '@/lib/utils/toast';
+
+import { useConfirm } from './useConfirm';
+import { checkOnline, useWrite } from './useWrite';
+
+const EXPORT_FILE_NAME = 'nightpin-data.json';
+const KEYS_SHOWN_ON_PROFILE = [
+  userKeys.all,
+  clubKeys.favourites,
+  ratingKeys.own,
+  photoKeys.own,
+  moderationKeys.counts,
+];
+const KEYS_WITH_AUTHORS = [clubKeys.details, ratingKeys.all, photoKeys.all];
+
+export interface ProfileValues {
+  displayName: string;
+  /** The saved picture's URL, a picked file's URI, or null for no picture. */
+  pictureUri: string | null;
+}
+
+export function getProfileValues(user: User): ProfileValues {
+  return { displayName: user.displayName, pictureUri: user.photoUrl ?? null };
+}
+
+/** Returns a function that refetches everything that the Profile tab shows. */
+export function useRefreshProfile(): () => Promise<unknown> {
+  const queryClient = useQueryClient();
+
+  return () =>
+    Promise.all(
+      KEYS_SHOWN_ON_PROFILE.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    );
+}
+
+/** Sends only the values that differ from `user`, so a retry skips what was already saved. */
+export function useSaveProfile(user: User) {
+  const { api, files } = useServices();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation('profile');
+  const savedValues = getProfileValues(user);
+
+  async function cacheUser(updatedUser: User) {
+    // A slow response from before the change would restore the old values.
+    await queryClient.cancelQueries({ queryKey: userKeys.profile });
+    queryClient.setQueryData(userKeys.profile, updatedUser);
+    KEYS_WITH_AUTHORS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  }
+
+  async function savePicture(uri: string | null) {
+    return uri === null
+      ? api.users.deletePicture()
+      : api.users.savePicture(await files.createUploadFile(uri));
+  }
+
+  return useWrite({
+    write: async ({ displayName, pictureUri }: ProfileValues) => {
+      if (displayName !== savedValues.displayName) {
+        await cacheUser(await api.users.updateUser({ displayName }));
+      }
+      if (pictureUri !== savedValues.pictureUri) {
+        await cacheUser(await savePicture(pictureUri));
+      }
+    },
+    showsErrorInline: true,
+    onSuccess: () => showToast('success', t('edit.saved')),
+  });
+}
+
+export function useExportUserData() {
+  const { api, sharing } = useServices();
+
+  return useWrite({
+    write: async () => {
+      const userData = await api.users.exportUserData();
+      await sharing.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(userData, null, 2));
+    },
+  });
+}
+
+/** `deleteAccount` asks for confirmation, deletes the account and ends its session. */
+export function useDeleteAccount() {
+  const { api } = useServices();
+  const { endSession } = useSession();
+  const confirm = useConfirm();
+  const { t } = useTranslation(['settings', 'common']);
+  const { mutate, isPending } = useWrite({
+    write: () => api.users.deleteUser(),
+    onSuccess: async () => {
+      await endSession();
+      showToast('success', t('deletion.done'));
+    },
+  });
+
+  async function deleteAccount({ email }: User) {
+    const question = {
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirmMessage', { email }),
+      confirmLabel: t('common:actions.delete'),
+    };
+    if (checkOnline() && (await confirm(question))) {
+      mutate();
+    }
+  }
+
+  return { deleteAccount, isDeleting: isPending };
+}

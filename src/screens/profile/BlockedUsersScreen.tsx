@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
+
+import { Screen } from '@/components/layout/Screen';
+import {
+  SUMMARY_PICTURE_SIZE,
+  SummaryRow,
+  SummaryRowsSkeleton,
+} from '@/components/profile/SummaryRow';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import type { PublicUser } from '@/lib/api/schema';
+import { useBlockedUsers, useUnblockUser } from '@/lib/hooks/useBlocks';
+
+export function BlockedUsersScreen() {
+  const { t } = useTranslation('settings');
+  const query = useBlockedUsers();
+
+  return (
+    <Screen header={{ title: t('blocked.title') }}>
+      <PagedList
+        query={query}
+        data={query.data}
+        renderItem={({ item }) => <BlockedUserRow user={item} />}
+        skeleton={<SummaryRowsSkeleton rowCount={4} />}
+        emptyState={
+          <EmptyState
+            icon={NoSymbolIcon}
+            title={t('blocked.emptyTitle')}
+            message={t('blocked.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BlockedUserRow({ user }: { user: PublicUser }) {
+  const { t } = useTranslation(['settings', 'common']);
+  const { mutate: unblockUser, isPending, variables: unblockedUser } = useUnblockUser();
+
+  return (
+    <SummaryRow
+      picture={<Avatar user={user} size={SUMMARY_PICTURE_SIZE} />}
+      title={user.displayName}
+      detail={t(`common:levels.${user.level}`)}
+      trailing={
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('blocked.unblock')}
+          accessibilityLabel={t('blocked.unblockUser', { name: user.displayName })}
+          // The list recycles this row, with its mutation, for other users.
+          isLoading={isPending && unblockedUser.id === user.id}
+          onPress={() => unblockUser(user)}
+        />
+      }
+    />
+  );
+}

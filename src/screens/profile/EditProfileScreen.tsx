@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/layout/FormScreen';
+import { ProfileForm } from '@/components/profile/ProfileForm';
+import { SummaryRowsSkeleton } from '@/components/profile/SummaryRow';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+
+export function EditProfileScreen() {
+  const { t } = useTranslation('profile');
+  const query = useCurrentUserQuery();
+
+  if (query.data) {
+    return <ProfileForm key={query.data.id} user={query.data} />;
+  }
+  return (
+    <FormScreen header={{ title: t('edit.title') }} footer={null}>
+      <QueryFallback query={query} skeleton={<SummaryRowsSkeleton rowCount={3} />} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { LevelProgress } from '@/components/points/LevelProgress';
+import { PointEntryRow } from '@/components/points/PointEntryRow';
+import { EmptyCollection } from '@/components/profile/EmptyCollection';
+import { ProfileGlow } from '@/components/profile/ProfileGlow';
+import { SummaryRowsSkeleton } from '@/components/profile/SummaryRow';
+import { Card } from '@/components/ui/Card';
+import { PagedList } from '@/components/ui/PagedList';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { spacing } from '@/constants/theme';
+import { usePointEntries } from '@/lib/hooks/useActivity';
+import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { addMonthTitles } from '@/lib/utils/pointHistory';
+import type { ScreenProps } from '@/navigation/types';
+
+export function PointHistoryScreen({ navigation }: ScreenProps<'PointHistory'>) {
+  const { t } = useTranslation('profile');
+  const user = useCurrentUser();
+  const query = usePointEntries();
+
+  return (
+    <Screen header={{ title: t('history.title') }} backdrop={<ProfileGlow />}>
+      <PagedList
+        query={query}
+        data={addMonthTitles(query.data ?? [])}
+        ListHeaderComponent={
+          user && (
+            <Card style={styles.summary}>
+              <LevelProgress
+                user={user}
+                link={{ label: t('rules.title'), onPress: () => navigation.navigate('PointRules') }}
+              />
+            </Card>
+          )
+        }
+        renderItem={({ item }) => (
+          <View>
+            {item.monthTitle !== undefined && (
+              <View style={styles.month}>
+                <SectionHeader title={item.monthTitle} />
+              </View>
+            )}
+            <PointEntryRow entry={item} />
+          </View>
+        )}
+        skeleton={<SummaryRowsSkeleton rowCount={8} />}
+        emptyState={<EmptyCollection collection="history" />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  month: { marginTop: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
+
+import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyCollection } from '@/components/profile/EmptyCollection';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import type { ClubSummary } from '@/lib/api/schema';
+import { useRelatedClubs, type ClubRelation } from '@/lib/hooks/useClubRelation';
+import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { checkOnline } from '@/lib/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/types';
+
+const ACTION_TYPES = { favourites: 'favourite', follows: 'follow' } as const;
+
+/** The user's favourites, or the clubs that they follow. */
+export function RelatedClubsScreen({ route }: ScreenProps<'RelatedClubs'>) {
+  const { relation } = route.params;
+  const { t } = useTranslation('profile');
+  const query = useRelatedClubs(relation);
+
+  return (
+    <Screen header={{ title: t(`${relation}.title`) }}>
+      <PagedList
+        query={query}
+        data={query.data}
+        renderItem={({ item }) => (
+          <ClubRow club={item} accessory={<RemoveButton club={item} relation={relation} />} />
+        )}
+        skeleton={<ClubRowsSkeleton />}
+        emptyState={<EmptyCollection collection={relation} />}
+      />
+    </Screen>
+  );
+}
+
+/** Asks first, unlike the toggles elsewhere, because the row then disappears with its button. */
+function RemoveButton({ club, relation }: { club: ClubSummary; relation: ClubRelation }) {
+  const { t } = useTranslation('profile');
+  const confirm = useConfirm();
+  const { performAction } = useMemberActions();
+
+  async function removeClub() {
+    const question = {
+      title: t(`${relation}.removeTitle`),
+      message: t(`${relation}.removeMessage`, { name: club.name }),
+      confirmLabel: t(`${relation}.removeConfirm`),
+    };
+    if (checkOnline() && (await confirm(question))) {
+      performAction({ type: ACTION_TYPES[relation], club, isActive: false });
+    }
+  }
+
+  return (
+    <IconButton
+      icon={MinusIcon}
+      accessibilityLabel={t(`${relation}.remove`, { name: club.name })}
+      onPress={removeClub}
+    />
+  );
+}
