@@ -5,21 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { ClubCover } from '@/components/clubs/ClubCover';
 import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { Tag } from '@/components/ui/Tag';
 import { photoScrim } from '@/constants/palettes';
-import { MIN_TOUCH_TARGET, radii, SCREEN_MARGIN, spacing, themeColors } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, SCREEN_MARGIN, spacing, themeColors } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Club, ClubPin } from '@/lib/api/schema';
 
+import { HeroCover } from './HeroCover';
 import { PhotoCarousel } from './PhotoCarousel';
 import { HERO_OVERLAP, useHeroLayout } from './useHeroLayout';
 
 const [CLEAR, SHADED] = photoScrim;
 
 interface ClubHeroProps {
-  /** Shows its cover until the photos have loaded. */
   club: Club | ClubPin;
   scrollOffset: SharedValue<number>;
   /** Lies on the lower part of the photo. */
@@ -41,8 +40,8 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
 
   return (
     <ThemeProvider scheme="dark">
-      <View style={[styles.hero, styles.corners, { minHeight: height, paddingTop: height / 2 }]}>
-        <Animated.View style={[styles.frame, styles.corners, { height }, stretchStyle]}>
+      <View style={[styles.hero, { minHeight: height, paddingTop: height / 2 }]}>
+        <Animated.View style={[styles.frame, { height }, stretchStyle]}>
           <Animated.View style={parallaxStyle}>
             {hasPhotos ? (
               <PhotoCarousel
@@ -52,7 +51,7 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
                 onIndexChange={setPhotoIndex}
               />
             ) : (
-              <ClubCover club={club} height={height} />
+              <HeroCover club={club} height={height} />
             )}
           </Animated.View>
           <LinearGradient colors={[SHADED, CLEAR]} style={[styles.scrim, styles.topScrim]} />
@@ -83,7 +82,6 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', backgroundColor: themeColors.dark.background },
-  corners: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   frame: {
     position: 'absolute',
     top: 0,

@@ -2,7 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { Club, ClubSummary } from '@/lib/api/schema';
 import { isPublicClub } from '@/lib/utils/clubFacts';
 
@@ -25,14 +26,17 @@ interface ClubOverviewProps {
 
 /** The sections between the hero and the ratings. Those that a summary fills need no request. */
 export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
+  const { colors, scheme } = useTheme();
   const club = clubQuery.data;
+  // The photo fades into a dark page, while a light page lies on it as a sheet.
+  const sheetStyle = scheme === 'light' && [styles.sheet, { backgroundColor: colors.background }];
   const fallback = <QueryFallback isCompact query={clubQuery} skeleton={<SectionsSkeleton />} />;
 
   if (!summary) {
-    return <View style={styles.fallback}>{fallback}</View>;
+    return <View style={[styles.sections, sheetStyle]}>{fallback}</View>;
   }
   return (
-    <View style={styles.sections}>
+    <View style={[styles.sections, sheetStyle]}>
       {isPublicClub(summary) && <ClubCounts club={summary} />}
       {summary.status === 'approved' ? (
         <ClubActions club={summary} hasOwnRating={club?.ownRating !== undefined} />
@@ -55,5 +59,9 @@ export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.lg, marginTop: -HERO_OVERLAP, paddingHorizontal: SCREEN_MARGIN },
-  fallback: { padding: SCREEN_MARGIN },
+  sheet: {
+    paddingTop: SCREEN_MARGIN,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
 });

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 
-/** How far the first card reaches up over the hero. */
+/** How far the sections reach up over the hero. */
 export const HERO_OVERLAP = 32;
 
 const WINDOW_HEIGHT_FRACTION = 0.42;

@@ -1,0 +1,210 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ApiError } from '@/lib/api/errors';
+import type { Rating } from '@/lib/api/schema';
+import { insertRating, insertUser } from '@dev/fake-api/factories';
+import { pressControl } from '@dev/testing/testApp';
+
+import { createClubTestApp, findGroup } from './clubTestApp';
+
+jest.useFakeTimers();
+
+const CREDENTIALS = { email: 'mara@example.com', password: 'correct horse' };
+
+async function openRatingForm(ownRating?: Partial<Rating>) {
+  const app = createClubTestApp();
+  const author = app.signInAsMember(CREDENTIALS);
+  if (ownRating) {
+    insertRating(app.database, { clubId: app.club.id, author, ...ownRating });
+  }
+  await app.launchOnClub();
+  await pressControl(ownRating ? 'Edit rating' : 'Rate');
+  await screen.findByRole('slider', { name: 'Your rating' });
+  return app;
+}
+
+function addStars(starCount: number) {
+  for (let index = 0; index < starCount; index += 1) {
+    fireEvent(screen.getByRole('slider', { name: 'Your rating' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+  }
+}
+
+async function submitRating(addedStarCount: number, text = '') {
+  addStars(addedStarCount);
+  fireEvent.changeText(screen.getByLabelText('Your night'), text);
+  await pressControl('Save');
+}
+
+async function signInWithPassword() {
+  await pressControl('Use a password');
+  fireEvent.changeText(await screen.findByLabelText('Password'), CREDENTIALS.password);
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), CREDENTIALS.email);
+  await pressControl('Sign in');
+}
+
+describe('a first rating', () => {
+  test('announces its points', async () => {
+    await openRatingForm();
+
+    expect(await screen.findByText('+10 points')).toBeOnTheScreen();
+  });
+
+  test('stores every answer', async () => {
+    const { database } = await openRatingForm();
+    await pressControl('Elegant', 'radio');
+    await pressControl('Techno', 'checkbox');
+
+    await submitRating(4, 'DJ Hell played.');
+    await screen.findByRole('button', { name: 'Edit rating' });
+
+    expect(database.ratings).toMatchObject([
+      { stars: 4, dressCodeSeen: 'elegant', genresHeard: ['techno'], text: 'DJ Hell played.' },
+    ]);
+  });
+
+  test('returns to Club detail with the new average', async () => {
+    await openRatingForm();
+
+    await submitRating(4);
+
+    expect(await findGroup('Rated 4.0, 1 rating')).toBeOnTheScreen();
+  });
+
+  test('shows the points toast', async () => {
+    await openRatingForm();
+
+    await submitRating(4);
+
+    expect(await screen.findByRole('alert', { name: '+10 points' })).toBeOnTheScreen();
+  });
+});
+
+describe('the form', () => {
+  test.each([
+    ['no stars', 0, '', 'Choose 1 to 5 stars.'],
+    ['1,001 characters', 3, 'x'.repeat(1001), 'Use at most 1,000 characters.'],
+    ['swearing', 3, 'Fuck this queue', 'Keep it friendly: please leave out the swearing.'],
+  ])('refuses %s', async (_name, starCount, text, expected) => {
+    await openRatingForm();
+
+    await submitRating(starCount, text);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('refuses a fourth genre', async () => {
+    await openRatingForm({ genresHeard: ['techno', 'house', 'disco'] });
+
+    await pressControl('Trance', 'checkbox');
+
+    expect(await screen.findByText('You can pick up to 3 genres.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Trance' })).not.toBeChecked();
+  });
+
+  test('clears the dress code on a second tap', async () => {
+    await openRatingForm({ dressCodeSeen: 'casual' });
+
+    await pressControl('Casual', 'radio');
+
+    expect(await screen.findByRole('radio', { name: 'Casual' })).not.toBeChecked();
+  });
+
+  test('keeps the text when the connection is lost', async () => {
+    const { setConnected } = await openRatingForm();
+    await setConnected(false);
+
+    await submitRating(4, 'Great sound.');
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your night')).toHaveDisplayValue('Great sound.');
+  });
+
+  test('keeps the text when the session expires', async () => {
+    const { database } = await openRatingForm();
+    database.userIdsByToken.clear();
+
+    await submitRating(4, 'Great sound.');
+    await signInWithPassword();
+
+    expect(await screen.findByLabelText('Your night')).toHaveDisplayValue('Great sound.');
+  });
+
+  test('shows the server’s message beside its field', async () => {
+    const { services } = await openRatingForm();
+    jest
+      .spyOn(services.api.ratings, 'saveRating')
+      .mockRejectedValue(new ApiError('invalid', 'Check your input.', { text: 'Not that word.' }));
+
+    await submitRating(4);
+
+    expect(await screen.findByText('Not that word.')).toBeOnTheScreen();
+  });
+
+  test('stays open when the user declines to discard it', async () => {
+    const { services } = await openRatingForm();
+    const confirm = jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(false);
+    addStars(3);
+
+    await pressControl('Close');
+
+    await waitFor(() => expect(confirm).toHaveBeenCalled());
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+  });
+});
+
+describe('an existing rating', () => {
+  test('opens pre-filled', async () => {
+    await openRatingForm({ stars: 2, dressCodeSeen: 'themed', genresHeard: ['pop'], text: 'Hot.' });
+
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 2 });
+    expect(screen.getByRole('radio', { name: 'Themed' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Pop' })).toBeChecked();
+    expect(screen.getByLabelText('Your night')).toHaveDisplayValue('Hot.');
+  });
+
+  test('opens pre-filled straight after a guest signs in', async () => {
+    const { database, club, launchOnClub } = createClubTestApp();
+    const author = insertUser(database, CREDENTIALS);
+    insertRating(database, { clubId: club.id, author, text: 'Hot.' });
+    await launchOnClub();
+
+    await pressControl('Rate');
+    await signInWithPassword();
+
+    expect(await screen.findByLabelText('Your night')).toHaveDisplayValue('Hot.');
+  });
+
+  test('announces no points', async () => {
+    await openRatingForm({});
+
+    expect(screen.queryByText('+10 points')).not.toBeOnTheScreen();
+  });
+
+  test('changes the average without adding a rating', async () => {
+    await openRatingForm({ stars: 3 });
+
+    await submitRating(2);
+
+    expect(await findGroup('Rated 5.0, 1 rating')).toBeOnTheScreen();
+  });
+
+  test('is removed by Delete', async () => {
+    await openRatingForm({});
+
+    await pressControl('Delete');
+
+    expect(await findGroup('Not rated yet')).toBeOnTheScreen();
+  });
+
+  test('stays when the deletion is declined', async () => {
+    const { services, database } = await openRatingForm({});
+    const confirm = jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(false);
+
+    await pressControl('Delete');
+
+    await waitFor(() => expect(confirm).toHaveBeenCalled());
+    expect(database.ratings).toHaveLength(1);
+  });
+});
