@@ -8,6 +8,14 @@ import { joinDetails } from './text';
 // Wall-clock times are calculated in UTC, where the phone's daylight saving cannot shift them.
 
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
+const NUMERIC_DATE_TIME = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+} as const;
 const DAY_MINUTES = 24 * 60;
 const DEFAULT_NIGHT = { weekday: 5, startHour: 23, durationMinutes: 7 * 60 };
 
@@ -26,7 +34,7 @@ export function convertToSchedule(event: Pick<ClubEvent, 'startsAt' | 'endsAt'>)
 
 export function getWallClockTime(timeZone: string, nowMs: number): string {
   try {
-    const text = new Date(nowMs).toLocaleString('en-GB', { timeZone, hourCycle: 'h23' });
+    const text = new Date(nowMs).toLocaleString('en-GB', { ...NUMERIC_DATE_TIME, timeZone });
     return moment.utc(text, 'DD/MM/YYYY HH:mm').format(WALL_CLOCK_FORMAT);
   } catch {
     // An older phone throws for a renamed zone, such as Europe/Kyiv. Its own time is the best guess.
@@ -83,8 +91,7 @@ export function findScheduleError(schedule: Schedule, earliestEnd?: string): str
   if (schedule.endsAt <= schedule.startsAt) {
     return i18n.t('manager:event.endBeforeStart');
   }
-  const isOver =
-    earliestEnd !== undefined && moment.utc(schedule.endsAt).isBefore(moment.utc(earliestEnd));
+  const isOver = earliestEnd !== undefined && schedule.endsAt < earliestEnd;
   return isOver ? i18n.t('manager:event.alreadyOver') : undefined;
 }
 

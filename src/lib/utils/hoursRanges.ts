@@ -1,6 +1,8 @@
 import type { OpeningHours } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
+import { WEEKDAYS } from './openingHours';
+
 const MAX_OPENING_COUNT = 28;
 
 /** The same times on several weekdays: the unit of the hours editor. */
@@ -13,7 +15,8 @@ export const BLANK_RANGE = { weekdays: [], open: '23:00', close: '06:00' } satis
 /** Unknown hours become one blank range, so that the editor has days to tap. */
 export function convertToRanges(hours: OpeningHours[]): HoursRange[] {
   const ranges: HoursRange[] = [];
-  for (const { weekday, open, close } of hours) {
+  const hoursFromMonday = WEEKDAYS.flatMap((day) => hours.filter(({ weekday }) => weekday === day));
+  for (const { weekday, open, close } of hoursFromMonday) {
     const range = ranges.find(
       (other) => other.open === open && other.close === close && !other.weekdays.includes(weekday),
     );
