@@ -9,7 +9,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
-/** Below this window height the introduction shrinks, to leave room for the keyboard. */
+/** Below this window height the icon is left out, to leave room for the keyboard. */
 const TALL_WINDOW_HEIGHT = 700;
 
 interface AuthFormScreenProps extends Pick<ScreenHeaderProps, 'dismissKind'> {
@@ -34,12 +34,18 @@ export function AuthFormScreen({
 
   return (
     <FormScreen header={{ dismissKind }} footer={footer} scrollRef={scrollRef}>
-      {isTall && <IconCircle icon={icon} size={56} color="onAccent" background="accent" />}
       <View style={styles.introduction}>
-        <Text variant={isTall ? 'screenTitle' : 'title'} role="heading">
+        {isTall && (
+          <View style={styles.icon}>
+            <IconCircle icon={icon} size={64} color="onAccent" background="accent" />
+          </View>
+        )}
+        <Text variant="title" role="heading" align="center">
           {title}
         </Text>
-        <Text color="textMuted">{message}</Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
       </View>
       <View style={styles.fields} onLayout={onFieldsLayout}>
         {children}
@@ -50,5 +56,6 @@ export function AuthFormScreen({
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.sm },
+  icon: { alignSelf: 'center', marginBottom: spacing.sm },
   fields: { gap: spacing.lg },
 });

@@ -6,6 +6,7 @@ import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { PressableSurface } from '@/components/ui/PressableSurface';
 import { RingArtwork } from '@/components/ui/RingArtwork';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ import { radii, spacing, themeColors } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { ImageOrigin } from '@/lib/services/types';
 
-const WINDOW_HEIGHT_FRACTION = 0.36;
+const WINDOW_HEIGHT_FRACTION = 0.32;
 const BACKDROP_BLUR_RADIUS = 30;
 
 interface PhotoPreviewProps {
@@ -28,18 +29,24 @@ interface PhotoPreviewProps {
 export function PhotoPreview({ clubName, imageUri, isPreparing, onPick }: PhotoPreviewProps) {
   const { t } = useTranslation('photos');
   const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const message = isPreparing ? t('add.preparing') : t('add.invitation');
 
   return (
     <ThemeProvider scheme="dark">
       <View style={[styles.frame, { minHeight }]}>
         {imageUri === undefined || isPreparing ? (
-          <>
+          <PressableSurface
+            accessibilityLabel={message}
+            disabled={isPreparing}
+            onPress={() => onPick?.('camera')}
+            style={styles.invitation}
+          >
             <RingArtwork seed={clubName} ringWidth={0.4} />
             {isPreparing ? <Spinner size="large" /> : <Icon icon={CameraIcon} size={48} />}
             <Text variant="heading" align="center">
-              {isPreparing ? t('add.preparing') : t('add.invitation')}
+              {message}
             </Text>
-          </>
+          </PressableSurface>
         ) : (
           <>
             <Image
@@ -81,11 +88,14 @@ export function PhotoPreview({ clubName, imageUri, isPreparing, onPick }: PhotoP
 }
 
 const styles = StyleSheet.create({
-  frame: {
+  invitation: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.xl,
+  },
+  frame: {
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: themeColors.dark.cardBackground,

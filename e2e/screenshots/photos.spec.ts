@@ -1,0 +1,82 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import type { PhotoList } from '@/lib/api/schema';
+
+import { signInToDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { pressButton, stallRequests } from '../support/app';
+import { findDemoClub } from '../support/clubs';
+import { choosePhoto } from '../support/photos';
+import { captureScreen, launchForScreenshots } from '../support/screenshots';
+
+async function openDemoClub(page: Page) {
+  const club = await findDemoClub('Kesselraum');
+  const account = await signInToDemoAccount('manager');
+  await launchForScreenshots(page, { path: `/clubs/${club.id}`, account });
+  return { club, account };
+}
+
+test('add photo', async ({ page }) => {
+  await stallRequests(page, /^\/photos$/);
+  await openDemoClub(page);
+  await pressButton(page, 'Add photo');
+  await expect(page.getByText('+5 points').last()).toBeVisible();
+  await captureScreen(page, 'add-photo-empty');
+
+  await choosePhoto(page);
+  await page.getByRole('textbox', { name: 'Caption' }).fill('The mirrorball came down at four.');
+  await captureScreen(page, 'add-photo-filled');
+
+  await pressButton(page, 'Post photo');
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await captureScreen(page, 'add-photo-uploading');
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'add-photo-failed');
+
+  await expect(page.getByRole('alert')).toBeHidden();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add photo');
+  await page
+    .getByRole('heading', { name: 'Photo drafts' })
+    .evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, 'add-photo-drafts');
+
+  await pressButton(page, /^Discard photo/);
+  await captureScreen(page, 'add-photo-discard-draft');
+});
+
+test('photo viewer', async ({ page }) => {
+  await openDemoClub(page);
+  await pressButton(page, /^Photo 1 of/);
+  await expect(page.getByRole('img', { name: /^Photo by/ }).first()).toBeVisible();
+  await captureScreen(page, 'photo-viewer-default');
+
+  await pressButton(page, 'Photo options');
+  await expect(page.getByRole('button', { name: 'Report photo' })).toBeInViewport();
+  await captureScreen(page, 'photo-viewer-options');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('img', { name: /^Photo by/ }).dblclick();
+  await captureScreen(page, 'photo-viewer-zoomed');
+
+  await page.getByRole('img', { name: /^Photo by/ }).dblclick();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'photo-viewer-offline');
+});
+
+test('photo viewer with a hidden photo', async ({ page }) => {
+  const { club, account } = await openDemoClub(page);
+  await page.route(`${API_URL}/clubs/${club.id}/photos`, async (route) => {
+    const { items }: PhotoList = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { items: items.map((photo) => ({ ...photo, hidden: true, author: account.user })) },
+    });
+  });
+  await pressButton(page, /^Photo 1 of/);
+  await expect(page.getByText(/^Hidden after reports/)).toBeVisible();
+  await captureScreen(page, 'photo-viewer-hidden');
+
+  await pressButton(page, 'Delete photo');
+  await captureScreen(page, 'photo-viewer-delete');
+});

@@ -1,0 +1,119 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { saveDraft } from '@/lib/photos/drafts';
+import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
+import type { StoredUser } from '@dev/fake-api/database';
+import { insertClub, insertRating, insertUser } from '@dev/fake-api/factories';
+import {
+  createTestApp,
+  pressControl,
+  readPersistedCache,
+  waitForPersistedCache,
+} from '@dev/testing/testApp';
+
+import { EMAIL, fillField, findHeading, requestSignInLink } from './signInSteps';
+
+const draft = { id: 'draft', clubId: 'club', clubName: 'Goldfisch', caption: 'Private draft' };
+
+async function launchAsMember(fields: Partial<StoredUser> = {}) {
+  const app = createTestApp();
+  const user = app.signInAsMember({ displayName: 'Jonas', ...fields });
+  const clubId = insertClub(app.database).id;
+  insertRating(app.database, { clubId, author: user, text: 'Rating by Jonas' });
+  await app.launch('profile');
+  await screen.findByText('Rating by Jonas');
+  return { ...app, user };
+}
+
+async function signOut() {
+  await pressControl('Settings');
+  await pressControl('Sign out');
+}
+
+test('signing out ends the session on the server and on the device', async () => {
+  const { device, database } = await launchAsMember();
+
+  await signOut();
+
+  await waitFor(() => expect(device.token).toBeNull());
+  expect(database.userIdsByToken.size).toBe(0);
+});
+
+test('signing out works offline', async () => {
+  const { device } = await launchAsMember();
+  act(() => device.setConnected(false));
+
+  await signOut();
+
+  await waitFor(() => expect(device.token).toBeNull());
+});
+
+test('signing out works when the request fails', async () => {
+  const { device, database } = await launchAsMember();
+  database.isReachable = false;
+
+  await signOut();
+
+  await waitFor(() => expect(device.token).toBeNull());
+});
+
+test('signing out turns background location off', async () => {
+  const { device, user } = await launchAsMember({ bgLocation: true });
+
+  await signOut();
+
+  await waitFor(() => expect(device.token).toBeNull());
+  expect(user.bgLocation).toBe(false);
+});
+
+test('a member who declines the confirmation stays signed in', async () => {
+  const { device, services } = await launchAsMember();
+  jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
+
+  await signOut();
+
+  await waitFor(() => expect(services.dialogs.confirm).toHaveBeenCalled());
+  expect(device.token).not.toBeNull();
+});
+
+test('the confirmation names the drafts that would be lost', async () => {
+  const { services } = await launchAsMember();
+  await act(() => saveDraft(services.files, draft, 'file:///photo.jpg'));
+
+  await signOut();
+
+  await waitFor(() =>
+    expect(services.dialogs.confirm).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringMatching(/^A photo draft .* will be lost/) }),
+    ),
+  );
+});
+
+test('a 401 clears the token and the account’s cached data, and opens Sign-in', async () => {
+  const { device, database, services } = await launchAsMember();
+  await waitForPersistedCache('Jonas');
+  database.userIdsByToken.clear();
+
+  await act(() => expect(services.api.users.getUser()).rejects.toThrow());
+
+  expect(await findHeading('Sign in and join the night')).toBeOnTheScreen();
+  expect(device.token).toBeNull();
+  await waitFor(async () => expect(await readPersistedCache()).not.toContain('Jonas'));
+});
+
+test('nothing of one account shows to the next, even while its own data loads', async () => {
+  const { database, device, services } = await launchAsMember();
+  await act(() => saveDraft(services.files, draft, 'file:///photo.jpg'));
+  await screen.findByText('Private draft');
+  insertUser(database, { email: EMAIL, displayName: 'Mara' });
+  jest.spyOn(services.api.ratings, 'listOwnRatings').mockReturnValue(new Promise(() => {}));
+
+  await signOut();
+  await pressControl('Sign in');
+  await requestSignInLink();
+  await fillField('6-digit code', FAKE_SIGN_IN_CODE);
+
+  await screen.findByText('Mara', { includeHiddenElements: true });
+  expect(screen.queryByText(/Jonas|Private draft/, { includeHiddenElements: true })).toBeNull();
+  expect(device.draftFileNames.size).toBe(0);
+});

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { insertClub } from '@dev/fake-api/factories';
+import { pressControl, type createTestApp } from '@dev/testing/testApp';
+
+export const EMAIL = 'mara@example.com';
+
+/** Launches the app on Kesselraum, and presses one of its member actions. */
+export async function startClubAction(app: ReturnType<typeof createTestApp>, actionName: string) {
+  const club = insertClub(app.database, { name: 'Kesselraum' });
+  await app.launch(`clubs/${club.id}`);
+  await pressControl(actionName);
+  return club;
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function requestSignInLink(email = EMAIL): Promise<void> {
+  await fillField('E-mail address', email);
+  await pressControl('Send me a sign-in link');
+}
+
+/** Delivers a mail's link to the running app. */
+export async function openSignInLink(token: string): Promise<void> {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  await act(async () => listener?.({ url: `nightpin://sign-in?token=${token}` }));
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}

@@ -1,0 +1,165 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Photo } from '@/lib/api/schema';
+import { getTimestamp, insertClub, insertPhoto, insertUser } from '@dev/fake-api/factories';
+import { createTestApp, pressControl } from '@dev/testing/testApp';
+
+/** Mara is signed in. `addPhoto` adds one by Aylin, unless its fields name another author. */
+function createAppWithClub() {
+  const app = createTestApp();
+  const user = app.signInAsMember({ displayName: 'Mara' });
+  const otherUser = insertUser(app.database, { displayName: 'Aylin' });
+  const club = insertClub(app.database);
+
+  return {
+    ...app,
+    user,
+    otherUser,
+    addPhoto: (fields: Partial<Photo> = {}) =>
+      insertPhoto(app.database, { clubId: club.id, author: otherUser, ...fields }),
+    openClub: () => app.launch(`clubs/${club.id}`),
+  };
+}
+
+async function openNewestPhoto(app: ReturnType<typeof createAppWithClub>) {
+  await app.openClub();
+  await pressControl(/^Photo 1 of/);
+  await screen.findByRole('slider', { name: 'Photos' });
+}
+
+test('the viewer shows the author, age and caption', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ caption: 'Main floor', createdAt: getTimestamp(-3.1) });
+
+  await openNewestPhoto(app);
+
+  expect(screen.getByText('Aylin')).toBeOnTheScreen();
+  expect(screen.getByText(/^3 hours ago/)).toBeOnTheScreen();
+  expect(screen.getByText('Main floor')).toBeOnTheScreen();
+});
+
+test('a screen reader pages by adjusting the counter', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ caption: 'Older' });
+  app.addPhoto({ caption: 'Newer' });
+  await openNewestPhoto(app);
+
+  fireEvent(screen.getByRole('slider', { name: 'Photos' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+});
+
+test('the next page loads near the end of the list', async () => {
+  const app = createAppWithClub();
+  const photo = app.addPhoto();
+  jest
+    .spyOn(app.services.api.photos, 'listClubPhotos')
+    .mockImplementation(async (_, cursor) =>
+      cursor ? { items: [{ ...photo, id: 'older' }] } : { items: [photo], nextCursor: 'page-2' },
+    );
+
+  await openNewestPhoto(app);
+
+  expect(await screen.findByText('1 / 2')).toBeOnTheScreen();
+});
+
+test('offline, the viewer shows the cached club’s photos', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ caption: 'Main floor' });
+  await app.openClub();
+  await screen.findByRole('button', { name: /^Photo 1 of/ });
+  act(() => app.device.setConnected(false));
+
+  await pressControl(/^Photo 1 of/);
+
+  expect(await screen.findByText('Main floor')).toBeOnTheScreen();
+});
+
+test('deleting an own photo shows the next one', async () => {
+  const app = createAppWithClub();
+  const olderPhoto = app.addPhoto({ caption: 'Older' });
+  app.addPhoto({ author: app.user });
+  await openNewestPhoto(app);
+
+  await pressControl('Delete photo');
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+  expect(app.database.photos).toEqual([olderPhoto]);
+});
+
+test('deleting the only photo closes the viewer', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ author: app.user });
+  await openNewestPhoto(app);
+
+  await pressControl('Delete photo');
+
+  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+});
+
+test('a photo stays when its deletion is not confirmed', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ author: app.user });
+  jest.mocked(app.services.dialogs.confirm).mockResolvedValue(false);
+  await openNewestPhoto(app);
+
+  await pressControl('Delete photo');
+
+  await waitFor(() => expect(app.services.dialogs.confirm).toHaveBeenCalled());
+  expect(app.database.photos).toHaveLength(1);
+});
+
+test('another member’s photo can be reported', async () => {
+  const app = createAppWithClub();
+  app.addPhoto();
+  await openNewestPhoto(app);
+
+  await pressControl('Photo options');
+  await pressControl('Report photo');
+
+  expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+});
+
+test('blocking the author removes their photos from the viewer', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ author: app.user, caption: 'By Mara' });
+  app.addPhoto();
+  await openNewestPhoto(app);
+
+  await pressControl('Photo options');
+  await pressControl('Block Aylin');
+
+  expect(await screen.findByText('By Mara')).toBeOnTheScreen();
+  expect(app.user.blockedUserIds).toEqual([app.otherUser.id]);
+});
+
+test('a hidden photo is labelled for its author', async () => {
+  const app = createAppWithClub();
+  app.addPhoto({ author: app.user, hidden: true });
+
+  await openNewestPhoto(app);
+
+  expect(screen.getByText(/^Hidden after reports/)).toBeOnTheScreen();
+});
+
+test('a hidden photo is requested with the session token', async () => {
+  const app = createAppWithClub();
+  const photo = app.addPhoto({ author: app.user, hidden: true });
+
+  await openNewestPhoto(app);
+
+  expect(screen.getByLabelText('Photo by Mara')).toHaveProp('source', [
+    { uri: photo.url, headers: { Authorization: `Bearer ${app.device.token}` } },
+  ]);
+});
+
+test('a public photo is requested without the session token', async () => {
+  const app = createAppWithClub();
+  const photo = app.addPhoto();
+
+  await openNewestPhoto(app);
+
+  expect(screen.getByLabelText('Photo by Aylin')).toHaveProp('source', [{ uri: photo.url }]);
+});
