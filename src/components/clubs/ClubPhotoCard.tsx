@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { RingArtwork } from '@/components/ui/RingArtwork';
 import { photoScrim } from '@/constants/palettes';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -36,7 +37,12 @@ export function ClubPhotoCard({
     <ThemeProvider scheme="dark">
       <View>
         <PressableSurface style={[styles.card, { minHeight }]} {...pressableProps}>
-          <ClubCover club={club} height={minHeight} style={styles.cover} />
+          {/* The initials of a generated cover would collide with the caption. */}
+          {club.cover ? (
+            <ClubCover club={club} height={minHeight} style={styles.cover} />
+          ) : (
+            <RingArtwork seed={club.name} ringWidth={0.4} />
+          )}
           <View style={styles.tag}>{tag}</View>
           <LinearGradient colors={photoScrim} style={styles.caption}>
             {children}
@@ -50,8 +56,7 @@ export function ClubPhotoCard({
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', overflow: 'hidden', borderRadius: radii.card },
-  // The padding lifts a generated cover's initials clear of the caption.
-  cover: { position: 'absolute', inset: 0, height: 'auto', paddingBottom: spacing.xxxl },
+  cover: { position: 'absolute', inset: 0, height: 'auto' },
   tag: { flexDirection: 'row', margin: spacing.md, marginRight: MIN_TOUCH_TARGET + spacing.lg },
   caption: { gap: spacing.xxs, padding: spacing.lg, paddingTop: spacing.xxxl },
   accessory: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
@@ -30,6 +30,8 @@ import { joinDetails } from '@/lib/utils/text';
 import { OnNowTag } from './OnNowTag';
 
 const COVER_HEIGHT = 168;
+/** In a shorter window the cover would push the buttons out of view. */
+const MIN_COVER_WINDOW_HEIGHT = 760;
 
 interface EventSheetProps {
   event: ClubEvent;
@@ -42,6 +44,7 @@ interface EventSheetProps {
 export function EventSheet({ event, club, isInFeed = false, onClose }: EventSheetProps) {
   const navigation = useNavigation();
   const { t } = useTranslation(['events', 'reminders']);
+  const { height: windowHeight } = useWindowDimensions();
   const nowMs = useNow();
   const openDirections = useDirections();
   const reminder = useEventReminder(event, club);
@@ -60,15 +63,17 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
 
   return (
     <Sheet title={event.title} onClose={onClose}>
-      <ThemeProvider scheme="dark">
-        <View>
-          <ClubCover club={club} height={COVER_HEIGHT} style={styles.cover} />
-          <View style={styles.tags}>
-            <Tag variant="floating" label={t(`kinds.${event.kind}`)} />
-            {getEventPhase(event, nowMs) === 'active' && <OnNowTag />}
+      {windowHeight >= MIN_COVER_WINDOW_HEIGHT && (
+        <ThemeProvider scheme="dark">
+          <View>
+            <ClubCover club={club} height={COVER_HEIGHT} style={styles.cover} />
+            <View style={styles.tags}>
+              <Tag variant="floating" label={t(`kinds.${event.kind}`)} />
+              {getEventPhase(event, nowMs) === 'active' && <OnNowTag />}
+            </View>
           </View>
-        </View>
-      </ThemeProvider>
+        </ThemeProvider>
+      )}
       {event.description !== '' && <Text>{event.description}</Text>}
       <ListGroup>
         <ListRow

@@ -66,15 +66,15 @@ function ClubEventList({ club }: { club: ClubSummary }) {
         getItemType={(event) => event.kind}
         ListHeaderComponent={
           <View style={styles.header}>
-            <View style={styles.names}>
-              <Text variant="title" role="heading" numberOfLines={2}>
-                {club.name}
+            <Text variant="title" role="heading" numberOfLines={3}>
+              {club.name}
+            </Text>
+            <View style={styles.subtitle}>
+              <Text color="textMuted" style={styles.timeZone}>
+                {t('ofClub.subtitle', { city: club.city })}
               </Text>
-              <Text variant="detail" color="textMuted">
-                {t('localTime', { city: club.city })}
-              </Text>
+              <FollowButton club={club} />
             </View>
-            <FollowButton club={club} />
           </View>
         }
         skeleton={<EventRowsSkeleton />}
@@ -94,13 +94,8 @@ function ClubEventList({ club }: { club: ClubSummary }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  names: { flex: 1 },
+  header: { paddingVertical: spacing.sm },
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  timeZone: { flex: 1 },
   item: { paddingBottom: spacing.sm },
 });
