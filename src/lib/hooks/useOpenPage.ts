@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { showToast } from '@/lib/utils/toast';
 
 /** Returns a function that opens one of the server's pages in the browser. */
-export function useOpenPage(): (page: 'terms' | 'privacy') => void {
+export function useOpenPage(): (page: 'terms' | 'privacy' | 'account-deletion') => void {
   const { api, links } = useServices();
   const { t } = useTranslation('auth');
 

@@ -65,7 +65,7 @@ export function useUploadDraft() {
       if (pointsAwarded > 0) {
         showPointsToast(pointsAwarded);
       } else {
-        showToast('success', t('add.posted'));
+        showToast('success', t('add.postedWithoutPoints'));
       }
     },
     onSettled: (_photo, _error, { draft }) =>
