@@ -47,16 +47,24 @@ test('blocking a user hides their rating', async ({ page }) => {
   await expect(page.getByText('Never again.')).toBeHidden();
 });
 
-test('a swipe moves to the next photo without opening the viewer', async ({ page }) => {
+test('a swipe reveals the next photo without opening the viewer', async ({ page }) => {
   await launchApp(page, { path: `/clubs/${(await findDemoClub('Kesselraum')).id}` });
   await page.getByRole('button', { name: 'Photo 1 of 8' }).hover({ position: { x: 300, y: 150 } });
 
   await page.mouse.down();
   await page.mouse.move(20, 150, { steps: 10 });
+  await expect(page.getByRole('button', { name: 'Photo 2 of 8' })).toBeInViewport();
   await page.mouse.up();
 
-  await expect(page.getByText('2 / 8')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Navigate', exact: true })).toBeVisible();
+});
+
+test('a tap on a photo opens the viewer', async ({ page }) => {
+  await launchApp(page, { path: `/clubs/${(await findDemoClub('Kesselraum')).id}` });
+
+  await pressButton(page, /^Photo 1 of 8/);
+
+  await expect(page.getByRole('button', { name: 'Photo options' })).toBeVisible();
 });
 
 test('the header shows the name once the photo has scrolled away', async ({ page }) => {

@@ -13,7 +13,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { IS_MATERIAL } from '@/constants/platform';
-import { radii } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
 import { useMemberActions } from '@/lib/hooks/useMemberActions';
@@ -82,6 +82,6 @@ function ActionButton({ label, icon, isActive = false, onPress }: ActionButtonPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   button: { flex: 1, alignItems: 'center', gap: 6, borderRadius: radii.sm },
 });

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   },
   scrim: { position: 'absolute', width: '100%', pointerEvents: 'none' },
   topScrim: { top: 0, height: '28%' },
-  bottomScrim: { bottom: -1, height: '50%' },
+  bottomScrim: { bottom: -1, height: 220 },
   counter: {
     position: 'absolute',
     right: SCREEN_MARGIN + MIN_TOUCH_TARGET + spacing.sm,

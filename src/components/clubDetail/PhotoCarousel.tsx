@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { loadNextPage } from '@/components/ui/PagedList';
-import type { Club } from '@/lib/api/schema';
+import type { Club, Photo } from '@/lib/api/schema';
 import { useClubPhotos } from '@/lib/hooks/usePhotos';
 
 const SWIPE_THRESHOLD = 10;
@@ -43,19 +44,43 @@ export function PhotoCarousel({ club, width, height, onIndexChange }: PhotoCarou
       onSnapToItem={handleSnap}
       style={{ width, height }}
       renderItem={({ item: photo, index }) => (
-        <Pressable
-          role="button"
+        <PhotoSlide
+          photo={photo}
           accessibilityLabel={t('photo', {
             position: index + 1,
             count: club.photoCount,
             name: photo.author.displayName,
           })}
           onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id, clubId: club.id })}
-        >
-          <PhotoImage photo={photo} size="full" style={{ width, height }} />
-        </Pressable>
+        />
       )}
     />
+  );
+}
+
+interface PhotoSlideProps {
+  photo: Photo;
+  accessibilityLabel: string;
+  onPress: () => void;
+}
+
+/** The slide moves with the finger, so a pressable would take the end of a swipe for a press. */
+function PhotoSlide({ photo, accessibilityLabel, onPress }: PhotoSlideProps) {
+  const tap = Gesture.Tap().maxDistance(SWIPE_THRESHOLD).runOnJS(true).onStart(onPress);
+
+  return (
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        role="button"
+        accessibilityLabel={accessibilityLabel}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onPress}
+        style={styles.slide}
+      >
+        <PhotoImage photo={photo} size="full" style={styles.image} />
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -65,3 +90,8 @@ function limitToHorizontalSwipes(gesture: CarouselPanGesture) {
     .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .failOffsetY([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
+
+const styles = StyleSheet.create({
+  slide: { flex: 1 },
+  image: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { createFakeApi } from '@dev/fake-api';
@@ -47,14 +47,15 @@ describe('the facts', () => {
 });
 
 describe('the carousel', () => {
-  test('counts every photo of the club', async () => {
+  test('counts the shown photo among all of the club’s', async () => {
     const { database, club, launchOnClub } = createClubTestApp();
     const author = insertUser(database);
     Array.from({ length: 12 }, () => insertPhoto(database, { clubId: club.id, author }));
-
     await launchOnClub();
 
-    expect(await screen.findByRole('button', { name: /^Photo 1 of 12/ })).toBeOnTheScreen();
+    fireEvent(await screen.findByRole('button', { name: /^Photo 1 of 12/ }), 'snapToItem', 1);
+
+    expect(screen.getByText('2 / 12', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('opens a photo in the viewer', async () => {

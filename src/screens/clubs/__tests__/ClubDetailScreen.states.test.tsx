@@ -9,6 +9,7 @@ import { createClubTestApp, findGroup, stallRequest } from './clubTestApp';
 jest.useFakeTimers();
 
 const RATED = { averageRating: 4.8, ratingCount: 126 };
+const MAP_CONTROLS = { list: /^Kesselraum/, pin: /^Pin: Kesselraum/ };
 
 /** Leaves the club on the map only as a row of the list, or only as a pin. */
 async function launchOnMap(source: 'list' | 'pin') {
@@ -16,7 +17,7 @@ async function launchOnMap(source: 'list' | 'pin') {
   const omittedRequest = source === 'list' ? 'listClubPins' : 'listNearbyClubs';
   jest.spyOn(app.services.api.clubs, omittedRequest).mockResolvedValue({ items: [] });
   await app.launch();
-  await screen.findByRole('button', { name: /Kesselraum/ });
+  await screen.findByRole('button', { name: MAP_CONTROLS[source] });
   return app;
 }
 
@@ -25,7 +26,7 @@ describe('before the club has loaded', () => {
     const { services } = await launchOnMap('list');
     jest.spyOn(services.api.clubs, 'getClub').mockImplementation(stallRequest);
 
-    await pressControl(/Kesselraum/);
+    await pressControl(MAP_CONTROLS.list);
 
     expect(await screen.findByRole('heading', { name: 'Kesselraum' })).toBeOnTheScreen();
     expect(await findGroup('Rated 4.8, 126 ratings')).toBeOnTheScreen();
@@ -36,7 +37,7 @@ describe('before the club has loaded', () => {
     const { services } = await launchOnMap('pin');
     jest.spyOn(services.api.clubs, 'getClub').mockImplementation(stallRequest);
 
-    await pressControl(/Kesselraum/);
+    await pressControl(MAP_CONTROLS.pin);
 
     expect(await screen.findByRole('heading', { name: 'Kesselraum' })).toBeOnTheScreen();
     expect(screen.getByText('Rated 4.8')).toBeOnTheScreen();
@@ -50,7 +51,7 @@ describe('before the club has loaded', () => {
       const getClub = jest.spyOn(services.api.clubs, 'getClub');
       await setConnected(false);
 
-      await pressControl(/Kesselraum/);
+      await pressControl(MAP_CONTROLS[source]);
       await pressControl('Navigate');
 
       expect(services.links.openDirections).toHaveBeenCalledTimes(1);
