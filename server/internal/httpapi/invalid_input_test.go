@@ -131,8 +131,7 @@ func TestEveryInvalidValueIsRefusedByItsFieldName(t *testing.T) {
 				response := operation.sendRequest(client, values)
 
 				description := fmt.Sprintf("%s, %s %s: %.200s", operation.id, field.name, fault, response.Body)
-				// translateValidationError names no field of an allOf body, which createEvents has.
-				if assert.Equal(t, http.StatusUnprocessableEntity, response.Status, description) && operation.id != "createEvents" {
+				if assert.Equal(t, http.StatusUnprocessableEntity, response.Status, description) {
 					assert.Contains(t, response.DecodeError().Fields, field.name, description)
 				}
 			}

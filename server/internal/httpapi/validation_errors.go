@@ -47,7 +47,7 @@ func findInvalidField(err error) string {
 	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
 		return requestError.Parameter.Name
 	}
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok && len(schemaError.JSONPointer()) > 0 {
+	if schemaError, ok := findSchemaError(err); ok && len(schemaError.JSONPointer()) > 0 {
 		return schemaError.JSONPointer()[0]
 	}
 	if formatError, ok := errors.AsType[*InvalidParamFormatError](err); ok {
@@ -63,11 +63,20 @@ func findInvalidField(err error) string {
 	return ""
 }
 
+// findSchemaError looks through allOf, whose own error names neither the property nor the violation.
+func findSchemaError(err error) (*openapi3.SchemaError, bool) {
+	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
+	if ok && schemaError.SchemaField == "allOf" {
+		return findSchemaError(schemaError.Origin)
+	}
+	return schemaError, ok
+}
+
 func describeViolation(err error) string {
 	if errors.Is(err, openapi3filter.ErrInvalidRequired) || errors.Is(err, openapi3filter.ErrInvalidEmptyValue) {
 		return missingValueMessage
 	}
-	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
+	schemaError, ok := findSchemaError(err)
 	if !ok {
 		return invalidValueMessage
 	}
