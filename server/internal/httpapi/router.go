@@ -33,7 +33,6 @@ type Options struct {
 
 // handlers implements StrictServerInterface, with one file for each resource.
 type handlers struct {
-	StrictServerInterface
 	Services
 	store *db.Store
 }
