@@ -8,10 +8,10 @@ import (
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
 
-	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/accounts"
 	"nightpin.app/server/internal/config"
+	"nightpin.app/server/internal/live"
 	"nightpin.app/server/internal/media"
 )
 
@@ -45,15 +45,10 @@ func runDeleteUser(command *cobra.Command, arguments []string) error {
 	if err != nil {
 		return err
 	}
-	service := accounts.NewService(store, bucket, discardPublisher{}, slog.Default())
+	service := accounts.NewService(store, bucket, live.Discard, slog.Default())
 	if err := service.DeleteUser(ctx, access.Actor{UserID: userID}); err != nil {
 		return err
 	}
 	_, err = fmt.Fprintf(command.OutOrStdout(), "The account of %s is deleted.\n", email)
 	return err
 }
-
-// discardPublisher lets the command run without Redis. Open screens see the change when they next load.
-type discardPublisher struct{}
-
-func (discardPublisher) Publish(api.LiveUpdate) {}

@@ -37,10 +37,7 @@ func (l *loader) addCommunityContent(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	for range workerCount {
 		group.Go(func() error {
-			worker, err := newLoader(l.dependencies, l.data, l.actorsByName)
-			if err != nil {
-				return err
-			}
+			worker := newLoader(l.dependencies, l.data, l.actorsByName)
 			for club := range queue {
 				if err := worker.fillClub(ctx, l.clubIDsByName[club.Name], club); err != nil {
 					return fmt.Errorf("add content to club %q: %w", club.Name, err)

@@ -12,6 +12,7 @@ import (
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/app"
 	"nightpin.app/server/internal/httpapi"
+	"nightpin.app/server/internal/live"
 	"nightpin.app/server/internal/photos"
 )
 
@@ -31,7 +32,7 @@ type loader struct {
 	clubIDsByName map[string]uuid.UUID
 }
 
-func newLoader(dependencies app.Dependencies, data dataset, actorsByName map[string]access.Actor) (*loader, error) {
+func newLoader(dependencies app.Dependencies, data dataset, actorsByName map[string]access.Actor) *loader {
 	loader := &loader{
 		dependencies:  dependencies,
 		clockTime:     dependencies.Now(),
@@ -41,13 +42,8 @@ func newLoader(dependencies app.Dependencies, data dataset, actorsByName map[str
 		clubIDsByName: map[string]uuid.UUID{},
 	}
 	dependencies.Now = func() time.Time { return loader.clockTime }
-	dependencies.Publisher = discardPublisher{}
-	application, err := app.New(dependencies)
-	if err != nil {
-		return nil, err
-	}
-	loader.services = application.Services
-	return loader, nil
+	loader.services = app.NewServices(dependencies, live.Discard)
+	return loader
 }
 
 // setClock dates the following writes daysAgo days before the real time.
@@ -63,7 +59,3 @@ func (l *loader) uploadPhoto(ctx context.Context, author access.Actor, clubID uu
 	}
 	return l.services.Photos.UploadPhoto(ctx, author, photos.Upload{ClubID: clubID, Caption: caption, Content: content})
 }
-
-type discardPublisher struct{}
-
-func (discardPublisher) Publish(api.LiveUpdate) {}

@@ -30,11 +30,7 @@ func Load(ctx context.Context, dependencies app.Dependencies, directory string) 
 			return fmt.Errorf("load demo data from %s: %w", directory, err)
 		}
 	}
-	loader, err := newLoader(dependencies, data, nil)
-	if err != nil {
-		return err
-	}
-	return loader.createMissingEvents(ctx)
+	return newLoader(dependencies, data, nil).createMissingEvents(ctx)
 }
 
 func loadContent(ctx context.Context, dependencies app.Dependencies, data dataset) error {
@@ -45,10 +41,7 @@ func loadContent(ctx context.Context, dependencies app.Dependencies, data datase
 	if err != nil {
 		return err
 	}
-	loader, err := newLoader(dependencies, data, actorsByName)
-	if err != nil {
-		return err
-	}
+	loader := newLoader(dependencies, data, actorsByName)
 	steps := []func(context.Context) error{
 		loader.createClubs,
 		loader.addCommunityContent,

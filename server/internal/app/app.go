@@ -29,7 +29,7 @@ func New(dependencies Dependencies) (*App, error) {
 	hub := realtime.NewHub(dependencies.Config.AllowedOrigins)
 	relay := realtime.NewRelay(hub, dependencies.Redis, dependencies.Config.RedisNamespace, dependencies.Logger)
 	metrics := telemetry.NewMetrics(dependencies.Store.Pool, hub.CountClients)
-	services := newServices(dependencies, cmp.Or[live.Publisher](dependencies.Publisher, relay))
+	services := NewServices(dependencies, cmp.Or[live.Publisher](dependencies.Publisher, relay))
 
 	handler, err := httpapi.NewRouter(httpapi.Options{
 		Config:      dependencies.Config,

@@ -25,7 +25,8 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-func newServices(dependencies Dependencies, publisher live.Publisher) httpapi.Services {
+// NewServices builds the feature services, which announce their changes to publisher.
+func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Services {
 	store, bucket, cities := dependencies.Store, dependencies.Bucket, dependencies.Cities
 	logger, now := dependencies.Logger, dependencies.Now
 	sessions := auth.NewSessions(store, dependencies.Config.JWTSecret, now)

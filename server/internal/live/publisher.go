@@ -9,3 +9,11 @@ type Publisher interface {
 	// and never for a pending or rejected club: subscribers are anonymous.
 	Publish(update api.LiveUpdate)
 }
+
+// Discard is the Publisher of a program that has no clients. Open screens see its changes when they
+// next load.
+var Discard Publisher = discardPublisher{}
+
+type discardPublisher struct{}
+
+func (discardPublisher) Publish(api.LiveUpdate) {}
