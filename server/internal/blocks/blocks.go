@@ -15,10 +15,7 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-var (
-	errSelfBlock    = apperror.NewInvalidField("userId", "You can't block yourself.")
-	errUserNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that member.")
-)
+var errSelfBlock = apperror.NewInvalidField("userId", "You can't block yourself.")
 
 // AddBlock hides another user's ratings and photos from the actor. It is idempotent.
 func (s *Service) AddBlock(ctx context.Context, actor access.Actor, userID uuid.UUID) error {
@@ -31,7 +28,7 @@ func (s *Service) AddBlock(ctx context.Context, actor access.Actor, userID uuid.
 			return err
 		}
 		if !userExists {
-			return errUserNotFound
+			return users.ErrNotFound
 		}
 		return queries.InsertBlock(ctx, db.InsertBlockParams{BlockerID: actor.UserID, BlockedID: userID, CreatedAt: s.now()})
 	})

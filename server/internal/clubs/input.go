@@ -24,7 +24,7 @@ func cleanInput(input api.ClubInput) (api.ClubInput, error) {
 	if err := usertext.CheckNotBlank("name", input.Name); err != nil {
 		return api.ClubInput{}, err
 	}
-	website, err := cleanWebsite(input.Website)
+	website, err := CleanWebsite(input.Website)
 	if err != nil {
 		return api.ClubInput{}, err
 	}
@@ -36,8 +36,8 @@ func cleanInput(input api.ClubInput) (api.ClubInput, error) {
 	return input, nil
 }
 
-// cleanWebsite returns an http or https URL, or "" for no website. The default scheme is https.
-func cleanWebsite(website string) (string, error) {
+// CleanWebsite returns an http or https URL, or "" for no website. The default scheme is https.
+func CleanWebsite(website string) (string, error) {
 	website = strings.TrimSpace(website)
 	if website == "" {
 		return "", nil

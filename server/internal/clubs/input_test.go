@@ -18,7 +18,7 @@ func TestCleanWebsiteAcceptsAddressesAsPeopleTypeThem(t *testing.T) {
 		"club.example:8443":             "https://club.example:8443",
 		"social.example/@club":          "https://social.example/@club",
 	} {
-		actual, err := cleanWebsite(typed)
+		actual, err := CleanWebsite(typed)
 		require.NoError(t, err, typed)
 		assert.Equal(t, expected, actual)
 	}
@@ -30,7 +30,7 @@ func TestCleanWebsiteRefusesWhatIsNotAWebAddress(t *testing.T) {
 		"javascript:alert(1)", "javascript://club.example/%0Aalert(1)", "ftp://club.example", "tel:+49301234",
 		"mailto:info@club.example", "info@club.example", "our website", "club", "https://",
 	} {
-		_, err := cleanWebsite(typed)
+		_, err := CleanWebsite(typed)
 		assert.ErrorIs(t, err, errInvalidWebsite, typed)
 	}
 }
@@ -39,7 +39,7 @@ func TestCleanWebsiteCountsTheAddedSchemeTowardsTheLimit(t *testing.T) {
 	t.Parallel()
 	typed := "club.example/" + strings.Repeat("a", maxWebsiteLength-len("club.example/"))
 
-	_, err := cleanWebsite(typed)
+	_, err := CleanWebsite(typed)
 
 	assert.ErrorContains(t, err, "too long")
 }

@@ -10,16 +10,10 @@ import (
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
-	"nightpin.app/server/internal/users"
 )
 
-var (
-	// ErrNotFound also answers a club that the caller may not see.
-	ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that club.")
-
-	errNotApproved = apperror.New(api.ErrorCodeForbidden, "This club hasn't been approved.")
-	errClosed      = apperror.New(api.ErrorCodeForbidden, "This club has closed permanently.")
-)
+// ErrNotFound also answers a club that the caller may not see.
+var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that club.")
 
 // IsPublic reports whether everyone can see a club with status.
 func IsPublic(status api.ClubStatus) bool {
@@ -30,31 +24,6 @@ func IsPublic(status api.ClubStatus) bool {
 // pending or rejected club.
 func GetVisibleClub(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
 	return loadVisibleClub(ctx, queries.GetClub, actor, clubID)
-}
-
-// LockVisibleClub is GetVisibleClub, and locks the row until the transaction ends.
-func LockVisibleClub(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
-	return loadVisibleClub(ctx, queries.LockClub, actor, clubID)
-}
-
-// LockForContribution begins a write that adds something of the actor's to a club, such as a
-// rating or a follow. It locks the user, then the club, and refuses a club that is not approved.
-func LockForContribution(ctx context.Context, queries *db.Queries, actor access.Actor, clubID uuid.UUID) (db.Club, error) {
-	if _, err := users.LockUser(ctx, queries, actor.UserID); err != nil {
-		return db.Club{}, err
-	}
-	club, err := LockVisibleClub(ctx, queries, actor, clubID)
-	if err != nil {
-		return db.Club{}, err
-	}
-	switch club.Status {
-	case api.ClubStatusApproved:
-		return club, nil
-	case api.ClubStatusClosed:
-		return db.Club{}, errClosed
-	default:
-		return db.Club{}, errNotApproved
-	}
 }
 
 type clubQuery func(ctx context.Context, clubID uuid.UUID) (db.Club, error)

@@ -2,6 +2,11 @@ package httpapi
 
 import "context"
 
+func (h *handlers) GetModerationCounts(ctx context.Context, _ GetModerationCountsRequestObject) (GetModerationCountsResponseObject, error) {
+	counts, err := h.Moderation.GetModerationCounts(ctx)
+	return GetModerationCounts200JSONResponse(counts), err
+}
+
 func (h *handlers) ListPendingClubs(ctx context.Context, request ListPendingClubsRequestObject) (ListPendingClubsResponseObject, error) {
 	page, err := h.Moderation.ListPendingClubs(ctx, getActor(ctx), request.Params.Cursor)
 	return ListPendingClubs200JSONResponse(page), err

@@ -7,11 +7,6 @@ func (h *handlers) CreateReport(ctx context.Context, request CreateReportRequest
 	return CreateReport201JSONResponse(report), err
 }
 
-func (h *handlers) GetModerationCounts(ctx context.Context, _ GetModerationCountsRequestObject) (GetModerationCountsResponseObject, error) {
-	counts, err := h.Reports.GetModerationCounts(ctx)
-	return GetModerationCounts200JSONResponse(counts), err
-}
-
 func (h *handlers) ListReportedItems(ctx context.Context, request ListReportedItemsRequestObject) (ListReportedItemsResponseObject, error) {
 	page, err := h.Reports.ListReportedItems(ctx, getActor(ctx), request.Params.Cursor)
 	return ListReportedItems200JSONResponse(page), err

@@ -11,13 +11,3 @@ func (h *handlers) UpdateUser(ctx context.Context, request UpdateUserRequestObje
 	user, err := h.Users.UpdateUser(ctx, getActor(ctx).UserID, *request.Body)
 	return UpdateUser200JSONResponse{CurrentUserJSONResponse(user)}, err
 }
-
-func (h *handlers) GetActivity(ctx context.Context, _ GetActivityRequestObject) (GetActivityResponseObject, error) {
-	activity, err := h.Activity.GetActivity(ctx, getActor(ctx).UserID)
-	return GetActivity200JSONResponse(activity), err
-}
-
-func (h *handlers) ExportUserData(ctx context.Context, _ ExportUserDataRequestObject) (ExportUserDataResponseObject, error) {
-	export, err := h.Accounts.ExportUserData(ctx, getActor(ctx).UserID)
-	return ExportUserData200JSONResponse(export), err
-}

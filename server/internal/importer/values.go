@@ -78,8 +78,10 @@ func parseCountry(text, nearestCountry string) (string, error) {
 	return region.Canonicalize().String(), nil
 }
 
+// parseWebsite reads the first address of text. OpenStreetMap separates several with ";".
 func parseWebsite(text string) (string, error) {
-	website, err := clubs.CleanImportedWebsite(text)
+	firstAddress, _, _ := strings.Cut(text, ";")
+	website, err := clubs.CleanWebsite(firstAddress)
 	if err != nil {
 		return "", fmt.Errorf("website %q is not an http or https address of at most 200 characters", text)
 	}

@@ -16,7 +16,6 @@ import (
 )
 
 var (
-	errUserNotFound     = apperror.New(api.ErrorCodeNotFound, "We couldn't find that member.")
 	errUserIsModerator  = apperror.New(api.ErrorCodeForbidden, "A moderator can't be suspended.")
 	errAlreadySuspended = apperror.New(api.ErrorCodeConflict, "This member is already suspended.")
 	errNotSuspended     = apperror.New(api.ErrorCodeConflict, "This member isn't suspended.")
@@ -72,7 +71,7 @@ func (s *Service) decideUser(ctx context.Context, decision decisions.Decision, a
 	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
 		user, err := queries.LockUser(ctx, decision.TargetID)
 		if db.IsNotFound(err) {
-			return errUserNotFound
+			return users.ErrNotFound
 		}
 		if err != nil {
 			return err

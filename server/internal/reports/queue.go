@@ -19,15 +19,6 @@ import (
 
 const maxReasonCount = 10
 
-// GetModerationCounts returns the length of each moderation queue.
-func (s *Service) GetModerationCounts(ctx context.Context) (api.ModerationCounts, error) {
-	counts, err := s.store.GetModerationCounts(ctx)
-	if err != nil {
-		return api.ModerationCounts{}, fmt.Errorf("count moderation queues: %w", err)
-	}
-	return api.ModerationCounts{Clubs: counts.ClubCount, Claims: counts.ClaimCount, Reports: counts.ReportedItemCount}, nil
-}
-
 // ListReportedItems returns a page of the items with open reports: hidden ones first, then the oldest.
 func (s *Service) ListReportedItems(ctx context.Context, moderator access.Actor, cursor *string) (api.ReportedItemList, error) {
 	key, err := paging.DecodeCursor(cursor, paging.AscendingStart)

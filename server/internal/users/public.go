@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/levels"
 	"nightpin.app/server/internal/media"
@@ -15,6 +16,9 @@ import (
 
 // defaultDisplayName is shown until the user has chosen a name.
 const defaultDisplayName = "New member"
+
+// ErrNotFound answers a request about another user who does not exist.
+var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that member.")
 
 // NewPublicUser returns what other users can see of user.
 func NewPublicUser(ctx context.Context, user db.User) api.PublicUser {
@@ -36,7 +40,7 @@ func NewPublicUsers(ctx context.Context, rows []db.User) []api.PublicUser {
 
 // LoadPublicUsersByID returns the users with userIDs, without those who have deleted their account.
 func LoadPublicUsersByID(ctx context.Context, queries *db.Queries, userIDs []uuid.UUID) (map[uuid.UUID]api.PublicUser, error) {
-	rows, err := queries.ListPublicUsers(ctx, userIDs)
+	rows, err := queries.ListUsersByID(ctx, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("load %d users: %w", len(userIDs), err)
 	}

@@ -4,6 +4,9 @@ SELECT * FROM clubs WHERE id = sqlc.arg(id);
 -- name: LockClub :one
 SELECT * FROM clubs WHERE id = sqlc.arg(id) FOR NO KEY UPDATE;
 
+-- name: LockClubsInOrder :exec
+SELECT id FROM clubs WHERE id = ANY (sqlc.arg(ids)::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+
 -- name: InsertSubmittedClub :one
 INSERT INTO clubs (
     name, search_name, address, search_address, lat, lng, geohash, city, country, time_zone, website,

@@ -40,9 +40,3 @@ HAVING users.points <> coalesce(sum(point_entries.points), 0);
 UPDATE users
 SET points = (SELECT coalesce(sum(point_entries.points), 0) FROM point_entries WHERE point_entries.user_id = users.id)
 WHERE users.id = ANY (sqlc.arg(user_ids)::uuid[]);
-
--- name: LockClubsInOrder :exec
-SELECT id FROM clubs WHERE id = ANY (sqlc.arg(ids)::uuid[]) ORDER BY id FOR NO KEY UPDATE;
-
--- name: LockUsersInOrder :many
-SELECT id FROM users WHERE id = ANY (sqlc.arg(ids)::uuid[]) ORDER BY id FOR NO KEY UPDATE;

@@ -25,3 +25,8 @@ WHERE suspended_at IS NOT NULL
   AND (suspended_at, id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
 ORDER BY suspended_at DESC, id DESC
 LIMIT sqlc.arg(row_limit);
+
+-- name: GetModerationCounts :one
+SELECT (SELECT count(*) FROM clubs WHERE status = 'pending')::integer AS club_count,
+       (SELECT count(*) FROM claims WHERE status = 'open')::integer AS claim_count,
+       (SELECT count(*) FROM reported_items)::integer AS reported_item_count;

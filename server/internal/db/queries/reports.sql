@@ -40,8 +40,3 @@ WITH reasons AS (
 SELECT target_id, reason, report_count FROM reasons
 WHERE reason_rank <= sqlc.arg(reason_limit)::integer
 ORDER BY reason_rank;
-
--- name: GetModerationCounts :one
-SELECT (SELECT count(*) FROM clubs WHERE status = 'pending')::integer AS club_count,
-       (SELECT count(*) FROM claims WHERE status = 'open')::integer AS claim_count,
-       (SELECT count(*) FROM reported_items)::integer AS reported_item_count;

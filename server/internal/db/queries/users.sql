@@ -1,6 +1,12 @@
 -- name: LockUser :one
 SELECT * FROM users WHERE id = sqlc.arg(id) FOR NO KEY UPDATE;
 
+-- name: LockUsersInOrder :many
+SELECT id FROM users WHERE id = ANY (sqlc.arg(ids)::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+
+-- name: GetUserIDByEmail :one
+SELECT id FROM users WHERE email = sqlc.arg(email);
+
 -- name: GetUserProfile :one
 SELECT sqlc.embed(users),
        ARRAY(SELECT club_id FROM club_managers WHERE user_id = users.id ORDER BY club_id)::uuid[] AS managed_club_ids,
@@ -15,5 +21,8 @@ SET display_name = sqlc.narg(display_name), bg_location = sqlc.arg(bg_location),
     last_lat = sqlc.narg(last_lat), last_lng = sqlc.narg(last_lng)
 WHERE id = sqlc.arg(id);
 
--- name: ListPublicUsers :many
+-- name: ListUsersByID :many
 SELECT * FROM users WHERE id = ANY (sqlc.arg(ids)::uuid[]);
+
+-- name: GrantModerator :exec
+UPDATE users SET is_moderator = true WHERE id = sqlc.arg(id);

@@ -1,0 +1,8 @@
+package httpapi
+
+import "context"
+
+func (h *handlers) GetActivity(ctx context.Context, _ GetActivityRequestObject) (GetActivityResponseObject, error) {
+	activity, err := h.Activity.GetActivity(ctx, getActor(ctx).UserID)
+	return GetActivity200JSONResponse(activity), err
+}
