@@ -77,12 +77,12 @@ func (l *loader) rateClub(ctx context.Context, author access.Actor, clubID uuid.
 		return err
 	}
 	if rating.Stars >= 4 {
-		if _, err := l.services.Follows.AddFollow(ctx, author, clubID); err != nil {
+		if _, err := l.services.ClubLists.AddFollow(ctx, author, clubID); err != nil {
 			return err
 		}
 	}
 	if rating.Stars == 5 {
-		return l.services.Favourites.AddFavourite(ctx, author, clubID)
+		return l.services.ClubLists.AddFavourite(ctx, author, clubID)
 	}
 	return nil
 }

@@ -33,13 +33,13 @@ func (l *loader) addMemberActivity(ctx context.Context) error {
 	member := l.actorsByName[l.data.member.Name]
 	for index, clubName := range l.data.member.Favourites {
 		l.setClock(float64(index+1) * listIntervalDays)
-		if err := l.services.Favourites.AddFavourite(ctx, member, l.clubIDsByName[clubName]); err != nil {
+		if err := l.services.ClubLists.AddFavourite(ctx, member, l.clubIDsByName[clubName]); err != nil {
 			return fmt.Errorf("favourite club %q: %w", clubName, err)
 		}
 	}
 	for index, clubName := range l.data.member.Follows {
 		l.setClock(float64(index+1) * listIntervalDays)
-		if _, err := l.services.Follows.AddFollow(ctx, member, l.clubIDsByName[clubName]); err != nil {
+		if _, err := l.services.ClubLists.AddFollow(ctx, member, l.clubIDsByName[clubName]); err != nil {
 			return fmt.Errorf("follow club %q: %w", clubName, err)
 		}
 	}

@@ -7,11 +7,10 @@ import (
 	"nightpin.app/server/internal/blocks"
 	"nightpin.app/server/internal/claims"
 	"nightpin.app/server/internal/clubdetail"
+	"nightpin.app/server/internal/clublists"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/discovery"
 	"nightpin.app/server/internal/events"
-	"nightpin.app/server/internal/favourites"
-	"nightpin.app/server/internal/follows"
 	"nightpin.app/server/internal/geosearch"
 	"nightpin.app/server/internal/httpapi"
 	"nightpin.app/server/internal/jobs"
@@ -40,11 +39,10 @@ func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Se
 		Blocks:     blocks.NewService(store, now),
 		Claims:     claims.NewService(store, publisher, now),
 		ClubDetail: clubdetail.NewService(store, now),
+		ClubLists:  clublists.NewService(store, publisher, now),
 		Clubs:      clubs.NewService(store, cities, publisher, now),
 		Discovery:  discovery.NewService(store, now),
 		Events:     events.NewService(store, publisher, now),
-		Favourites: favourites.NewService(store, publisher, now),
-		Follows:    follows.NewService(store, publisher, now),
 		GeoSearch:  geosearch.NewService(store, cities),
 		Moderation: moderation.NewService(store, publisher, now),
 		Photos:     photos.NewService(store, bucket, publisher, logger, now),

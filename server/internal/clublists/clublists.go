@@ -1,11 +1,8 @@
-// Package clublists holds what favourites and follows share: each is a user's list of clubs, with a
-// counter on the club.
 package clublists
 
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -14,17 +11,16 @@ import (
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
-	"nightpin.app/server/internal/live"
 	"nightpin.app/server/internal/paging"
 )
 
-// Write adds a club to a list or removes it.
-type Write func(queries *db.Queries) (changedRowCount int64, err error)
+// listWriter adds a club to a list or removes it.
+type listWriter func(queries *db.Queries) (changedRowCount int64, err error)
 
-// ApplyWrite runs write in a transaction, and announces the club's counters if a row changed.
-func ApplyWrite(ctx context.Context, store *db.Store, publisher live.Publisher, clubID uuid.UUID, write Write) error {
+// changeList runs write in a transaction, and announces the club's counters if a row changed.
+func (s *Service) changeList(ctx context.Context, clubID uuid.UUID, write listWriter) error {
 	var changedRowCount int64
-	err := store.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
+	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
 		changedRowCount, err = write(queries)
 		return err
 	})
@@ -32,15 +28,15 @@ func ApplyWrite(ctx context.Context, store *db.Store, publisher live.Publisher, 
 		return fmt.Errorf("change list entry of club %s: %w", clubID, err)
 	}
 	if changedRowCount > 0 {
-		publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicClub, ClubID: clubID})
+		s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicClub, ClubID: clubID})
 	}
 	return nil
 }
 
-// LoadPage returns the page for up to paging.RowLimit keys, whose ids are club ids.
-func LoadPage(ctx context.Context, queries *db.Queries, actor access.Actor, now time.Time, keys []paging.Key) (api.ClubList, error) {
+// loadPage returns the page for up to paging.RowLimit keys, whose ids are club ids.
+func (s *Service) loadPage(ctx context.Context, actor access.Actor, keys []paging.Key) (api.ClubList, error) {
 	page, nextCursor := paging.CutPage(keys, func(key paging.Key) paging.Key { return key })
 	clubIDs := lo.Map(page, func(key paging.Key, _ int) uuid.UUID { return key.ID })
-	summaries, err := clubs.ListSummaries(ctx, queries, actor, now, clubIDs)
+	summaries, err := clubs.ListSummaries(ctx, s.store.Queries, actor, s.now(), clubIDs)
 	return api.ClubList{Items: summaries, NextCursor: nextCursor}, err
 }

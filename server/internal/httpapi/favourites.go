@@ -3,14 +3,14 @@ package httpapi
 import "context"
 
 func (h *handlers) ListFavourites(ctx context.Context, request ListFavouritesRequestObject) (ListFavouritesResponseObject, error) {
-	page, err := h.Favourites.ListFavourites(ctx, getActor(ctx), request.Params.Cursor)
+	page, err := h.ClubLists.ListFavourites(ctx, getActor(ctx), request.Params.Cursor)
 	return ListFavourites200JSONResponse(page), err
 }
 
 func (h *handlers) AddFavourite(ctx context.Context, request AddFavouriteRequestObject) (AddFavouriteResponseObject, error) {
-	return AddFavourite200JSONResponse{}, h.Favourites.AddFavourite(ctx, getActor(ctx), request.Body.ClubID)
+	return AddFavourite200JSONResponse{}, h.ClubLists.AddFavourite(ctx, getActor(ctx), request.Body.ClubID)
 }
 
 func (h *handlers) RemoveFavourite(ctx context.Context, request RemoveFavouriteRequestObject) (RemoveFavouriteResponseObject, error) {
-	return RemoveFavourite204Response{}, h.Favourites.RemoveFavourite(ctx, getActor(ctx), request.ClubID)
+	return RemoveFavourite204Response{}, h.ClubLists.RemoveFavourite(ctx, getActor(ctx), request.ClubID)
 }

@@ -7,11 +7,10 @@ import (
 	"nightpin.app/server/internal/blocks"
 	"nightpin.app/server/internal/claims"
 	"nightpin.app/server/internal/clubdetail"
+	"nightpin.app/server/internal/clublists"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/discovery"
 	"nightpin.app/server/internal/events"
-	"nightpin.app/server/internal/favourites"
-	"nightpin.app/server/internal/follows"
 	"nightpin.app/server/internal/geosearch"
 	"nightpin.app/server/internal/moderation"
 	"nightpin.app/server/internal/photos"
@@ -31,11 +30,10 @@ type Services struct {
 	Blocks     *blocks.Service
 	Claims     *claims.Service
 	ClubDetail *clubdetail.Service
+	ClubLists  *clublists.Service
 	Clubs      *clubs.Service
 	Discovery  *discovery.Service
 	Events     *events.Service
-	Favourites *favourites.Service
-	Follows    *follows.Service
 	GeoSearch  *geosearch.Service
 	Moderation *moderation.Service
 	Photos     *photos.Service

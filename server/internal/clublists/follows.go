@@ -1,4 +1,4 @@
-package follows
+package clublists
 
 import (
 	"context"
@@ -9,7 +9,6 @@ import (
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
-	"nightpin.app/server/internal/clublists"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/paging"
@@ -20,7 +19,7 @@ import (
 // a club earns points.
 func (s *Service) AddFollow(ctx context.Context, actor access.Actor, clubID uuid.UUID) (api.PointsResult, error) {
 	var result api.PointsResult
-	err := clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
+	err := s.changeList(ctx, clubID, func(queries *db.Queries) (int64, error) {
 		club, err := clubs.LockForContribution(ctx, queries, actor, clubID)
 		if err != nil {
 			return 0, err
@@ -39,7 +38,7 @@ func (s *Service) AddFollow(ctx context.Context, actor access.Actor, clubID uuid
 
 // RemoveFollow makes the actor stop following a club. It is idempotent, and keeps the points.
 func (s *Service) RemoveFollow(ctx context.Context, actor access.Actor, clubID uuid.UUID) error {
-	return clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
+	return s.changeList(ctx, clubID, func(queries *db.Queries) (int64, error) {
 		if err := clubs.LockForRemoval(ctx, queries, actor, clubID); err != nil {
 			return 0, err
 		}
@@ -60,5 +59,5 @@ func (s *Service) ListFollows(ctx context.Context, actor access.Actor, cursor *s
 		return api.ClubList{}, fmt.Errorf("list follows of user %s: %w", actor.UserID, err)
 	}
 	keys := lo.Map(rows, func(row db.Follow, _ int) paging.Key { return paging.Key{Time: row.CreatedAt, ID: row.ClubID} })
-	return clublists.LoadPage(ctx, s.store.Queries, actor, s.now(), keys)
+	return s.loadPage(ctx, actor, keys)
 }

@@ -1,4 +1,4 @@
-package favourites
+package clublists
 
 import (
 	"context"
@@ -9,7 +9,6 @@ import (
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
-	"nightpin.app/server/internal/clublists"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/paging"
@@ -17,7 +16,7 @@ import (
 
 // AddFavourite makes an approved club a favourite of the actor. It is idempotent.
 func (s *Service) AddFavourite(ctx context.Context, actor access.Actor, clubID uuid.UUID) error {
-	return clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
+	return s.changeList(ctx, clubID, func(queries *db.Queries) (int64, error) {
 		if _, err := clubs.LockForContribution(ctx, queries, actor, clubID); err != nil {
 			return 0, err
 		}
@@ -27,7 +26,7 @@ func (s *Service) AddFavourite(ctx context.Context, actor access.Actor, clubID u
 
 // RemoveFavourite removes a club from the actor's favourites. It is idempotent.
 func (s *Service) RemoveFavourite(ctx context.Context, actor access.Actor, clubID uuid.UUID) error {
-	return clublists.ApplyWrite(ctx, s.store, s.publisher, clubID, func(queries *db.Queries) (int64, error) {
+	return s.changeList(ctx, clubID, func(queries *db.Queries) (int64, error) {
 		if err := clubs.LockForRemoval(ctx, queries, actor, clubID); err != nil {
 			return 0, err
 		}
@@ -48,5 +47,5 @@ func (s *Service) ListFavourites(ctx context.Context, actor access.Actor, cursor
 		return api.ClubList{}, fmt.Errorf("list favourites of user %s: %w", actor.UserID, err)
 	}
 	keys := lo.Map(rows, func(row db.Favourite, _ int) paging.Key { return paging.Key{Time: row.CreatedAt, ID: row.ClubID} })
-	return clublists.LoadPage(ctx, s.store.Queries, actor, s.now(), keys)
+	return s.loadPage(ctx, actor, keys)
 }

@@ -1,5 +1,6 @@
-// Package favourites keeps each user's favourite clubs and each club's favourite count.
-package favourites
+// Package clublists keeps favourites and follows. Each is a user's list of clubs, with a counter on
+// the club.
+package clublists
 
 import (
 	"time"
