@@ -6,26 +6,26 @@ import (
 	"fmt"
 	"slices"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 )
 
 const maxNightMapClubCount = 2000
 
-// GetActivity returns the user's activity. Its counts include their hidden ratings and photos, as
+// GetActivity returns the actor's activity. Its counts include their hidden ratings and photos, as
 // the lists of their own content do.
-func (s *Service) GetActivity(ctx context.Context, userID uuid.UUID) (api.Activity, error) {
-	counts, err := s.store.GetActivityCounts(ctx, db.GetActivityCountsParams{UserID: userID, LongRatingLength: longRatingLength})
+func (s *Service) GetActivity(ctx context.Context, actor access.Actor) (api.Activity, error) {
+	counts, err := s.store.GetActivityCounts(ctx, db.GetActivityCountsParams{UserID: actor.UserID, LongRatingLength: longRatingLength})
 	if err != nil {
-		return api.Activity{}, fmt.Errorf("count activity of user %s: %w", userID, err)
+		return api.Activity{}, fmt.Errorf("count activity of user %s: %w", actor.UserID, err)
 	}
-	rows, err := s.store.ListNightMapClubs(ctx, db.ListNightMapClubsParams{UserID: userID, RowLimit: maxNightMapClubCount})
+	rows, err := s.store.ListNightMapClubs(ctx, db.ListNightMapClubsParams{UserID: actor.UserID, RowLimit: maxNightMapClubCount})
 	if err != nil {
-		return api.Activity{}, fmt.Errorf("list night map of user %s: %w", userID, err)
+		return api.Activity{}, fmt.Errorf("list night map of user %s: %w", actor.UserID, err)
 	}
 	return api.Activity{
 		RatingCount: counts.RatingCount,

@@ -7,6 +7,6 @@ func (h *handlers) DeleteUser(ctx context.Context, _ DeleteUserRequestObject) (D
 }
 
 func (h *handlers) ExportUserData(ctx context.Context, _ ExportUserDataRequestObject) (ExportUserDataResponseObject, error) {
-	export, err := h.Accounts.ExportUserData(ctx, getActor(ctx).UserID)
+	export, err := h.Accounts.ExportUserData(ctx, getActor(ctx))
 	return ExportUserData200JSONResponse(export), err
 }

@@ -15,7 +15,7 @@ func (h *handlers) SavePicture(ctx context.Context, request SavePictureRequestOb
 	if err := h.Pictures.SavePicture(ctx, actor, content); err != nil {
 		return nil, err
 	}
-	user, err := h.Users.GetUser(ctx, actor.UserID)
+	user, err := h.Users.GetUser(ctx, actor)
 	return SavePicture200JSONResponse{CurrentUserJSONResponse(user)}, err
 }
 
@@ -24,7 +24,7 @@ func (h *handlers) DeletePicture(ctx context.Context, _ DeletePictureRequestObje
 	if err := h.Pictures.DeletePicture(ctx, actor); err != nil {
 		return nil, err
 	}
-	user, err := h.Users.GetUser(ctx, actor.UserID)
+	user, err := h.Users.GetUser(ctx, actor)
 	return DeletePicture200JSONResponse{CurrentUserJSONResponse(user)}, err
 }
 

@@ -90,7 +90,7 @@ func (s *Service) storePhoto(ctx context.Context, actor access.Actor, upload Upl
 		return err
 	})
 	if err != nil {
-		return api.SavedPhoto{}, err
+		return api.SavedPhoto{}, fmt.Errorf("add photo to club %s: %w", upload.ClubID, err)
 	}
 	s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicPhotos, ClubID: saved.ClubID})
 	return saved, nil

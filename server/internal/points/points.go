@@ -33,7 +33,10 @@ func (s *Service) RecommendClub(ctx context.Context, actor access.Actor, clubID 
 		})
 		return err
 	})
-	return result, err
+	if err != nil {
+		return api.PointsResult{}, fmt.Errorf("recommend club %s: %w", clubID, err)
+	}
+	return result, nil
 }
 
 // ListPointEntries returns a page of the actor's ledger, newest first.

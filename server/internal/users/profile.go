@@ -7,14 +7,15 @@ import (
 	"github.com/google/uuid"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/levels"
 )
 
-// GetUser returns the user as they see themselves.
-func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
-	return LoadUser(ctx, s.store.Queries, userID)
+// GetUser returns the actor as they see themselves.
+func (s *Service) GetUser(ctx context.Context, actor access.Actor) (api.User, error) {
+	return LoadUser(ctx, s.store.Queries, actor.UserID)
 }
 
 // LoadUser returns the user as they see themselves, with their e-mail address and location. It

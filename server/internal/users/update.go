@@ -6,10 +6,10 @@ import (
 	"math"
 	"unicode/utf8"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/usertext"
@@ -19,9 +19,9 @@ const minDisplayNameLength = 2
 
 // UpdateUser changes the fields that input sets. A location is stored only while background
 // location is on, and is erased when it is turned off.
-func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input api.UserInput) (api.User, error) {
+func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, input api.UserInput) (api.User, error) {
 	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
-		user, err := LockUser(ctx, queries, userID)
+		user, err := LockUser(ctx, queries, actor.UserID)
 		if err != nil {
 			return err
 		}
@@ -32,9 +32,9 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, input api.Us
 		return queries.UpdateUserProfile(ctx, profile)
 	})
 	if err != nil {
-		return api.User{}, fmt.Errorf("update user %s: %w", userID, err)
+		return api.User{}, fmt.Errorf("update user %s: %w", actor.UserID, err)
 	}
-	return s.GetUser(ctx, userID)
+	return s.GetUser(ctx, actor)
 }
 
 func mergeProfile(user db.User, input api.UserInput) (db.UpdateUserProfileParams, error) {
