@@ -52,8 +52,7 @@ func TestAccountDeletionLeavesNoRowThatNamesTheUser(t *testing.T) {
 	addBlock(moderator, member.UserID).RequireSuccess()
 	createReport(member, api.ReportTargetTypeClub, clubID).RequireSuccess()
 	addUpheldReport(server, api.ReportTargetTypeUser, member.UserID)
-	claim := apitest.Decode[api.Claim](member.Post("/claims", api.ClaimInput{ClubID: clubID, Note: "I run it"}))
-	moderator.Post("/moderation/claims/"+claim.ID.String()+"/approve", nil).RequireSuccess()
+	postDecision(moderator, "claims", createClaim(member, clubID), "approve").RequireSuccess()
 	require.Subset(t, listTablesContaining(t, server, member.UserID.String()), []string{"ratings", "reports", "decisions"})
 
 	member.Delete("/me").RequireSuccess()

@@ -31,7 +31,7 @@ func TestFirstSignInCreatesAMemberWhoNeedsADisplayName(t *testing.T) {
 
 	session := apitest.Decode[api.Session](verifyCode(server, server.ReceiveSignInMail(signInEmail).Code))
 
-	user := apitest.Decode[api.User](server.NewClient(session.Token).Get("/me"))
+	user := getProfile(server.NewClient(session.Token))
 	assert.Equal(t, signInEmail, user.Email)
 	assert.True(t, user.NeedsDisplayName)
 }

@@ -79,7 +79,7 @@ func TestConcurrentClaimsOfOneClubCreateOne(t *testing.T) {
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 
-	actual := countConcurrentStatuses(10, func() *apitest.Response { return postClaim(member, clubID) })
+	actual := apitest.CountStatuses(10, func(int) *apitest.Response { return postClaim(member, clubID) })
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 9}, actual)
 }
@@ -159,7 +159,7 @@ func TestConcurrentRemovalsOfAManagerAreRecordedOnce(t *testing.T) {
 	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{})
 	manager := server.SignInAsManager(clubID)
 
-	actual := countConcurrentStatuses(10, func() *apitest.Response { return removeManager(moderator, clubID, manager.UserID) })
+	actual := apitest.CountStatuses(10, func(int) *apitest.Response { return removeManager(moderator, clubID, manager.UserID) })
 
 	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, actual)
 	assert.Equal(t, []string{"remove_manager"}, listDecisionActions(t, server))

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/samber/lo"
@@ -19,16 +18,6 @@ func signInAsMembers(server *apitest.Server, memberCount int) []*apitest.Client 
 	return lo.Times(memberCount, func(int) *apitest.Client { return server.SignInAsMember() })
 }
 
-// runConcurrently calls run with each index below callCount at once. Unlike lo/parallel, it also returns
-// when a failed requirement ends one of its goroutines.
-func runConcurrently(callCount int, run func(index int)) {
-	var group sync.WaitGroup
-	for index := range callCount {
-		group.Go(func() { run(index) })
-	}
-	group.Wait()
-}
-
 func TestConcurrentContributionsOfOneUserKeepTheLimits(t *testing.T) {
 	t.Parallel()
 	for name, contribution := range contributions {
@@ -38,7 +27,7 @@ func TestConcurrentContributionsOfOneUserKeepTheLimits(t *testing.T) {
 			member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 			responses := make([]*apitest.Response, concurrentRequestCount)
 
-			runConcurrently(len(responses), func(index int) { responses[index] = contribution.send(member, clubID) })
+			apitest.RunConcurrently(len(responses), func(index int) { responses[index] = contribution.send(member, clubID) })
 
 			assert.Equal(t, contribution.maxDailyPoints, lo.SumBy(responses, decodePointsAwarded))
 			assert.Equal(t, contribution.maxDailyPoints, getPointTotal(member))
@@ -55,7 +44,7 @@ func TestConcurrentContributionsOfManyUsersKeepCountersEqualToRows(t *testing.T)
 			server := apitest.NewServer(t)
 			members, clubID := signInAsMembers(server, concurrentRequestCount), server.CreateClub(dbtest.Club{})
 
-			runConcurrently(len(members), func(index int) { contribution.send(members[index], clubID).RequireSuccess() })
+			apitest.RunConcurrently(len(members), func(index int) { contribution.send(members[index], clubID).RequireSuccess() })
 
 			assertCountersEqualRows(t, server)
 		})
@@ -67,7 +56,7 @@ func TestConcurrentRetriesOfOneDraftCreateOnePhoto(t *testing.T) {
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 
-	runConcurrently(concurrentRequestCount, func(int) { uploadDraft(member, clubID).RequireSuccess() })
+	apitest.RunConcurrently(concurrentRequestCount, func(int) { uploadDraft(member, clubID).RequireSuccess() })
 
 	assert.Len(t, listClubPhotos(member, clubID), 1)
 	assertCountersEqualRows(t, server)
@@ -79,7 +68,7 @@ func TestOnlyOneOfConcurrentReportDecisionsApplies(t *testing.T) {
 	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 	reportID := addReports(server, api.ReportTargetTypeRating, rateClub(author, clubID, 1).ID, 3)
 
-	actual := countConcurrentStatuses(10, func() *apitest.Response { return upholdReport(server.SignInAsModerator(), reportID) })
+	actual := apitest.CountStatuses(10, func(int) *apitest.Response { return upholdReport(server.SignInAsModerator(), reportID) })
 
 	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, actual)
 	assertCountersEqualRows(t, server)
@@ -96,7 +85,7 @@ func TestUsersWhoReportedAndBlockedEachOtherCanDeleteTheirAccountsAtOnce(t *test
 		}
 	}
 
-	runConcurrently(len(members), func(index int) { members[index].Delete("/me").RequireSuccess() })
+	apitest.RunConcurrently(len(members), func(index int) { members[index].Delete("/me").RequireSuccess() })
 
 	assert.Zero(t, dbtest.QueryValue[int](t, server.Store, `SELECT count(*) FROM users`))
 }

@@ -81,7 +81,7 @@ func TestRepairLosesNoConcurrentWrite(t *testing.T) {
 	members, clubID := signInAsMembers(server, concurrentRequestCount), server.CreateClub(dbtest.Club{})
 	dbtest.Execute(t, server.Store, `UPDATE clubs SET fav_count = 1000`)
 
-	runConcurrently(len(members), func(index int) {
+	apitest.RunConcurrently(len(members), func(index int) {
 		addFavourite(members[index], clubID).RequireSuccess()
 		repairCounters(t, server)
 	})

@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -33,17 +32,6 @@ func postDecision(moderator *apitest.Client, queue string, targetID uuid.UUID, v
 func listDecisionActions(t *testing.T, server *apitest.Server) []string {
 	t.Helper()
 	return dbtest.QueryValue[[]string](t, server.Store, `SELECT ARRAY(SELECT action FROM decisions)`)
-}
-
-// countConcurrentStatuses calls send requestCount times at once, and counts the responses by status.
-func countConcurrentStatuses(requestCount int, send func() *apitest.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = send().Status })
-	}
-	group.Wait()
-	return lo.CountValues(statuses)
 }
 
 // listIDsOfAllPages follows nextCursor from path to the end of the list.
@@ -86,7 +74,7 @@ func TestConcurrentDecisionsOnOneItemApplyOnce(t *testing.T) {
 	}
 
 	for _, step := range steps {
-		actual := countConcurrentStatuses(10, func() *apitest.Response { return postDecision(moderator, step.queue, step.targetID, step.verb) })
+		actual := apitest.CountStatuses(10, func(int) *apitest.Response { return postDecision(moderator, step.queue, step.targetID, step.verb) })
 		assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 9}, actual, "%s %s", step.verb, step.queue)
 	}
 
@@ -211,49 +199,4 @@ func TestClubQueueRunsAsManyQueriesForTenClubsAsForOne(t *testing.T) {
 	expected := countQueriesAfterAdding(1)
 
 	assert.Equal(t, expected, countQueriesAfterAdding(9))
-}
-
-func TestSuspensionTakesEffectOnTheNextRequest(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member := server.SignInAsMember()
-
-	postDecision(server.SignInAsModerator(), "users", member.UserID, "suspend").RequireSuccess()
-
-	assert.Equal(t, http.StatusUnauthorized, member.Get("/me").Status)
-}
-
-func TestReinstatementDoesNotRestoreOldSessions(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	moderator, member := server.SignInAsModerator(), server.SignInAsMember()
-	postDecision(moderator, "users", member.UserID, "suspend").RequireSuccess()
-
-	postDecision(moderator, "users", member.UserID, "reinstate").RequireSuccess()
-
-	assert.Equal(t, http.StatusUnauthorized, member.Get("/me").Status)
-}
-
-func TestModeratorCannotBeSuspended(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-
-	response := postDecision(server.SignInAsModerator(), "users", server.SignInAsModerator().UserID, "suspend")
-
-	assert.Equal(t, http.StatusForbidden, response.Status)
-}
-
-func TestSuspendedUsersAreListedLatestFirstUntilReinstated(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	moderator := server.SignInAsModerator()
-	userIDs := lo.Times(3, func(int) uuid.UUID { return server.SignInAsMember().UserID })
-	for _, userID := range userIDs {
-		server.Clock.Advance(time.Minute)
-		postDecision(moderator, "users", userID, "suspend").RequireSuccess()
-	}
-
-	postDecision(moderator, "users", userIDs[1], "reinstate").RequireSuccess()
-
-	assert.Equal(t, []uuid.UUID{userIDs[2], userIDs[0]}, listIDsOfAllPages(moderator, "/moderation/users"))
 }

@@ -76,5 +76,5 @@ func TestFailingMediaStoreLeavesTheProfileWithoutAPicture(t *testing.T) {
 
 	savePicture(member, smallJPEG).RequireStatus(http.StatusServiceUnavailable)
 
-	assert.Nil(t, apitest.Decode[api.User](member.Get("/me")).PhotoURL)
+	assert.Nil(t, getProfile(member).PhotoURL)
 }

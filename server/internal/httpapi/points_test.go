@@ -16,7 +16,7 @@ import (
 )
 
 func getPointTotal(client *apitest.Client) int {
-	return apitest.Decode[api.User](client.Get("/me")).Points
+	return getProfile(client).Points
 }
 
 func decodePointsAwarded(response *apitest.Response) int {

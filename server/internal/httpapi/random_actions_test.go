@@ -103,7 +103,7 @@ func TestConcurrentRandomActionsKeepCountersEqualToRows(t *testing.T) {
 	server := apitest.NewServer(t)
 	sessions := startRandomSessions(t, server, 7)
 
-	runConcurrently(len(sessions), func(index int) {
+	apitest.RunConcurrently(len(sessions), func(index int) {
 		for range 80 {
 			sessions[index].sendRequest()
 		}

@@ -132,7 +132,7 @@ func TestModerationCountsAreTheLengthsOfTheQueues(t *testing.T) {
 	for range 3 {
 		server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})
 	}
-	member.Post("/claims", api.ClaimInput{ClubID: clubID, Note: "I run it"}).RequireSuccess()
+	createClaim(member, clubID)
 	addReports(server, api.ReportTargetTypeClub, clubID, 2)
 	addReports(server, api.ReportTargetTypeUser, member.UserID, 2)
 
