@@ -41,7 +41,7 @@ func (s *Service) ExportUserData(ctx context.Context, actor access.Actor) (map[s
 			"clubName":  photo.ClubName,
 			"caption":   photo.Caption,
 			"hidden":    photo.Hidden,
-			"createdAt": photo.CreatedAt.UTC(),
+			"createdAt": photo.CreatedAt,
 		}
 	})
 	return export, nil

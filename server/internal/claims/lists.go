@@ -71,7 +71,7 @@ func (s *Service) buildClaims(ctx context.Context, queries *db.Queries, actor ac
 			Note:            row.Note,
 			Status:          row.Status,
 			RejectionReason: row.RejectionReason,
-			CreatedAt:       row.CreatedAt.UTC(),
+			CreatedAt:       row.CreatedAt,
 		}, exists
 	}), nil
 }

@@ -72,7 +72,7 @@ func (s *Service) ListSubmittedClubs(ctx context.Context, actor access.Actor, cu
 	}
 	items := lo.FilterMap(page, func(row db.ListSubmittedClubsRow, _ int) (api.SubmittedClub, bool) {
 		summary, exists := summariesByID[row.ID]
-		return api.SubmittedClub{ClubSummary: summary, CreatedAt: row.CreatedAt.UTC(), RejectionReason: row.RejectionReason}, exists
+		return api.SubmittedClub{ClubSummary: summary, CreatedAt: row.CreatedAt, RejectionReason: row.RejectionReason}, exists
 	})
 	return api.SubmittedClubList{Items: items, NextCursor: nextCursor}, nil
 }

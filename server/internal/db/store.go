@@ -9,6 +9,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -44,11 +46,22 @@ func OpenDatabase(ctx context.Context, databaseURL, databaseName string) (*Store
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		poolConfig.MaxConns = defaultMaxConnectionCount
 	}
+	poolConfig.AfterConnect = configureUTC
+
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 	return &Store{Queries: New(pool), Pool: pool}, nil
+}
+
+// configureUTC keeps the time zones of this host and of PostgreSQL out of the responses.
+func configureUTC(ctx context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	_, err := connection.Exec(ctx, `SET TIME ZONE 'UTC'`)
+	return err
 }
 
 // CheckConnection returns a one-line error that names DATABASE_URL if PostgreSQL is unreachable.

@@ -55,7 +55,7 @@ func (s *Service) buildPendingClubs(ctx context.Context, moderator access.Actor,
 		summary, exists := summariesByID[club.ID]
 		pendingClub := api.PendingClub{
 			ClubSummary: summary,
-			CreatedAt:   club.CreatedAt.UTC(),
+			CreatedAt:   club.CreatedAt,
 			Hours:       club.Hours,
 			Website:     club.Website,
 			Duplicates:  duplicates[index],

@@ -42,7 +42,7 @@ func LoadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (api.U
 		ManagedClubIDs:   row.ManagedClubIds,
 		FavouriteClubIDs: row.FavouriteClubIds,
 		FollowedClubIDs:  row.FollowedClubIds,
-		CreatedAt:        row.User.CreatedAt.UTC(),
+		CreatedAt:        row.User.CreatedAt,
 	}
 	if row.User.LastLat != nil {
 		user.LastLocation = &api.Coordinates{Lat: *row.User.LastLat, Lng: *row.User.LastLng}
