@@ -15,6 +15,11 @@ func IsNotFound(err error) bool {
 	return errors.Is(err, pgx.ErrNoRows)
 }
 
+// IsForeignKeyViolation reports whether a write referred to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
+	return hasSQLState(err, pgerrcode.ForeignKeyViolation)
+}
+
 // IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or
 // overloaded, so that the same request can succeed later.
 func IsUnavailable(err error) bool {
@@ -28,4 +33,9 @@ func IsUnavailable(err error) bool {
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+}
+
+func hasSQLState(err error, code string) bool {
+	serverError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && serverError.Code == code
 }

@@ -2,12 +2,10 @@ package db
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"nightpin.app/server/migrations"
 )
@@ -24,7 +22,7 @@ func (s *Store) CheckMigrated(ctx context.Context) error {
 	var isDirty bool
 	err = s.Pool.QueryRow(ctx, `SELECT version, dirty FROM schema_migrations`).Scan(&version, &isDirty)
 	switch {
-	case err != nil && !IsNotFound(err) && !isUndefinedTable(err):
+	case err != nil && !IsNotFound(err) && !hasSQLState(err, pgerrcode.UndefinedTable):
 		return fmt.Errorf("read schema version: %w", err)
 	case isDirty:
 		return fmt.Errorf("migration %d of the database at DATABASE_URL did not finish; see Upgrades in docs/deployment.md", version)
@@ -46,9 +44,4 @@ func findLatestMigrationVersion() (uint, error) {
 		return 0, fmt.Errorf("parse migration name %s: %w", latestName, err)
 	}
 	return migration.Version, nil
-}
-
-func isUndefinedTable(err error) bool {
-	serverError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && serverError.Code == pgerrcode.UndefinedTable
 }

@@ -54,6 +54,9 @@ func Record(ctx context.Context, queries *db.Queries, decision Decision) error {
 		Note:        decision.Note,
 		CreatedAt:   decision.CreatedAt,
 	})
+	if db.IsForeignKeyViolation(err) {
+		return apperror.ErrUnauthenticated // The moderator's account was deleted during the request.
+	}
 	if err != nil {
 		return fmt.Errorf("record decision %s on %s: %w", decision.Action, decision.TargetID, err)
 	}

@@ -13,7 +13,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/apitest"
+	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db/dbtest"
 	"nightpin.app/server/internal/paging"
 )
@@ -93,6 +95,18 @@ func TestDecisionRecordsWhoMadeItAndWhen(t *testing.T) {
 
 	assert.Equal(t, moderator.UserID, dbtest.QueryValue[uuid.UUID](t, server.Store, `SELECT moderator_id FROM decisions WHERE target_id = $1`, clubID))
 	assert.WithinDuration(t, server.Clock.Now(), dbtest.QueryValue[time.Time](t, server.Store, `SELECT created_at FROM decisions`), 0)
+}
+
+func TestModeratorDeletedDuringADecisionIsUnauthenticated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})
+	authenticatedActor := access.Actor{UserID: moderator.UserID, IsModerator: true}
+	moderator.Delete("/me").RequireSuccess()
+
+	err := server.Services.Moderation.ApproveClub(t.Context(), authenticatedActor, clubID)
+
+	assert.ErrorIs(t, err, apperror.ErrUnauthenticated)
 }
 
 func TestDecisionOnAMissingItemIsNotFound(t *testing.T) {
