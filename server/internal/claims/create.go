@@ -25,6 +25,7 @@ var (
 
 // CreateClaim asks the moderators to make the actor a manager of an approved club.
 func (s *Service) CreateClaim(ctx context.Context, actor access.Actor, input api.ClaimInput) (api.Claim, error) {
+	input.Note = usertext.CleanParagraphs(input.Note)
 	if err := cmp.Or(usertext.CheckNotBlank("note", input.Note), usertext.CheckLanguage("note", input.Note)); err != nil {
 		return api.Claim{}, err
 	}
@@ -37,7 +38,7 @@ func (s *Service) CreateClaim(ctx context.Context, actor access.Actor, input api
 			return err
 		}
 		row, err := queries.InsertClaim(ctx, db.InsertClaimParams{
-			ClubID: input.ClubID, UserID: actor.UserID, Note: usertext.CleanParagraphs(input.Note), CreatedAt: s.now(),
+			ClubID: input.ClubID, UserID: actor.UserID, Note: input.Note, CreatedAt: s.now(),
 		})
 		if db.IsNotFound(err) {
 			return errAlreadyClaimed

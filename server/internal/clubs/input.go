@@ -38,7 +38,7 @@ func cleanInput(input api.ClubInput) (api.ClubInput, error) {
 
 // CleanWebsite returns an http or https URL, or "" for no website. The default scheme is https.
 func CleanWebsite(website string) (string, error) {
-	website = strings.TrimSpace(website)
+	website = usertext.CleanLine(website)
 	if website == "" {
 		return "", nil
 	}

@@ -15,6 +15,7 @@ func TestCleanWebsiteAcceptsAddressesAsPeopleTypeThem(t *testing.T) {
 		"club.example":                  "https://club.example",
 		" Www.Club.example/Events?a=1 ": "https://www.club.example/Events?a=1",
 		"HTTP://club.example":           "http://club.example",
+		"\u200eclub.example\u200b":      "https://club.example",
 		"club.example:8443":             "https://club.example:8443",
 		"social.example/@club":          "https://social.example/@club",
 	} {

@@ -28,12 +28,13 @@ type draft struct {
 
 // parseInput interprets the times of input in location, the club's time zone.
 func parseInput(input api.EventInput, location *time.Location) (draft, error) {
+	title, description := usertext.CleanLine(input.Title), usertext.CleanParagraphs(input.Description)
 	startsAt, startErr := parseTime("startsAt", input.StartsAt, location)
 	endsAt, endErr := parseTime("endsAt", input.EndsAt, location)
 	err := cmp.Or(
-		usertext.CheckNotBlank("title", input.Title),
-		usertext.CheckLanguage("title", input.Title),
-		usertext.CheckLanguage("description", input.Description),
+		usertext.CheckNotBlank("title", title),
+		usertext.CheckLanguage("title", title),
+		usertext.CheckLanguage("description", description),
 		startErr,
 		endErr,
 	)
@@ -45,8 +46,8 @@ func parseInput(input api.EventInput, location *time.Location) (draft, error) {
 	}
 	return draft{
 		kind:        input.Kind,
-		title:       usertext.CleanLine(input.Title),
-		description: usertext.CleanParagraphs(input.Description),
+		title:       title,
+		description: description,
 		startsAt:    startsAt,
 		endsAt:      endsAt,
 	}, nil

@@ -57,7 +57,7 @@ func TestUnusableDisplayNameIsRefused(t *testing.T) {
 	server := apitest.NewServer(t)
 	member := server.SignInAsMember()
 
-	for _, displayName := range []string{"   ", " M ", "\u200b\u200b", "Big Wanker"} {
+	for _, displayName := range []string{"   ", " M ", "\u200b\u200b", "M\u200b", "Big Wanker", "Wan\u200bker"} {
 		member.Patch("/me", api.UserInput{DisplayName: &displayName}).RequireInvalidField("displayName")
 	}
 

@@ -4,7 +4,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -40,8 +39,7 @@ var (
 	// placeholders are what people and export tools write for an empty value.
 	placeholders = []string{"", "-", "--", "–", "—", "?", "n/a", "#n/a", "na", "nan", "null", "unknown"}
 
-	osmIDPattern     = regexp.MustCompile(`(?:^|/)((?:node|way|relation)/\d{1,19})(?:\.0+)?$`)
-	invisibleRemover = strings.NewReplacer("\u200b", "", "\ufeff", "", "\u00ad", "")
+	osmIDPattern = regexp.MustCompile(`(?:^|/)((?:node|way|relation)/\d{1,19})(?:\.0+)?$`)
 )
 
 // record is a row, feature or element in a form that all formats share.
@@ -86,8 +84,7 @@ func (r record) hasNightclubAmenity() bool {
 }
 
 func cleanText(text string) string {
-	spaced := strings.Join(strings.FieldsFunc(invisibleRemover.Replace(text), unicode.IsControl), " ")
-	return norm.NFC.String(usertext.CleanLine(spaced))
+	return norm.NFC.String(usertext.CleanLine(text))
 }
 
 // splitList returns the trimmed items of text, without the empty ones.

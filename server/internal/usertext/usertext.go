@@ -5,6 +5,7 @@ import (
 	_ "embed" // for the go:embed directive
 	"encoding/json"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 	"sync"
@@ -28,9 +29,15 @@ var loadBlockedWords = sync.OnceValue(func() []string {
 	return words
 })
 
-// CleanLine trims text and replaces each run of white space with one space.
+// invisibleMarkPattern matches the soft hyphen, zero-width spaces and direction marks. It leaves out
+// the zero-width joiners, which emoji and Persian need.
+var invisibleMarkPattern = regexp.MustCompile("[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e\u2066-\u2069]")
+
+// CleanLine trims text, replaces each run of white space or control characters with one space, and
+// removes the invisible marks that pasted text carries.
 func CleanLine(text string) string {
-	return strings.Join(strings.Fields(text), " ")
+	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
+	return strings.Join(strings.FieldsFunc(invisibleMarkPattern.ReplaceAllString(text, ""), isSeparator), " ")
 }
 
 // CleanParagraphs trims text and writes each line break as "\n".

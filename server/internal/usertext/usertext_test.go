@@ -63,6 +63,17 @@ func TestCleanLineLeavesSingleSpaces(t *testing.T) {
 	assert.Equal(t, "Sol Negro Ibiza", CleanLine(" Sol \u00a0Negro\r\nIbiza\t"))
 }
 
+func TestCleanLineRemovesInvisibleCharacters(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "Mara K.", CleanLine("\ufeff\u202eMa\u00adra\x1bK.\u202c\u200b"))
+}
+
+func TestCleanLineKeepsJoinedEmoji(t *testing.T) {
+	t.Parallel()
+	const expected = "🏳\ufe0f\u200d🌈"
+	assert.Equal(t, expected, CleanLine(expected))
+}
+
 func TestCleanParagraphsKeepsInnerLineBreaks(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, "Great night.\n\nLong queue.", CleanParagraphs("\n Great night.\r\n\r\nLong queue. "))
