@@ -16,6 +16,9 @@ import (
 // deliveryWindow is how long after its request a mail is still worth sending.
 const deliveryWindow = 15 * time.Minute
 
+// ErrRecipientRejected is the error of a Mailer for an address that a retry cannot reach either.
+var ErrRecipientRejected = errors.New("recipient rejected permanently")
+
 // SignInMail is the content of one sign-in mail.
 type SignInMail struct {
 	Recipient string

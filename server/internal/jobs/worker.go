@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -9,6 +10,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+
+	"nightpin.app/server/internal/auth"
 )
 
 const (
@@ -75,7 +78,11 @@ func (w Worker) handleSignInMail(ctx context.Context, task *asynq.Task) error {
 	if err != nil {
 		return fmt.Errorf("parse sign-in code id: %w: %w", err, asynq.SkipRetry)
 	}
-	return w.DeliverSignInMail(ctx, codeID)
+	err = w.DeliverSignInMail(ctx, codeID)
+	if errors.Is(err, auth.ErrRecipientRejected) {
+		return fmt.Errorf("%w: %w", err, asynq.SkipRetry)
+	}
+	return err
 }
 
 func (w Worker) observeTasks(next asynq.Handler) asynq.Handler {

@@ -6,11 +6,13 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"nightpin.app/server/internal/apitest"
 	"nightpin.app/server/internal/apitest/redistest"
+	"nightpin.app/server/internal/auth"
 	"nightpin.app/server/internal/jobs"
 )
 
@@ -38,6 +40,17 @@ func TestFailedMailIsRetriedWithTheSameCodeID(t *testing.T) {
 
 	apitest.ReceiveValue(t, codeIDs)
 	assert.Equal(t, expected, apitest.ReceiveValue(t, codeIDs))
+}
+
+func TestMailToARejectedRecipientIsNotRetried(t *testing.T) {
+	t.Parallel()
+	queue, jobResults := startWorker(t, jobs.Worker{DeliverSignInMail: func(context.Context, uuid.UUID) error {
+		return auth.ErrRecipientRejected
+	}})
+
+	require.NoError(t, queue.EnqueueSignInMail(t.Context(), uuid.New()))
+
+	assert.ErrorIs(t, apitest.ReceiveValue(t, jobResults), asynq.SkipRetry)
 }
 
 func TestPeriodicJobRunsAndItsResultIsObserved(t *testing.T) {

@@ -17,6 +17,9 @@ import (
 	"nightpin.app/server/internal/config"
 )
 
+// SMTP reply codes from 400 are temporary failures, such as greylisting.
+const minPermanentFailureCode = 500
+
 var defaultPortByScheme = map[string]string{"smtp": "587", "smtps": "465"}
 
 // SMTPMailer is an auth.Mailer that opens one connection for each mail.
@@ -55,11 +58,16 @@ func NewSMTPMailer(config config.Config) (*SMTPMailer, error) {
 
 // SendSignInMail implements auth.Mailer.
 func (m *SMTPMailer) SendSignInMail(ctx context.Context, mail auth.SignInMail) error {
-	if err := m.sendMessage(ctx, mail); err != nil {
-		// SMTP errors quote the recipient, and this error is written to the log and to Redis.
-		return fmt.Errorf("send sign-in mail: %s", strings.ReplaceAll(err.Error(), mail.Recipient, "[recipient]"))
+	err := m.sendMessage(ctx, mail)
+	if err == nil {
+		return nil
 	}
-	return nil
+	// SMTP errors quote the recipient, and this error is written to the log and to Redis.
+	cause := strings.ReplaceAll(err.Error(), mail.Recipient, "[recipient]")
+	if isRecipientRejected(err) {
+		return fmt.Errorf("send sign-in mail: %w: %s", auth.ErrRecipientRejected, cause)
+	}
+	return fmt.Errorf("send sign-in mail: %s", cause)
 }
 
 func (m *SMTPMailer) sendMessage(ctx context.Context, mail auth.SignInMail) error {
@@ -72,6 +80,11 @@ func (m *SMTPMailer) sendMessage(ctx context.Context, mail auth.SignInMail) erro
 		return err
 	}
 	return client.DialAndSendWithContext(ctx, message)
+}
+
+func isRecipientRejected(err error) bool {
+	sendError, ok := errors.AsType[*gomail.SendError](err)
+	return ok && sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= minPermanentFailureCode
 }
 
 func isLoopback(host string) bool {

@@ -1,6 +1,7 @@
 package mail_test
 
 import (
+	"errors"
 	"testing"
 
 	"github.com/samber/lo"
@@ -76,6 +77,18 @@ func TestErrorOmitsTheRecipient(t *testing.T) {
 
 	require.ErrorContains(t, err, "no mailbox for")
 	assert.NotContains(t, err.Error(), smtptest.RejectedRecipient)
+}
+
+func TestOnlyAPermanentRefusalRejectsTheRecipient(t *testing.T) {
+	t.Parallel()
+	smtpURL := smtptest.BuildURL(smtptest.NewServer(t).Address)
+
+	for recipient, expected := range map[string]bool{smtptest.RejectedRecipient: true, smtptest.GreylistedRecipient: false} {
+		err := sendMail(t, smtpURL, auth.SignInMail{Recipient: recipient})
+
+		require.Error(t, err, recipient)
+		assert.Equal(t, expected, errors.Is(err, auth.ErrRecipientRejected), recipient)
+	}
 }
 
 func TestImplicitTLSNeverFallsBackToPlainText(t *testing.T) {

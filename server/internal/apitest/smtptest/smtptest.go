@@ -24,6 +24,9 @@ const (
 // RejectedRecipient is an address that the server refuses, with a reply that quotes it.
 const RejectedRecipient = "rejected@example.com"
 
+// GreylistedRecipient is an address for which the server asks the sender to try again later.
+const GreylistedRecipient = "greylisted@example.com"
+
 const messageCapacity = 100
 
 // Server is an SMTP server on loopback, without TLS.
@@ -89,10 +92,14 @@ func (s *session) Mail(string, *smtp.MailOptions) error {
 }
 
 func (*session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	if recipient == RejectedRecipient {
+	switch recipient {
+	case RejectedRecipient:
 		return &smtp.SMTPError{Code: 550, Message: "no mailbox for " + recipient}
+	case GreylistedRecipient:
+		return &smtp.SMTPError{Code: 450, Message: "try again later"}
+	default:
+		return nil
 	}
-	return nil
 }
 
 func (s *session) Data(reader io.Reader) error {
