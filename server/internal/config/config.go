@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -55,14 +56,27 @@ func LoadVariable(environment map[string]string, name string) (string, error) {
 // Parse reads and validates the variables that environment has, and requires none.
 func Parse(environment map[string]string) (Config, error) {
 	trimmedEnvironment := lo.MapValues(environment, func(value, _ string) string { return strings.TrimSpace(value) })
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: trimmedEnvironment})
-	if err != nil {
-		return Config{}, err
-	}
+	config, parseError := env.ParseAsWithOptions[Config](env.Options{Environment: trimmedEnvironment})
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	config.AllowedOrigins = trimItems(config.AllowedOrigins)
 	config.TrustedProxyCIDRs = trimItems(config.TrustedProxyCIDRs)
-	return config, config.validate()
+	return config, errors.Join(nameUnparsedVariables(parseError), config.validate())
+}
+
+// nameUnparsedVariables rewrites the errors of package env, which name the fields of Config.
+func nameUnparsedVariables(err error) error {
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return err
+	}
+	return errors.Join(lo.Map(aggregate.Errors, func(fieldError error, _ int) error {
+		parseError, ok := errors.AsType[env.ParseError](fieldError)
+		if !ok {
+			return fieldError
+		}
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return fmt.Errorf("parse %s: %w", field.Tag.Get("env"), parseError.Err)
+	})...)
 }
 
 func requireVariables(environment map[string]string, names ...string) error {

@@ -53,6 +53,7 @@ func TestEveryInvalidVariableIsNamedAtOnce(t *testing.T) {
 		"ALLOWED_ORIGINS":     "*",
 		"TRUSTED_PROXY_CIDRS": "proxy.example.com",
 		"REQUESTS_PER_MINUTE": "0",
+		"LOG_LEVEL":           "warning",
 	}
 
 	_, err := config.Load(buildEnvironment(invalidValues))
