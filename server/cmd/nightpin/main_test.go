@@ -21,7 +21,7 @@ func TestMain(m *testing.M) {
 		main()
 		return
 	}
-	m.Run()
+	dbtest.RunTests(m)
 }
 
 // newProcess returns a nightpin process that has no other variables than environment.

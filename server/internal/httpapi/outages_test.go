@@ -27,7 +27,10 @@ func startServerWithDatabaseProxy(t *testing.T) (*apitest.Server, *apitest.Proxy
 		database := dependencies.Store.Pool.Config().ConnConfig
 		network, address := pgconn.NetworkAddress(database.Host, database.Port)
 		proxy = apitest.NewProxy(t, network, address)
-		proxyURL := url.URL{Scheme: "postgres", User: url.UserPassword(database.User, database.Password), Host: proxy.Address, Path: database.Database}
+		proxyURL := url.URL{
+			Scheme: "postgres", User: url.UserPassword(database.User, database.Password),
+			Host: proxy.Address, Path: database.Database, RawQuery: dbtest.PoolOptions,
+		}
 		store, err := db.Open(t.Context(), proxyURL.String())
 		require.NoError(t, err)
 		t.Cleanup(store.Close)

@@ -4,6 +4,7 @@ package dbtest
 import (
 	"context"
 	"database/sql"
+	"flag"
 	"net/url"
 	"os"
 	"strconv"
@@ -12,11 +13,28 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/migrations"
 )
+
+const (
+	maxParallelTestCount = 4
+
+	// PoolOptions are the query parameters of a test database's URL. A busy machine can take longer
+	// to connect than the server allows by default.
+	PoolOptions = "pool_max_conns=4&connect_timeout=30"
+)
+
+// RunTests is the TestMain of a package with more than a few database tests. By default, go test
+// runs one package for each processor and as many tests in each, which on a large machine exceeds
+// the 100 connections that PostgreSQL allows by default. The -parallel flag still overrides this.
+func RunTests(m *testing.M) {
+	lo.Must0(flag.Set("test.parallel", strconv.Itoa(maxParallelTestCount)))
+	m.Run()
+}
 
 // NewStore returns a store on a new database.
 func NewStore(t testing.TB) *db.Store {
@@ -59,7 +77,7 @@ func cloneTemplate(t testing.TB, templateMigrator pgtestdb.Migrator) string {
 		// pgtestdb's own role would fail peer authentication.
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: escapedPassword},
 		ForceTerminateConnections: true,
-	}, templateMigrator).URL() + "&pool_max_conns=4"
+	}, templateMigrator).URL() + "&" + PoolOptions
 }
 
 type migrator struct{}
