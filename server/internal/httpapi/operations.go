@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
+	"sync"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -59,7 +60,10 @@ func (o operation) getTimeout() time.Duration {
 	return requestTimeout
 }
 
-func loadOperations() (map[operationKey]operation, error) {
+// loadOperations parses openapi.yaml on the first call. Callers must not modify the result.
+var loadOperations = sync.OnceValues(parseOperations)
+
+func parseOperations() (map[operationKey]operation, error) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Specification)
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
