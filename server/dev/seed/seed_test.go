@@ -15,6 +15,8 @@ import (
 	"nightpin.app/server/internal/apitest"
 	"nightpin.app/server/internal/app"
 	"nightpin.app/server/internal/db/dbtest"
+	"nightpin.app/server/internal/media"
+	"nightpin.app/server/internal/media/mediatest"
 )
 
 const (
@@ -27,6 +29,32 @@ func startServer(t *testing.T) (server *apitest.Server, dependencies app.Depende
 	t.Helper()
 	server = apitest.NewServer(t, func(serverDependencies *app.Dependencies) { dependencies = *serverDependencies })
 	return server, dependencies
+}
+
+func listPhotoPaths(t *testing.T) []string {
+	t.Helper()
+	paths, err := filepath.Glob(filepath.Join(seedDirectory, "photos", "*.jpg"))
+	require.NoError(t, err)
+	require.NotEmpty(t, paths)
+	return paths
+}
+
+func copySeedWithoutPhotos(t *testing.T) (directory string) {
+	t.Helper()
+	directory = t.TempDir()
+	require.NoError(t, os.CopyFS(directory, os.DirFS(seedDirectory)))
+	for _, path := range listPhotoPaths(t) {
+		require.NoError(t, os.Remove(filepath.Join(directory, "photos", filepath.Base(path))))
+	}
+	return directory
+}
+
+// addSmallPhotos writes a small file for each demo photo, whose conversion takes most of a load.
+func addSmallPhotos(t *testing.T, directory string) {
+	t.Helper()
+	for _, path := range listPhotoPaths(t) {
+		require.NoError(t, os.WriteFile(filepath.Join(directory, "photos", filepath.Base(path)), mediatest.NewJPEG(8, 8), 0o600))
+	}
 }
 
 func signIn(server *apitest.Server, email string) *apitest.Client {
@@ -46,7 +74,9 @@ func countRows(t *testing.T, server *apitest.Server, source string) int {
 func TestLoadedDemoData(t *testing.T) {
 	t.Parallel()
 	server, dependencies := startServer(t)
-	require.NoError(t, seed.Load(t.Context(), dependencies, seedDirectory))
+	directory := copySeedWithoutPhotos(t)
+	addSmallPhotos(t, directory)
+	require.NoError(t, seed.Load(t.Context(), dependencies, directory))
 
 	t.Run("club counters agree with their rows", func(t *testing.T) {
 		require.Positive(t, countRows(t, server, "ratings"))
@@ -95,7 +125,7 @@ func TestLoadedDemoData(t *testing.T) {
 		const allRows = `(SELECT id FROM clubs UNION SELECT id FROM photos UNION SELECT id FROM events) AS ids`
 		expected := countRows(t, server, allRows)
 
-		require.NoError(t, seed.Load(t.Context(), dependencies, seedDirectory))
+		require.NoError(t, seed.Load(t.Context(), dependencies, directory))
 
 		assert.Equal(t, expected, countRows(t, server, allRows))
 	})
@@ -114,7 +144,7 @@ func TestLoadedDemoData(t *testing.T) {
 		member := signIn(server, "member@nightpin.test")
 		require.Empty(t, apitest.Decode[api.FeedEventList](member.Get("/feed")).Items)
 
-		require.NoError(t, seed.Load(t.Context(), dependencies, seedDirectory))
+		require.NoError(t, seed.Load(t.Context(), dependencies, directory))
 
 		assert.NotEmpty(t, apitest.Decode[api.FeedEventList](member.Get("/feed")).Items)
 	})
@@ -124,14 +154,25 @@ func TestInterruptedLoadIsReplacedByTheNextOne(t *testing.T) {
 	t.Parallel()
 	server, dependencies := startServer(t)
 	server.CreateClub(dbtest.Club{Name: "Imported"})
-	directoryWithoutPhotos := t.TempDir()
-	require.NoError(t, os.CopyFS(directoryWithoutPhotos, os.DirFS(seedDirectory)))
-	require.NoError(t, os.RemoveAll(filepath.Join(directoryWithoutPhotos, "photos")))
-	require.ErrorIs(t, seed.Load(t.Context(), dependencies, directoryWithoutPhotos), os.ErrNotExist)
+	directory := copySeedWithoutPhotos(t)
+	require.ErrorIs(t, seed.Load(t.Context(), dependencies, directory), os.ErrNotExist)
+	addSmallPhotos(t, directory)
 
-	require.NoError(t, seed.Load(t.Context(), dependencies, seedDirectory))
+	require.NoError(t, seed.Load(t.Context(), dependencies, directory))
 
 	assert.Equal(t, 1, countRows(t, server, `clubs WHERE name = 'Kesselraum'`))
 	assert.Equal(t, 8, countRows(t, server, `photos JOIN clubs ON clubs.id = club_id WHERE name = 'Kesselraum'`))
 	assert.Equal(t, 1, countRows(t, server, `clubs WHERE name = 'Imported'`))
+}
+
+func TestEveryDemoPhotoIsAValidUpload(t *testing.T) {
+	t.Parallel()
+	for _, path := range listPhotoPaths(t) {
+		content, err := os.ReadFile(path)
+		require.NoError(t, err)
+
+		_, err = media.ConvertPhoto(t.Context(), content)
+
+		assert.NoError(t, err, path)
+	}
 }
