@@ -39,6 +39,17 @@ func newNameIndex(text string) nameIndex {
 	return nameIndex{text: text, lineOffsets: lineOffsets}
 }
 
+// omitAlternateNames returns an index of the other entries, on the same text.
+func (n nameIndex) omitAlternateNames() nameIndex {
+	var lineOffsets []int32
+	for _, offset := range n.lineOffsets {
+		if n.parseEntry(offset).kind != alternateName {
+			lineOffsets = append(lineOffsets, offset)
+		}
+	}
+	return nameIndex{text: n.text, lineOffsets: lineOffsets}
+}
+
 // findByPrefix yields the entries whose name starts with the normalized prefix, equal names first.
 func (n nameIndex) findByPrefix(prefix string) iter.Seq[nameEntry] {
 	first, _ := slices.BinarySearchFunc(n.lineOffsets, prefix, func(offset int32, prefix string) int {

@@ -2,6 +2,7 @@ package geocoder
 
 import (
 	"cmp"
+	"iter"
 	"slices"
 	"strings"
 
@@ -33,8 +34,8 @@ func (t *Table) SearchCities(query string, preferredIDs []int, limit int) []Matc
 		return nil
 	}
 	var matches []Match
-	for entry := range t.names.findByPrefix(text) {
-		if entry.kind != alternateName || len(text) >= minAlternatePrefixBytes || entry.name == text {
+	for _, entries := range t.findCandidates(text) {
+		for entry := range entries {
 			matches = insertMatch(matches, t.newMatch(entry, text, preferredIDs), limit)
 		}
 	}
@@ -52,6 +53,15 @@ func (t *Table) SearchCities(query string, preferredIDs []int, limit int) []Matc
 		}
 	}
 	return matches
+}
+
+// findCandidates returns the entries that text can match, equal names first. A short text matches an
+// alternate name only in full, as "LA" does.
+func (t *Table) findCandidates(text string) []iter.Seq[nameEntry] {
+	if len(text) < minAlternatePrefixBytes {
+		return []iter.Seq[nameEntry]{t.names.findByName(text), t.primaryNames.findByPrefix(text)}
+	}
+	return []iter.Seq[nameEntry]{t.names.findByPrefix(text)}
 }
 
 func (t *Table) newMatch(entry nameEntry, text string, preferredIDs []int) Match {

@@ -28,6 +28,16 @@ func TestSearchMatchesTheStartOfAnAlternateName(t *testing.T) {
 	assert.Equal(t, "Munich, Bavaria", searchCityLabels(t, "münch")[0])
 }
 
+func TestOneLetterMatchesTheLargestCity(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "Shanghai, Shanghai", searchCityLabels(t, "s")[0])
+}
+
+func TestShortQueryMatchesAWholeAlternateName(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, searchCityLabels(t, "LA"), "Los Angeles, California")
+}
+
 func TestRegionOrCountryNarrowsTheSearch(t *testing.T) {
 	t.Parallel()
 	for query, expected := range map[string]string{

@@ -29,9 +29,11 @@ var (
 // Table is the in-memory index of cities. It is safe for concurrent use.
 type Table struct {
 	// cities is sorted largest first.
-	cities    []City
-	names     nameIndex
-	positions *quadtree.Quadtree
+	cities []City
+	names  nameIndex
+	// primaryNames is names without the alternate ones.
+	primaryNames nameIndex
+	positions    *quadtree.Quadtree
 }
 
 // City is an entry of the table. Callers must not modify it.
@@ -71,7 +73,8 @@ func newTable() (*Table, error) {
 			return nil, fmt.Errorf("index city %d: %w", cities[index].GeoNamesID, err)
 		}
 	}
-	return &Table{cities: cities, names: newNameIndex(nameLines), positions: positions}, nil
+	names := newNameIndex(nameLines)
+	return &Table{cities: cities, names: names, primaryNames: names.omitAlternateNames(), positions: positions}, nil
 }
 
 func decompressText(compressed []byte) (string, error) {
