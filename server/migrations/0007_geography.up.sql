@@ -84,11 +84,15 @@ FOR EACH ROW EXECUTE FUNCTION recount_hotspot_club();
 
 -- Search by address
 
--- The first word that is not a number: 'wythe' in both '74 wythe avenue' and 'wythe avenue 74'.
+-- The first word that is not a number: 'wythe' in both '74 wythe avenue' and 'wythe avenue 74'. A street
+-- type or an article is skipped if a word follows it, so 'rue de rivoli' and 'rivoli' have one key.
 -- Normalisation can lengthen an address, so the key is truncated to fit an index entry.
 CREATE FUNCTION extract_street_key(search_address text) RETURNS text
 LANGUAGE sql IMMUTABLE AS $$
-    SELECT left(substring(' ' || search_address FROM ' ([^ 0-9][^ ]*)'), 100)
+    SELECT left(substring(' ' || search_address FROM ' (?!(?:'
+        'av|avenida|avenue|avinguda|boulevard|calle|carrer|paseo|passeig|piazza|place|plaza|quai|rua|rue|via|viale'
+        '|da|de|del|della|des|di|do|du|el|la|las|le|los|the'
+    ') [^0-9])([^ 0-9][^ ]*)'), 100)
 $$;
 
 -- With a short geohash, the clubs of one street and region share one deduplicated index entry.

@@ -19,8 +19,8 @@ const (
 	// clubAddressLimit leaves room for the approximate suggestions, which a new club needs.
 	clubAddressLimit = 5
 
-	// A candidate is a club whose street starts with the query's first word. Worldwide, a word such
-	// as "Calle" has thousands.
+	// A candidate is a club whose extract_street_key starts with that of the query. Worldwide, a
+	// key such as "main" has thousands.
 	cityCandidateLimit  = 1000
 	worldCandidateLimit = 50
 )

@@ -101,6 +101,25 @@ func TestApprovedClubsAddressIsSuggestedWithItsCoordinates(t *testing.T) {
 	}
 }
 
+func TestClubsAddressIsFoundWithOrWithoutItsStreetType(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	paris := api.Coordinates{Lat: 48.8594, Lng: 2.3456}
+	server.CreateClub(dbtest.Club{Address: "59 Rue de Rivoli", City: "Paris", Country: "FR", Position: paris})
+
+	for _, query := range []string{"Rivoli", "rue riv", "Rue de Rivoli 59", "Rivoli, Paris"} {
+		assert.Equal(t, "59 Rue de Rivoli|Paris FR", lo.FirstOrEmpty(formatAddresses(searchAddresses(server, query, &paris))), query)
+	}
+}
+
+func TestNumberedStreetIsFoundByItsType(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateClub(dbtest.Club{Address: "Calle 85 #12-51"})
+
+	assert.Equal(t, "Calle 85 #12-51", searchAddresses(server, "Calle 85", &dbtest.Berlin)[0].Address)
+}
+
 func TestClubsAddressInAnotherCityIsNotSuggested(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
