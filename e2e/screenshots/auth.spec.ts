@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import { createEmail, signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, stallRequests } from '../support/app';
+import { failRequests, openTab, pressButton, stallRequests } from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 import { enterMailedCode, fillField, requestSignInLink } from '../support/signIn';
+
+const KEYBOARD_HEIGHT = 260;
 
 test('sign-in by code', async ({ page }) => {
   const club = await findDemoClub('Kesselraum');
@@ -17,6 +19,12 @@ test('sign-in by code', async ({ page }) => {
   await requestSignInLink(page, 'mara@example');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-invalid');
+
+  const viewport = page.viewportSize() ?? { width: 0, height: 0 };
+  await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+  await expect(page.getByRole('button', { name: 'Send me a sign-in link' })).toBeInViewport();
+  await captureScreen(page, 'sign-in-above-keyboard');
+  await page.setViewportSize(viewport);
 
   await requestSignInLink(page, email);
   await fillField(page, '6-digit code', '482');
@@ -86,9 +94,15 @@ test('sign-in link', async ({ page }) => {
   await captureScreen(page, 'sign-in-link-loading');
 });
 
-test('sign-in link for a member', async ({ page }) => {
+test('sign-in link and password change for a member', async ({ page }) => {
   const account = await signInToDemoAccount('member');
   await launchForScreenshots(page, { path: '/sign-in?token=unused', account });
   await expect(page.getByRole('heading', { name: 'You’re already signed in' })).toBeVisible();
   await captureScreen(page, 'sign-in-link-signed-in');
+
+  await pressButton(page, 'Stay signed in');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /password/i);
+  await captureScreen(page, 'set-password-change');
 });

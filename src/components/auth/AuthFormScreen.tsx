@@ -30,7 +30,7 @@ export function AuthFormScreen({
   children,
 }: AuthFormScreenProps) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const { scrollRef, onFieldsLayout } = useRevealFields();
+  const { scrollRef, fieldsProps } = useRevealFields();
 
   return (
     <FormScreen header={{ dismissKind }} footer={footer} scrollRef={scrollRef}>
@@ -47,7 +47,7 @@ export function AuthFormScreen({
           {message}
         </Text>
       </View>
-      <View style={styles.fields} onLayout={onFieldsLayout}>
+      <View style={styles.fields} {...fieldsProps}>
         {children}
       </View>
     </FormScreen>

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     // The touch targets are higher than their text, which continues the line above.
     marginTop: -spacing.md,
   },

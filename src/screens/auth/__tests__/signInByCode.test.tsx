@@ -5,7 +5,16 @@ import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import { insertUser } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
-import { EMAIL, fillField, findHeading, requestSignInLink, startClubAction } from './signInSteps';
+import {
+  EMAIL,
+  fillField,
+  findHeading,
+  findRateHeading,
+  requestSignInLink,
+  startClubAction,
+} from './signInSteps';
+
+jest.useFakeTimers();
 
 async function openCodeScreen(actionName = 'Rate') {
   const app = createTestApp();
@@ -58,14 +67,14 @@ test('a code that is pasted with spaces signs in, and Rate opens', async () => {
 
   await fillField('6-digit code', ' 123 456 ');
 
-  expect(await findHeading('How was Kesselraum?')).toBeOnTheScreen();
+  expect(await findRateHeading()).toBeOnTheScreen();
   expect(device.token).not.toBeNull();
 });
 
 test('Back from the resumed action leads to the club, not to a sign-in screen', async () => {
   await openCodeScreen();
   await fillField('6-digit code', FAKE_SIGN_IN_CODE);
-  await findHeading('How was Kesselraum?');
+  await findRateHeading();
 
   await pressControl('Close');
 
@@ -100,12 +109,10 @@ test('a code that was entered offline can be sent again', async () => {
   await screen.findByRole('button', { name: 'Continue', disabled: false });
   await pressControl('Continue');
 
-  expect(await findHeading('How was Kesselraum?')).toBeOnTheScreen();
+  expect(await findRateHeading()).toBeOnTheScreen();
 });
 
 describe('resending', () => {
-  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
   test('is not offered during the countdown', async () => {
     await openCodeScreen();
 
@@ -117,8 +124,8 @@ describe('resending', () => {
     const { database } = await openCodeScreen();
     database.mailedAddresses.clear();
 
-    const resumeTime = Date.now() + 30_000;
-    jest.spyOn(Date, 'now').mockReturnValue(resumeTime);
+    jest.setSystemTime(Date.now() + 29_000);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
     await pressControl('Send it again');
 
     expect(await screen.findByText(/Send it again in \d+ s/)).toBeOnTheScreen();
@@ -135,7 +142,7 @@ test('a first sign-in asks for a display name before the action continues', asyn
   await fillField('Display name', ' Mara ');
   await pressControl('Continue');
 
-  expect(await findHeading('How was Kesselraum?')).toBeOnTheScreen();
+  expect(await findRateHeading()).toBeOnTheScreen();
   expect(app.database.users).toMatchObject([{ email: EMAIL, displayName: 'Mara' }]);
 });
 

@@ -6,10 +6,13 @@ import { createTestApp, pressControl } from '@dev/testing/testApp';
 import {
   EMAIL,
   findHeading,
+  findRateHeading,
   openSignInLink,
   requestSignInLink,
   startClubAction,
 } from './signInSteps';
+
+jest.useFakeTimers();
 
 const linkPath = `sign-in?token=${EMAIL}`;
 
@@ -36,7 +39,7 @@ test('the guest’s action continues after a cold start', async () => {
 
   await app.launch(linkPath);
 
-  expect(await findHeading('How was Kesselraum?')).toBeOnTheScreen();
+  expect(await findRateHeading()).toBeOnTheScreen();
 });
 
 test('closing Sign-in drops the guest’s action', async () => {

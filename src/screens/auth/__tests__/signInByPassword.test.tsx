@@ -5,7 +5,16 @@ import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import { insertUser } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
-import { EMAIL, fillField, findHeading, openSignInLink, startClubAction } from './signInSteps';
+import {
+  EMAIL,
+  fillField,
+  findHeading,
+  findRateHeading,
+  openSignInLink,
+  startClubAction,
+} from './signInSteps';
+
+jest.useFakeTimers();
 
 const oldPassword = 'acid house 303';
 const newPassword = 'four on the floor';
@@ -31,7 +40,7 @@ test('a password signs in with the address from the first screen', async () => {
   await fillField('Password', oldPassword);
   await pressControl('Sign in');
 
-  expect(await findHeading('How was Kesselraum?')).toBeOnTheScreen();
+  expect(await findRateHeading()).toBeOnTheScreen();
 });
 
 test('a wrong password shows its message in the form, which keeps its input', async () => {
@@ -82,7 +91,7 @@ test('the mail’s link also sets the new password', async () => {
 
   await openSignInLink(EMAIL);
 
-  await findHeading('How was Kesselraum?');
+  await findRateHeading();
   expect(user.password).toBe(newPassword);
 });
 
@@ -95,7 +104,7 @@ test('the link of an abandoned reset leaves the password unchanged', async () =>
 
   await openSignInLink(EMAIL);
 
-  await findHeading('How was Kesselraum?');
+  await findRateHeading();
   expect(user.password).toBe(oldPassword);
 });
 

@@ -33,3 +33,9 @@ export async function openSignInLink(token: string): Promise<void> {
 export function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
+
+/** Waits until Rate has loaded, and returns its heading for Kesselraum. */
+export async function findRateHeading() {
+  await screen.findByRole('button', { name: 'Save' });
+  return findHeading('How was Kesselraum?');
+}

@@ -4,6 +4,8 @@ import type { Photo } from '@/lib/api/schema';
 import { getTimestamp, insertClub, insertPhoto, insertUser } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
+jest.useFakeTimers();
+
 /** Mara is signed in. `addPhoto` adds one by Aylin, unless its fields name another author. */
 function createAppWithClub() {
   const app = createTestApp();
