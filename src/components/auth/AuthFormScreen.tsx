@@ -30,7 +30,7 @@ export function AuthFormScreen({
   children,
 }: AuthFormScreenProps) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const { scrollRef, fieldsProps } = useRevealFields();
+  const { scrollRef, onFieldsLayout, focusProps } = useRevealFields();
 
   return (
     <FormScreen header={{ dismissKind }} footer={footer} scrollRef={scrollRef}>
@@ -47,7 +47,7 @@ export function AuthFormScreen({
           {message}
         </Text>
       </View>
-      <View style={styles.fields} {...fieldsProps}>
+      <View style={styles.fields} onLayout={onFieldsLayout} {...focusProps}>
         {children}
       </View>
     </FormScreen>

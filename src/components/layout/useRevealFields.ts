@@ -11,23 +11,27 @@ import {
 const LABEL_CLEARANCE = 28;
 
 /**
- * Scrolls the focused field of a `FormScreen` to the top while the keyboard is open. Spread
- * `fieldsProps` on the direct child that holds the fields.
+ * Scrolls a `FormScreen` past its introduction when the keyboard opens. `onFieldsLayout` belongs
+ * on the direct child that holds the fields. If there are several, also spread `focusProps` on it,
+ * so that the scroll position follows the focus.
  */
 export function useRevealFields() {
   const scrollRef = useRef<ScrollView>(null);
   const fieldsRef = useRef<View>(null);
   const [fieldsOffset, setFieldsOffset] = useState(0);
 
-  function revealFocusedField() {
-    if (fieldsRef.current && Keyboard.isVisible()) {
+  function revealField() {
+    const scrollToField = (y: number) => scrollRef.current?.scrollTo({ y: fieldsOffset + y });
+    if (fieldsRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(fieldsRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: fieldsOffset + y - LABEL_CLEARANCE }),
+        scrollToField(y - LABEL_CLEARANCE),
       );
+    } else {
+      scrollToField(0);
     }
   }
 
-  const handleKeyboardShow = useEffectEvent(revealFocusedField);
+  const handleKeyboardShow = useEffectEvent(revealField);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
@@ -36,10 +40,7 @@ export function useRevealFields() {
 
   return {
     scrollRef,
-    fieldsProps: {
-      ref: fieldsRef,
-      onFocus: revealFocusedField,
-      onLayout: ({ nativeEvent }: LayoutChangeEvent) => setFieldsOffset(nativeEvent.layout.y),
-    },
+    onFieldsLayout: ({ nativeEvent }: LayoutChangeEvent) => setFieldsOffset(nativeEvent.layout.y),
+    focusProps: { ref: fieldsRef, onFocus: () => Keyboard.isVisible() && revealField() },
   };
 }

@@ -30,7 +30,7 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
   const { image, isPreparing, startPick, initialCaption } = useClubImagePick(clubId);
   const form = useForm({ defaultValues: { caption: initialCaption } });
   const caption = useWatch({ control: form.control, name: 'caption' }).trim();
-  const { scrollRef, fieldsProps } = useRevealFields();
+  const { scrollRef, onFieldsLayout } = useRevealFields();
   const { mutate: uploadDraft, isPending } = useUploadDraft();
   const activeUpload = useActiveUpload(image?.draftId);
   const savedDraft = usePhotoDraftStore().drafts.find(({ id }) => id === image?.draftId);
@@ -86,7 +86,7 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
         isPreparing={isPreparing}
         onPick={isPending ? undefined : pickFrom}
       />
-      <View {...fieldsProps}>
+      <View onLayout={onFieldsLayout}>
         {image ? (
           <FormTextField
             control={form.control}
