@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { PIN_SIZE, RatingPin } from '@/components/map/RatingPin';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { useServices } from '@/contexts/ServicesContext';
@@ -11,6 +11,7 @@ export const POSITION_MAP_HEIGHT = 132;
 
 const SPAN_DEGREES = 0.003;
 const MARKER_SIZE = 40;
+const DOT_SIZE = 16;
 
 interface PositionMapProps {
   position: Coordinates;
@@ -21,7 +22,7 @@ interface PositionMapProps {
 /** A static map of the streets around `position`. Render it only where `map.isAvailable`. */
 export function PositionMap({ position: { lat, lng }, neighbours = [] }: PositionMapProps) {
   const { MapView, Marker } = useServices().map;
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const { t } = useTranslation('clubForm');
 
   return (
@@ -32,18 +33,24 @@ export function PositionMap({ position: { lat, lng }, neighbours = [] }: Positio
       initialRegion={{ lat, lng, latDelta: SPAN_DEGREES, lngDelta: SPAN_DEGREES }}
       colorScheme={scheme}
       accessibilityLabel={t('position.map')}
-      style={{ height: POSITION_MAP_HEIGHT }}
+      style={styles.map}
     >
       {neighbours.map((club) => (
         <Marker
           key={club.id}
           lat={club.lat}
           lng={club.lng}
-          {...PIN_SIZE}
-          anchor="bottom"
+          width={DOT_SIZE}
+          height={DOT_SIZE}
+          anchor="center"
           accessibilityLabel={club.name}
         >
-          <RatingPin averageRating={club.averageRating} />
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: colors.warning, borderColor: colors.background },
+            ]}
+          />
         </Marker>
       ))}
       <Marker
@@ -60,3 +67,8 @@ export function PositionMap({ position: { lat, lng }, neighbours = [] }: Positio
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { height: POSITION_MAP_HEIGHT },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 2, borderRadius: DOT_SIZE / 2 },
+});

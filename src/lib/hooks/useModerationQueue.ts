@@ -117,8 +117,11 @@ function useDecision<Input extends Decision = Decision>(
     },
     invalidates: [moderationKeys.counts, ...DEPENDENT_KEYS[queue]],
     onSuccess: async ({ isApplied }, { id, successMessage }) => {
-      // A page in flight would be appended to the pages as they were, and bring the item back.
-      await queryClient.cancelQueries({ queryKey });
+      // A further page in flight would be appended to the old pages, and bring the item back.
+      await queryClient.cancelQueries({
+        queryKey,
+        predicate: ({ state }) => state.data !== undefined,
+      });
       removePagedItems<{ id: string }>(queryClient, queryKey, (item) => item.id === id);
       if (isApplied) {
         showToast('success', successMessage);
