@@ -142,6 +142,25 @@ test('loading and error', async ({ page }) => {
   await captureScreen(page, 'profile-error');
 });
 
+test('lists that load or fail', async ({ page }) => {
+  await stallRequests(page, /^\/me\/(photos|points)/);
+  await failRequests(page, /^\/follows/);
+  const account = await signInToDemoAccount('member');
+  await launchForScreenshots(page, { path: '/profile', account });
+
+  await pressButton(page, /^\d+ photos$/);
+  await captureScreen(page, 'own-photos-loading');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'History');
+  await captureScreen(page, 'point-history-loading');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^\d+ following$/);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'follows-error');
+});
+
 test('celebration', async ({ page }) => {
   const [club, account] = await Promise.all([findDemoClub('Cueva Salina'), createMember()]);
   try {

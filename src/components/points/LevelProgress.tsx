@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   // Nested text inherits the letter spacing, and its own line height would apply to the whole line.
   unit: { letterSpacing: 0, lineHeight: textVariants.screenTitle.lineHeight },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  remaining: { flex: 1 },
+  remaining: { flex: 1, paddingVertical: spacing.sm },
   link: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

@@ -15,7 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { textRules } from '@/constants/textRules';
 import { ApiError, hasErrorCode } from '@/lib/api/errors';
 import type { User } from '@/lib/api/schema';
-import { getProfileValues, useSaveProfile, type ProfileValues } from '@/lib/hooks/useAccount';
+import { useSaveProfile } from '@/lib/hooks/useAccount';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { usePickImage } from '@/lib/hooks/usePickImage';
 import type { ImageOrigin } from '@/lib/services/types';
@@ -26,17 +26,26 @@ import { LevelRingAvatar } from './LevelRingAvatar';
 
 const AVATAR_SIZE = 132;
 
+interface ProfileValues {
+  displayName: string;
+  /** The saved picture's URL, a picked file's URI, or null for no picture. */
+  pictureUri: string | null;
+}
+
 export function ProfileForm({ user }: { user: User }) {
   const navigation = useNavigation();
   const { t } = useTranslation(['profile', 'auth', 'common']);
-  const form = useForm({ defaultValues: getProfileValues(user) });
+  const form = useForm<ProfileValues>({
+    defaultValues: { displayName: user.displayName, pictureUri: user.photoUrl ?? null },
+  });
   const { control } = form;
   const displayName = useWatch({ control, name: 'displayName' });
   const { value: pictureUri, onChange: setPictureUri } = useController({
     control,
     name: 'pictureUri',
   }).field;
-  const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty, defaultValues } = useFormState({ control });
+  const { allowLeaving } = useDiscardGuard(isDirty);
   const { pickImage, isPreparing } = usePickImage();
   const { mutate: saveProfile, isPending } = useSaveProfile(user);
 
@@ -57,7 +66,10 @@ export function ProfileForm({ user }: { user: User }) {
 
   function submitValues(values: ProfileValues) {
     saveProfile(
-      { ...values, displayName: values.displayName.trim() },
+      {
+        displayName: values.displayName.trim(),
+        pictureUri: values.pictureUri === defaultValues?.pictureUri ? undefined : values.pictureUri,
+      },
       {
         onSuccess: () => {
           allowLeaving();

@@ -20,14 +20,10 @@ const KEYS_SHOWN_ON_PROFILE = [
 ];
 const KEYS_WITH_AUTHORS = [clubKeys.details, ratingKeys.all, photoKeys.all];
 
-export interface ProfileValues {
+interface ProfileInput {
   displayName: string;
-  /** The saved picture's URL, a picked file's URI, or null for no picture. */
-  pictureUri: string | null;
-}
-
-export function getProfileValues(user: User): ProfileValues {
-  return { displayName: user.displayName, pictureUri: user.photoUrl ?? null };
+  /** A picked file's URI replaces the picture, null removes it and undefined keeps it. */
+  pictureUri: string | null | undefined;
 }
 
 /** Returns a function that refetches everything that the Profile tab shows. */
@@ -40,12 +36,10 @@ export function useRefreshProfile(): () => Promise<unknown> {
     );
 }
 
-/** Sends only the values that differ from `user`, so a retry skips what was already saved. */
 export function useSaveProfile(user: User) {
   const { api, files } = useServices();
   const queryClient = useQueryClient();
   const { t } = useTranslation('profile');
-  const savedValues = getProfileValues(user);
 
   async function cacheUser(updatedUser: User) {
     // A slow response from before the change would restore the old values.
@@ -61,11 +55,11 @@ export function useSaveProfile(user: User) {
   }
 
   return useWrite({
-    write: async ({ displayName, pictureUri }: ProfileValues) => {
-      if (displayName !== savedValues.displayName) {
+    write: async ({ displayName, pictureUri }: ProfileInput) => {
+      if (displayName !== user.displayName) {
         await cacheUser(await api.users.updateUser({ displayName }));
       }
-      if (pictureUri !== savedValues.pictureUri) {
+      if (pictureUri !== undefined) {
         await cacheUser(await savePicture(pictureUri));
       }
     },

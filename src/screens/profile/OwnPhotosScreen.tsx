@@ -49,7 +49,7 @@ function PhotoCell({ photo }: { photo: OwnPhoto }) {
       <OwnPhotoTile photo={photo} />
       <View style={styles.caption}>
         <View style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="detailStrong" numberOfLines={1}>
             {photo.club.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -83,7 +83,7 @@ function PhotoGridSkeleton() {
 
 const styles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
-  caption: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.xxs },
+  caption: { flexDirection: 'row', alignItems: 'center', marginRight: -CELL_PADDING },
   labels: { flex: 1 },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   skeletonCell: { width: '50%', gap: spacing.sm },

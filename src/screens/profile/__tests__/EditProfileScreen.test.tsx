@@ -79,6 +79,16 @@ test.each([
   expect(user.photoUrl).toBeDefined();
 });
 
+test('changing only the name keeps the picture', async () => {
+  const photoUrl = 'https://api.example.com/pictures/1';
+  const { user } = await openForm({ photoUrl });
+  await enterName('Mara K.');
+
+  await saveForm();
+
+  expect(user.photoUrl).toBe(photoUrl);
+});
+
 test('the picture can be removed', async () => {
   const { user } = await openForm({ photoUrl: 'https://api.example.com/pictures/1' });
   await pressControl('Remove picture');
