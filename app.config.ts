@@ -19,6 +19,8 @@ const usageDescriptions = {
 };
 
 const plugins: ExpoConfig['plugins'] = [
+  // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   [
     'expo-location',

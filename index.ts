@@ -2,6 +2,7 @@
 import '@/lib/services/native/backgroundLocationTask';
 
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,6 +12,8 @@ import { startCrashReporting } from '@/lib/services/native/crashReporter';
 import { createNativeServices } from '@/lib/services/native/createNativeServices';
 
 startCrashReporting(SENTRY_DSN);
+// `App` hides the splash screen once it has something to show.
+void preventAutoHideAsync();
 
 const services = createNativeServices();
 

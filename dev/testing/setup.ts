@@ -3,6 +3,7 @@ import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { resetPersistedStores } from '@/lib/stores/createPersistedStore';
+import { useSettingsStore } from '@/lib/stores/settingsStore';
 
 // Each library's own mock of its native module.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -34,6 +35,11 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearInterval: (timer) => clearInterval(timer),
+});
+
+// jest-expo's locale is en-US, where the default is miles.
+beforeEach(() => {
+  useSettingsStore.setState({ distanceUnit: 'km' });
 });
 
 afterEach(async () => {

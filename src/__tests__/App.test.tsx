@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { App } from '@/App';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
@@ -29,6 +30,7 @@ test('a crash while rendering shows the error screen and is reported', async () 
   services.map.MapView = () => {
     throw error;
   };
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
   render(<App services={services} />);

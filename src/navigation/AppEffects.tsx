@@ -1,3 +1,4 @@
+import { AchievementCelebration } from '@/components/badges/AchievementCelebration';
 import { useBackgroundLocationSync } from '@/lib/hooks/useBackgroundLocation';
 import { useInterruptedPickRecovery } from '@/lib/hooks/useClubImagePick';
 import { useLiveSocket } from '@/lib/hooks/useLiveUpdates';
@@ -16,5 +17,5 @@ export function AppEffects() {
   useReminderSync();
   useBackgroundLocationSync();
 
-  return null;
+  return <AchievementCelebration />;
 }

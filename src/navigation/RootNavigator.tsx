@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 
+import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppEffects } from './AppEffects';
@@ -15,6 +16,7 @@ import { Tabs } from './Tabs';
 
 export function RootNavigator() {
   const { scheme, colors } = useTheme();
+  const { isSignedIn } = useSession();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
@@ -26,7 +28,7 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={Tabs} />
           {renderClubScreens()}
           {renderAuthScreens()}
-          {renderProfileScreens()}
+          {renderProfileScreens(isSignedIn)}
           {renderCatalogueScreens()}
         </Stack.Navigator>
         <AppEffects />

@@ -40,6 +40,11 @@
           contain: layout;
         }
       }
+      /* A phone keeps the layout of a covered screen, and with it a list's scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -18,7 +18,7 @@ interface HeroCoverProps {
 
 /** Fills the hero of a club without photos, and of any club until its photos have loaded. */
 export function HeroCover({ club, height }: HeroCoverProps) {
-  const [initial] = getInitials(club.name);
+  const initial = getInitials(club.name, 1);
 
   return (
     <View aria-hidden style={[styles.cover, { height }]}>

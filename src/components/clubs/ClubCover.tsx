@@ -25,8 +25,11 @@ export function ClubCover({ club, height, style }: ClubCoverProps) {
   return (
     <View aria-hidden style={[styles.cover, { height }, style]}>
       <RingArtwork seed={club.name} ringWidth={isLarge ? 0.4 : 1.2} />
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: height * 0.32 }]}>
-        {getInitials(club.name)}
+      <Text
+        allowFontScaling={false}
+        style={[styles.initials, { fontSize: height * (isLarge ? 0.32 : 0.42) }]}
+      >
+        {getInitials(club.name, 1)}
       </Text>
       {club.cover && (
         <Image

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
@@ -57,9 +56,6 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
     ],
     '\n',
   );
-
-  // The sheet would otherwise cover the next screen: the club, Sign-in or a pressed reminder's.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Sheet title={event.title} onClose={onClose}>

@@ -72,7 +72,6 @@ function SuggestionCard({ club }: { club: ClubSummary & { distanceKm: number } }
   return (
     <Card style={styles.card}>
       <PressableSurface
-        shape="row"
         accessibilityLabel={joinDetails(
           [club.name, details, describeAverage(club.averageRating)],
           ', ',

@@ -1,4 +1,5 @@
-import { useRef, type ComponentRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import AdjustmentsHorizontalIcon from 'react-native-heroicons/outline/AdjustmentsHorizontalIcon';
@@ -24,12 +25,15 @@ interface FilterButtonProps {
 
 /** Shows how many filters are active, and opens the filter sheet. */
 export function FilterButton({ variant, searchText = '' }: FilterButtonProps) {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation('filters');
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const activeCount = countActiveFilters(useDiscovery().filters);
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+
+  useEffect(() => navigation.addListener('blur', () => sheetRef.current?.close()), [navigation]);
 
   return (
     <>

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
@@ -7,6 +7,7 @@ import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface FormScreenProps {
   header?: ScreenHeaderProps;
@@ -18,27 +19,27 @@ interface FormScreenProps {
 
 export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
+  const { contentRef, footerRef, trackScroll } = useFocusedInputScroll();
+  useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
 
   return (
-    // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
-    // The keyboard covers the bottom inset, which the footer already includes.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.container}
-    >
-      <Screen header={{ dismissKind: 'close', ...header }}>
-        <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollContent>
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen avoidsKeyboard header={{ dismissKind: 'close', ...header }}>
+      <ScrollContent
+        ref={contentRef}
+        onScroll={trackScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollContent>
+      <View ref={footerRef} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        {footer}
+      </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   content: { paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
@@ -10,20 +10,32 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps {
   /** Left out on a tab, which has a `TabTitle` in its content. */
   header?: ScreenHeaderProps;
+  /** Shrinks the screen to the space above the keyboard. */
+  avoidsKeyboard?: boolean;
+  /** Decoration behind the header and the content. */
+  backdrop?: ReactNode;
   /** A `ScrollContent` or a `PagedList`. */
   children: ReactNode;
 }
 
-export function Screen({ header, children }: ScreenProps) {
+export function Screen({ header, avoidsKeyboard = false, backdrop, children }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
+      // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already includes.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}
+    >
+      {backdrop}
       {header && <ScreenHeader {...header} />}
       <OfflineNotice />
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

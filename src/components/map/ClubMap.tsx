@@ -1,4 +1,4 @@
-import { useMemo, useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,17 +9,15 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ClubPin, Coordinates } from '@/lib/api/schema';
 import type { useMapCamera } from '@/lib/hooks/useMapCamera';
-import { useStableCallback } from '@/lib/hooks/useStableCallback';
-import { createPinIndex, expandCluster, listMarkers } from '@/lib/map/clustering';
-import { framePoints, getZoomLevel, type MapFrame } from '@/lib/map/geometry';
+import { usePinClusters } from '@/lib/hooks/usePinClusters';
+import { listMarkers } from '@/lib/map/clustering';
+import { getZoomLevel, type MapFrame } from '@/lib/map/geometry';
 import { isZoomedFarOut } from '@/lib/map/searchArea';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
 
 import { ClubMarkers } from './ClubMarkers';
 import { HotspotMarkers } from './HotspotMarkers';
 import { SharedAddressSheet } from './SharedAddressSheet';
-
-const MIN_CLUSTER_FRAME_WIDTH_KM = 0.08;
 
 interface ClubMapProps {
   ref: Ref<MapViewHandle>;
@@ -35,18 +33,12 @@ export function ClubMap({ ref, frame, camera, centre, pins }: ClubMapProps) {
   const { position } = useDeviceLocation();
   const { radius: radiusKm } = useDiscovery().filters;
   const { t } = useTranslation('map');
-  const [sharedAddressPins, setSharedAddressPins] = useState<ClubPin[] | null>(null);
-  const index = useMemo(() => createPinIndex(pins ?? []), [pins]);
+  const { index, openCluster, sharedAddressPins, closeSharedAddress } = usePinClusters(
+    pins,
+    frame,
+    camera.moveCamera,
+  );
   const zoomLevel = getZoomLevel(camera.region, frame);
-
-  const openCluster = useStableCallback((clusterId: number) => {
-    const cluster = expandCluster(index, clusterId);
-    if (cluster.sharesAddress) {
-      setSharedAddressPins(cluster.pins);
-    } else {
-      camera.moveCamera(framePoints(cluster.pins, frame, MIN_CLUSTER_FRAME_WIDTH_KM));
-    }
-  });
 
   return (
     <>
@@ -78,7 +70,7 @@ export function ClubMap({ ref, frame, camera, centre, pins }: ClubMapProps) {
         )}
       </MapView>
       {sharedAddressPins && (
-        <SharedAddressSheet pins={sharedAddressPins} onClose={() => setSharedAddressPins(null)} />
+        <SharedAddressSheet pins={sharedAddressPins} onClose={closeSharedAddress} />
       )}
     </>
   );

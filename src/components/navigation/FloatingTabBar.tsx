@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/layout/useBottomClearance';
@@ -26,7 +26,10 @@ export function FloatingTabBar({ items }: { items: TabItem[] }) {
         locations={[0, 0.8]}
         style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={[styles.bar, { bottom }]}
+      >
         <FloatingBackground />
         {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
         {items.map((item, index) => (

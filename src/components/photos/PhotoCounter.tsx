@@ -20,7 +20,7 @@ export function PhotoCounter({ index, total, onStep }: PhotoCounterProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       accessibilityLabel={t('viewer.pager')}
       aria-valuemin={1}
       aria-valuemax={total}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorAnnouncement } from '@/components/ui/Field';
 import { StarInput } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 
@@ -13,6 +14,7 @@ interface StarsFieldProps {
 export function StarsField({ value, error, onChange }: StarsFieldProps) {
   const { t } = useTranslation('ratings');
   const verdict = t('form.verdicts', { returnObjects: true })[value - 1];
+  useErrorAnnouncement(error);
 
   return (
     <>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -17,6 +17,7 @@ interface FieldProps {
 /** Puts a label above any input, and its hint or error below. */
 export function Field({ label, valueLabel, hint, error, children }: FieldProps) {
   const message = error ?? hint;
+  useErrorAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -41,6 +42,15 @@ export function Field({ label, valueLabel, hint, error, children }: FieldProps) 
       )}
     </View>
   );
+}
+
+/** iOS has no live regions, so an error that appears has to be announced. */
+export function useErrorAnnouncement(error: string | undefined): void {
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -32,6 +33,7 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -47,6 +49,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     return () => subscription.remove();
   }, []);
 
+  // The sheet would otherwise cover the next screen, such as Sign-in or a pressed reminder's club.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
   // The library also reports the end of the slide-out, when the parent may show another sheet.
   function handleDismiss() {
     if (sheetRef.current) {
@@ -59,6 +64,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       ref={sheetRef}
       {...SHEET_APPEARANCE}
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       onDismiss={handleDismiss}
     >
@@ -87,6 +93,15 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
+/** Keeps VoiceOver away from the screen behind the sheet. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -105,6 +120,7 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   content: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

@@ -66,7 +66,8 @@ export function StarInput({ value, accessibilityLabel, size = 44, onChange }: St
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no adjustable trait.
+      accessibilityRole="adjustable"
       accessibilityLabel={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={MAX_STARS}

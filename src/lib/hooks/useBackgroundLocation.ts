@@ -6,11 +6,19 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { ApiError } from '@/lib/api/errors';
 import { userKeys } from '@/lib/query/keys';
+import { createPersistedStore } from '@/lib/stores/createPersistedStore';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
 
 import { useIsInForeground, useIsOnline } from './useConnectivity';
 import { useCurrentUser } from './useCurrentUser';
 import { useWrite } from './useWrite';
+
+/** The setting belongs to the account. A second phone without the permission must not turn it off. */
+const useRecordingStore = createPersistedStore(
+  'backgroundRecording',
+  { isRecordingDevice: false },
+  'account',
+);
 
 interface BackgroundLocationToggle {
   isAvailable: boolean;
@@ -25,6 +33,7 @@ export function useBackgroundLocationToggle(): BackgroundLocationToggle {
   const { t } = useTranslation('background');
   const queryClient = useQueryClient();
   const user = useCurrentUser();
+  const isRecordingDevice = useRecordingStore((state) => state.isRecordingDevice);
 
   function showDialog(name: 'disclosure' | 'refused'): Promise<boolean> {
     return dialogs.confirm({
@@ -52,13 +61,14 @@ export function useBackgroundLocationToggle(): BackgroundLocationToggle {
     async write(bgLocation: boolean) {
       if (!bgLocation || (await requestConsent())) {
         queryClient.setQueryData(userKeys.profile, await api.users.updateUser({ bgLocation }));
+        useRecordingStore.setState({ isRecordingDevice: bgLocation });
       }
     },
   });
 
   return {
     isAvailable: backgroundLocation.isAvailable,
-    isEnabled: user?.bgLocation ?? false,
+    isEnabled: isRecordingDevice && user?.bgLocation === true,
     isChanging: isPending,
     setEnabled: (value) => mutate(value),
   };
@@ -66,7 +76,7 @@ export function useBackgroundLocationToggle(): BackgroundLocationToggle {
 
 /**
  * Runs the device's location updates exactly while `user.bgLocation` is on, and turns that setting
- * off when the device lacks the permission. Mount it once.
+ * off when the permission is withdrawn. Mount it once.
  */
 export function useBackgroundLocationSync(): void {
   const { api, backgroundLocation, crashReporter } = useServices();
@@ -75,12 +85,14 @@ export function useBackgroundLocationSync(): void {
   const user = useCurrentUser();
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
+  const isRecordingDevice = useRecordingStore((state) => state.isRecordingDevice);
   // Undefined while a member's profile loads, which changes nothing.
   const isEnabled = isSignedIn ? user?.bgLocation : false;
 
   useEffect(() => {
     if (isEnabled === false) {
       useSavedRecommendationsStore.setState({ saved: null });
+      useRecordingStore.setState({ isRecordingDevice: false });
       backgroundLocation.stopUpdates().catch(crashReporter.reportError);
     }
   }, [backgroundLocation, crashReporter, isEnabled]);
@@ -97,10 +109,11 @@ export function useBackgroundLocationSync(): void {
         return;
       }
       if (hasPermission) {
+        useRecordingStore.setState({ isRecordingDevice: true });
         return backgroundLocation.startUpdates();
       }
       await backgroundLocation.stopUpdates();
-      if (isOnline) {
+      if (isOnline && isRecordingDevice) {
         queryClient.setQueryData(
           userKeys.profile,
           await api.users.updateUser({ bgLocation: false }),
@@ -117,5 +130,14 @@ export function useBackgroundLocationSync(): void {
     return () => {
       isCancelled = true;
     };
-  }, [api, backgroundLocation, crashReporter, queryClient, isEnabled, isInForeground, isOnline]);
+  }, [
+    api,
+    backgroundLocation,
+    crashReporter,
+    queryClient,
+    isEnabled,
+    isInForeground,
+    isOnline,
+    isRecordingDevice,
+  ]);
 }

@@ -45,7 +45,12 @@ export function useMapCamera({ mapRef, frame, radiusKm, onUserMove }: MapCameraO
     }
     ownMove.current = null;
     useMapStore.setState({ camera: to });
-    if (hasSameCentre(to, loadedRegion.current) || hasSameCentre(to, from)) {
+    // On a first launch, the first report only confirms the initial region.
+    if (
+      from === EUROPE_REGION ||
+      hasSameCentre(to, loadedRegion.current) ||
+      hasSameCentre(to, from)
+    ) {
       return;
     }
     onUserMove();

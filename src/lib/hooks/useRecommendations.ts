@@ -32,6 +32,8 @@ type PositionedList = RecommendedClubList & { position: Coordinates; recordedAt:
 
 /** `recommendations` is undefined while no list is known; `query` then says why. */
 export function useRecommendations(filter: RecommendationFilter) {
+  // React Compiler cannot tell when the interim lists change.
+  'use no memo';
   const { api } = useServices();
   const queryClient = useQueryClient();
   const hotspotsQuery = useHotspots();

@@ -16,6 +16,8 @@ const SEARCH_OPTIONS = { placeholderData: keepPreviousData, gcTime: TRANSIENT_GC
 
 /** Searches as the user types. `clubs` is undefined until there is a first result to show. */
 export function useClubSearch(text: string, filters: Filters = {}) {
+  // React Compiler cannot tell when the cached clubs change.
+  'use no memo';
   const { api } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();

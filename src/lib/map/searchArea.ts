@@ -78,5 +78,5 @@ export function hasLeftArea(
 
 /** Native maps report a region slightly different from the one that they were given. */
 export function hasSameCentre(a: MapRegion, b: MapRegion): boolean {
-  return computeDistanceKm(a, b) < Math.min(getWidthKm(a), getWidthKm(b)) / 50;
+  return computeDistanceKm(a, b) < Math.min(getWidthKm(a), getWidthKm(b)) / 10;
 }

@@ -40,6 +40,7 @@ export function monitorConnectivity({
     publishState();
   }
 
+  focusManager.setFocused(AppState.currentState !== 'background');
   const unsubscribeFromApi = api.connection.subscribe('unreachable', () => {
     isApiReachable = false;
     publishState();

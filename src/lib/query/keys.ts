@@ -19,7 +19,6 @@ export const clubKeys = {
     'recommended',
     query,
   ],
-  duplicates: (query: QueryOf<'listDuplicateClubs'>) => ['clubs', 'list', 'duplicates', query],
   favourites: ['clubs', 'list', 'favourites'],
   follows: ['clubs', 'list', 'follows'],
   managed: ['clubs', 'list', 'managed'],

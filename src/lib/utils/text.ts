@@ -17,14 +17,14 @@ export function joinDetails(
   return parts.filter(Boolean).join(separator);
 }
 
-/** Returns the first character of each of the first two words, ignoring ASCII punctuation. */
-export function getInitials(name: string): string {
+/** Returns the first character of each of the first `wordCount` words, ignoring ASCII punctuation. */
+export function getInitials(name: string, wordCount = 2): string {
   const words = name
     .replace(/['’]/g, '')
     .split(/[\s!-/:-@[-`{-~„“”«»–]+/)
     .filter(Boolean);
   return words
-    .slice(0, 2)
+    .slice(0, wordCount)
     .map((word) => [...word][0])
     .join('')
     .toUpperCase();

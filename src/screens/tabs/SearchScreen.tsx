@@ -46,7 +46,7 @@ export function SearchScreen({
   }
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <View style={styles.searchRow}>
         <View style={styles.field}>
           <SearchField

@@ -27,8 +27,8 @@ async function runAction(action?: () => void): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(10));
 }
 
-async function renderToggle({ bgLocation }: { bgLocation: boolean }) {
-  const device = { hasPermission: true, isUpdating: false };
+async function renderToggle({ bgLocation = false, hasPermission = true }) {
+  const device = { hasPermission, isUpdating: false };
   const services = {
     api: { users: { updateUser: jest.fn(async (input: UserInput) => input) } },
     backgroundLocation: {
@@ -131,6 +131,12 @@ describe('while background location is on', () => {
     await runAction(() => rerender(undefined));
 
     expect(device.isUpdating).toBe(false);
+  });
+
+  test('a second phone without the permission leaves it on', async () => {
+    const { services } = await renderToggle({ bgLocation: true, hasPermission: false });
+
+    expect(services.api.users.updateUser).not.toHaveBeenCalled();
   });
 
   test('a withdrawn permission turns it off on resume', async () => {

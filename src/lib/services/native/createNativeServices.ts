@@ -31,7 +31,7 @@ export function createNativeServices(): Services {
     tokenStorage,
     location,
     backgroundLocation,
-    connectivity: createConnectivity(API_URL),
+    connectivity: createConnectivity(),
     sharing,
     links,
     dialogs,

@@ -39,7 +39,8 @@ export const location: LocationService = {
   },
 
   getCurrentPosition() {
-    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+    // One fix on the user's request, which can mark a club's door. The watch stays economical.
+    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
     return waitForFix(request, CURRENT_POSITION_TIMEOUT_MS);
   },
 

@@ -104,7 +104,7 @@ describe('the invitation', () => {
 
     await pressControl('Give the first rating');
 
-    expect(await screen.findByRole('slider', { name: 'Your rating' })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name: 'Your rating' })).toBeOnTheScreen();
   });
 
   test('is gone once the club has a photo and a rating', async () => {

@@ -26,7 +26,7 @@ function createAppWithClub() {
 async function openNewestPhoto(app: ReturnType<typeof createAppWithClub>) {
   await app.openClub();
   await pressControl(/^Photo 1 of/);
-  await screen.findByRole('slider', { name: 'Photos' });
+  await screen.findByRole('adjustable', { name: 'Photos' });
 }
 
 test('the viewer shows the author, age and caption', async () => {
@@ -46,7 +46,7 @@ test('a screen reader pages by adjusting the counter', async () => {
   app.addPhoto({ caption: 'Newer' });
   await openNewestPhoto(app);
 
-  fireEvent(screen.getByRole('slider', { name: 'Photos' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Photos' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

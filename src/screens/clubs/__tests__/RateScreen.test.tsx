@@ -19,13 +19,13 @@ async function openRatingForm(ownRating?: Partial<Rating>) {
   }
   await app.launchOnClub();
   await pressControl(ownRating ? 'Edit rating' : 'Rate');
-  await screen.findByRole('slider', { name: 'Your rating' });
+  await screen.findByRole('adjustable', { name: 'Your rating' });
   return app;
 }
 
 function addStars(starCount: number) {
   for (let index = 0; index < starCount; index += 1) {
-    fireEvent(screen.getByRole('slider', { name: 'Your rating' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Your rating' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
   }
@@ -150,7 +150,7 @@ describe('the form', () => {
     await pressControl('Close');
 
     await waitFor(() => expect(confirm).toHaveBeenCalled());
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 3 });
   });
 });
 
@@ -158,7 +158,7 @@ describe('an existing rating', () => {
   test('opens pre-filled', async () => {
     await openRatingForm({ stars: 2, dressCodeSeen: 'themed', genresHeard: ['pop'], text: 'Hot.' });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 2 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
     expect(screen.getByRole('radio', { name: 'Themed' })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: 'Pop' })).toBeChecked();
     expect(screen.getByLabelText('Your night')).toHaveDisplayValue('Hot.');

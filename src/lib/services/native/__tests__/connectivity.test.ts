@@ -6,15 +6,10 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-const API_URL = 'https://api.example.com';
+test('turns off the polling of NetInfo', () => {
+  createConnectivity();
 
-test("points NetInfo's reachability check at the API", () => {
-  createConnectivity(API_URL);
-
-  expect(NetInfo.configure).toHaveBeenLastCalledWith({
-    reachabilityUrl: 'https://api.example.com/healthz',
-    reachabilityMethod: 'HEAD',
-  });
+  expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
 });
 
 test.each([
@@ -23,7 +18,7 @@ test.each([
   { isConnected: null, expected: true },
 ])('reports isConnected $isConnected as $expected', ({ isConnected, expected }) => {
   const listener = jest.fn();
-  createConnectivity(API_URL).subscribe(listener);
+  createConnectivity().subscribe(listener);
 
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
 

@@ -51,6 +51,7 @@ function MapInstance({
   const mapRef = useRef<PlatformMapView>(null);
   const [canSetPadding, setCanSetPadding] = useState(false);
   const isMapReady = useRef(false);
+  const latestRegion = useRef(settledRegion);
   const hasLayout = useRef(false);
   const pendingMove = useRef<{ region: MapRegion; durationMs: number } | null>(null);
 
@@ -64,6 +65,10 @@ function MapInstance({
   }
 
   function handleMapReady() {
+    if (isMapReady.current) {
+      // Android has recreated the map of a screen that was covered, with the camera of that moment.
+      pendingMove.current = { region: latestRegion.current, durationMs: 0 };
+    }
     isMapReady.current = true;
     setCanSetPadding(true);
     applyPendingMove();
@@ -78,6 +83,7 @@ function MapInstance({
     moveToRegion(region, durationMs) {
       // MapKit can skip the animation of a long move, and the library then drops the region event.
       const isDistant = isDistantRegion(settledRegion, region);
+      latestRegion.current = region;
       pendingMove.current = { region, durationMs: isDistant ? 0 : durationMs };
       applyPendingMove();
     },
@@ -99,6 +105,7 @@ function MapInstance({
             : undefined
         }
         showsUserLocation={Boolean(devicePosition)}
+        userLocationPriority="balanced"
         showsMyLocationButton={false}
         showsPointsOfInterests={false}
         toolbarEnabled={false}
@@ -109,7 +116,10 @@ function MapInstance({
         zoomEnabled={isInteractive}
         onMapReady={handleMapReady}
         onLayout={handleLayout}
-        onRegionChangeComplete={(region) => onRegionSettle(convertFromPlatformRegion(region))}
+        onRegionChangeComplete={(region) => {
+          latestRegion.current = convertFromPlatformRegion(region);
+          onRegionSettle(latestRegion.current);
+        }}
       >
         {children}
       </PlatformMapView>

@@ -57,6 +57,15 @@ test('animates to a nearby region', () => {
   expect(animateToRegion).toHaveBeenCalledWith({ ...platformBerlin, latitude: 52.55 }, 800);
 });
 
+test('repeats the last move when Android recreates the map', () => {
+  renderReadyMap();
+  mapRef.current?.moveToRegion({ ...berlin, lat: 52.55 }, 800);
+
+  emitMapReady();
+
+  expect(animateToRegion).toHaveBeenLastCalledWith({ ...platformBerlin, latitude: 52.55 }, 0);
+});
+
 test('moves to a distant region without animation', () => {
   renderReadyMap();
 
