@@ -17,6 +17,22 @@ import { createFakeRelation } from './relations';
 import { createFakeBlocks, createFakeClaims, createFakeReports } from './requests';
 import { createFakeUsers } from './users';
 
+/** The fields of stored rows that no response of the contract has. */
+const PRIVATE_FIELDS = [
+  'password',
+  'isSuspended',
+  'blockedUserIds',
+  'createdBy',
+  'idempotencyKey',
+  'userId',
+  'sourceId',
+  'reporterId',
+];
+
+function omitPrivateField(name: string, value: unknown) {
+  return PRIVATE_FIELDS.includes(name) ? undefined : value;
+}
+
 /** Returns one client of `database`. Several clients can share it, each with its own session. */
 export function createFakeApi(database: FakeDatabase): Api {
   const connection = createConnection('https://api.example.com');
@@ -29,7 +45,7 @@ export function createFakeApi(database: FakeDatabase): Api {
     }
     const result = handle();
     // As over HTTP, the caller gets a copy without undefined fields.
-    return result && JSON.parse(JSON.stringify(result));
+    return result && JSON.parse(JSON.stringify(result, omitPrivateField));
   }
 
   function exposeResource<Name extends keyof Api>(

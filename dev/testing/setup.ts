@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { resetPersistedStores } from '@/lib/stores/createPersistedStore';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
+
+const CACHE_WRITE_DELAY_MS = 2000;
 
 // Each library's own mock of its native module.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -29,21 +31,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// react-query's garbage collection timers run for days, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Every test starts at noon on a Wednesday. `findBy` and `waitFor` advance the timers within act().
+const START_TIME = new Date('2027-01-06T12:00Z');
+jest.useFakeTimers({ now: START_TIME });
 
-// jest-expo's locale is en-US, where the default is miles.
 beforeEach(() => {
+  jest.setSystemTime(START_TIME);
+  // jest-expo's locale is en-US, where the default is miles.
   useSettingsStore.setState({ distanceUnit: 'km' });
 });
 
 afterEach(async () => {
   await act(async () => cleanup());
+  // A delayed write of the query cache would otherwise reach the next test.
+  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
   focusManager.setFocused(undefined);
   resetPersistedStores('device');
   resetPersistedStores('account');

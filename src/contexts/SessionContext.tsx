@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 
-import type { Session } from '@/lib/api/schema';
+import type { Session, User } from '@/lib/api/schema';
 import { userKeys } from '@/lib/query/keys';
 import { eraseAccountData, setDataOwner } from '@/lib/session/accountData';
 
@@ -9,7 +9,8 @@ import { useServices } from './ServicesContext';
 
 interface SessionState {
   isSignedIn: boolean;
-  startSession: (session: Session) => Promise<void>;
+  /** `isAccountSwitch` is true when another account was signed in earlier in this launch. */
+  startSession: (session: Session) => Promise<{ isAccountSwitch: boolean }>;
   /** Forgets the token and the account's data on this device. It sends no request. */
   endSession: () => Promise<void>;
 }
@@ -25,6 +26,7 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
   const services = useServices();
   const queryClient = useQueryClient();
   const [status, setStatus] = useState({ isSignedIn: isInitiallySignedIn, hasChanged: false });
+  const lastUserId = useRef<string>(undefined);
 
   // Responses depend on who asks. This runs after members' queries have been enabled or disabled.
   useEffect(() => {
@@ -33,16 +35,23 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
     }
   }, [queryClient, status]);
 
+  function getLastUserId() {
+    return queryClient.getQueryData<User>(userKeys.profile)?.id ?? lastUserId.current;
+  }
+
   async function startSession({ token, user }: Session) {
+    const previousUserId = getLastUserId();
     // A change of password has revoked the old token, so no further request may use it.
     services.api.connection.setToken(token);
     await services.tokenStorage.saveToken(token);
     await setDataOwner(user.id, queryClient, services);
     queryClient.setQueryData(userKeys.profile, user);
     setStatus({ isSignedIn: true, hasChanged: true });
+    return { isAccountSwitch: previousUserId !== undefined && previousUserId !== user.id };
   }
 
   async function endSession() {
+    lastUserId.current = getLastUserId();
     services.api.connection.setToken(null);
     setStatus({ isSignedIn: false, hasChanged: true });
     await Promise.all([

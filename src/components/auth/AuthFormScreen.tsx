@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormScreen } from '@/components/layout/FormScreen';
 import type { ScreenHeaderProps } from '@/components/layout/ScreenHeader';
-import { useRevealFields } from '@/components/layout/useRevealFields';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
@@ -30,10 +29,9 @@ export function AuthFormScreen({
   children,
 }: AuthFormScreenProps) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const { scrollRef, onFieldsLayout, focusProps } = useRevealFields();
 
   return (
-    <FormScreen header={{ dismissKind }} footer={footer} scrollRef={scrollRef}>
+    <FormScreen header={{ dismissKind }} footer={footer}>
       <View style={styles.introduction}>
         {isTall && (
           <View style={styles.icon}>
@@ -47,9 +45,7 @@ export function AuthFormScreen({
           {message}
         </Text>
       </View>
-      <View style={styles.fields} onLayout={onFieldsLayout} {...focusProps}>
-        {children}
-      </View>
+      <View style={styles.fields}>{children}</View>
     </FormScreen>
   );
 }

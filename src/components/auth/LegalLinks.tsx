@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
-import { useOpenPage } from '@/lib/hooks/useOpenPage';
+import { useBrowser } from '@/lib/hooks/useBrowser';
 
 export function LegalLinks() {
   const { t } = useTranslation('auth');
-  const openPage = useOpenPage();
+  const { openServerPage } = useBrowser();
 
   return (
     <View>
@@ -16,11 +16,15 @@ export function LegalLinks() {
         {t('legal.consent')}
       </Text>
       <View style={styles.links}>
-        <TextButton color="text" label={t('legal.terms')} onPress={() => openPage('terms')} />
+        <TextButton color="text" label={t('legal.terms')} onPress={() => openServerPage('terms')} />
         <Text variant="detail" color="textMuted">
           {t('legal.conjunction')}
         </Text>
-        <TextButton color="text" label={t('legal.privacy')} onPress={() => openPage('privacy')} />
+        <TextButton
+          color="text"
+          label={t('legal.privacy')}
+          onPress={() => openServerPage('privacy')}
+        />
       </View>
     </View>
   );

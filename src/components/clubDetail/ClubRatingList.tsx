@@ -8,10 +8,11 @@ import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-nati
 import { RatingCard, RatingCardsSkeleton } from '@/components/ratings/RatingCard';
 import { RatingMenu } from '@/components/ratings/RatingMenu';
 import { IconButton } from '@/components/ui/IconButton';
-import { loadNextPage, PagingFooter } from '@/components/ui/PagedList';
+import { PagingFooter } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { Club, Rating } from '@/lib/api/schema';
+import { loadNextPage } from '@/lib/hooks/usePagedQuery';
 import { useClubRatings } from '@/lib/hooks/useRatings';
 
 import { FOOTER_FADE_HEIGHT } from './ClubFooter';

@@ -5,8 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { loadNextPage } from '@/components/ui/PagedList';
 import type { Club, Photo } from '@/lib/api/schema';
+import { loadNextPage } from '@/lib/hooks/usePagedQuery';
 import { useClubPhotos } from '@/lib/hooks/usePhotos';
 
 const SWIPE_THRESHOLD = 10;
@@ -29,7 +29,7 @@ export function PhotoCarousel({ club, width, height, onIndexChange }: PhotoCarou
   function handleSnap(index: number) {
     onIndexChange(index);
     if (index >= photos.length - RENDERED_PHOTO_COUNT) {
-      loadNextPage(photosQuery);
+      void loadNextPage(photosQuery);
     }
   }
 

@@ -1,6 +1,7 @@
 import { Checkbox } from 'expo-checkbox';
 import { StyleSheet, View } from 'react-native';
 
+import { getChipFill } from '@/components/ui/Chip';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
@@ -19,9 +20,7 @@ interface CheckboxChipProps {
 
 export function CheckboxChip({ label, isChecked, onPress }: CheckboxChipProps) {
   const { colors } = useTheme();
-  const fill = isChecked
-    ? { backgroundColor: colors.accent, borderColor: colors.accentText }
-    : { backgroundColor: colors.controlBackground, borderColor: colors.border };
+  const fill = getChipFill(colors, isChecked);
 
   return (
     <PressableSurface

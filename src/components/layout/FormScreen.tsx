@@ -19,13 +19,14 @@ interface FormScreenProps {
 
 export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
-  const { contentRef, footerRef, trackScroll } = useFocusedInputScroll();
+  const { contentRef, footerRef, trackFocus, trackScroll } = useFocusedInputScroll();
   useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
 
   return (
     <Screen avoidsKeyboard header={{ dismissKind: 'close', ...header }}>
       <ScrollContent
         ref={contentRef}
+        onFocus={trackFocus}
         onScroll={trackScroll}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}

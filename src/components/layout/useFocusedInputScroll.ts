@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -17,22 +17,32 @@ export function useFocusedInputScroll() {
   const footerRef = useRef<View>(null);
   const scrollOffset = useRef(0);
 
+  function revealFocusedInput() {
+    const inputFrame = TextInput.State.currentlyFocusedInput()?.getBoundingClientRect();
+    const footerFrame = footerRef.current?.getBoundingClientRect();
+    const overlap =
+      inputFrame && footerFrame ? inputFrame.bottom + INPUT_CLEARANCE - footerFrame.top : 0;
+    if (overlap > 0) {
+      contentRef.current?.scrollTo({ y: scrollOffset.current + overlap });
+    }
+  }
+
+  const handleKeyboardShow = useEffectEvent(revealFocusedInput);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const inputFrame = TextInput.State.currentlyFocusedInput()?.getBoundingClientRect();
-      const footerFrame = footerRef.current?.getBoundingClientRect();
-      const overlap =
-        inputFrame && footerFrame ? inputFrame.bottom + INPUT_CLEARANCE - footerFrame.top : 0;
-      if (overlap > 0) {
-        contentRef.current?.scrollTo({ y: scrollOffset.current + overlap });
-      }
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
     return () => subscription.remove();
   }, []);
+
+  /** A move to another input sends no keyboard event. */
+  function trackFocus() {
+    if (Keyboard.isVisible()) {
+      revealFocusedInput();
+    }
+  }
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     scrollOffset.current = nativeEvent.contentOffset.y;
   }
 
-  return { contentRef, footerRef, trackScroll };
+  return { contentRef, footerRef, trackFocus, trackScroll };
 }

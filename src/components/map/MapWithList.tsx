@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ChevronDownIcon from 'react-native-heroicons/outline/ChevronDownIcon';
 import ChevronUpIcon from 'react-native-heroicons/outline/ChevronUpIcon';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SHEET_APPEARANCE } from '@/components/ui/SheetChrome';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
+import { useBackPress } from '@/lib/hooks/useBackPress';
 
 import { LegendButton } from './Legend';
 import { QuickFilters } from './QuickFilters';
@@ -41,6 +42,7 @@ export function MapWithList({
   const { listHeights, slideDistance, frame } = layout;
   const { chosenCity } = useDiscovery();
   const { t } = useTranslation('map');
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomClearance();
   const sheetRef = useRef<BottomSheet>(null);
   const [snapIndex, setSnapIndex] = useState(HALF_INDEX);
@@ -70,17 +72,7 @@ export function MapWithList({
     }
   }, [chosenCity]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isFull) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-          sheetRef.current?.snapToIndex(HALF_INDEX);
-          return true;
-        });
-        return () => subscription.remove();
-      }
-    }, [isFull]),
-  );
+  useBackPress(() => sheetRef.current?.snapToIndex(HALF_INDEX), isFocused && isFull);
 
   return (
     <>

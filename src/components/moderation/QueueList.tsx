@@ -1,7 +1,7 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 
-import { loadNextPage, PagedList } from '@/components/ui/PagedList';
-import type { PagedQuery } from '@/lib/hooks/usePagedQuery';
+import { PagedList } from '@/components/ui/PagedList';
+import { loadNextPage, type PagedQuery } from '@/lib/hooks/usePagedQuery';
 
 const MIN_LOADED_ITEM_COUNT = 5;
 
@@ -25,7 +25,7 @@ export function QueueList<Item extends { id: string }>({
   // Deciding from the top drains the loaded pages without any scrolling.
   useEffect(() => {
     if (query.data && query.data.length < MIN_LOADED_ITEM_COUNT && query.fetchStatus === 'idle') {
-      loadNextPage(query);
+      void loadNextPage(query);
     }
   }, [query]);
 

@@ -10,10 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
-import { loadNextPage, PagingFooter } from '@/components/ui/PagedList';
+import { PagingFooter } from '@/components/ui/PagedList';
 import { themeColors } from '@/constants/theme';
 import type { Photo } from '@/lib/api/schema';
-import type { PagedQuery } from '@/lib/hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '@/lib/hooks/usePagedQuery';
 
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoDetails } from './PhotoDetails';
@@ -56,7 +56,7 @@ export function PhotoPager({ photos, totalCount = 0, query, initialIndex }: Phot
 
   useEffect(() => {
     if (isNearEnd && query.fetchStatus === 'idle') {
-      loadNextPage(query);
+      void loadNextPage(query);
     }
   }, [isNearEnd, query]);
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radii } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, radii, type ThemeColors } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { FloatingBackground } from './FloatingBackground';
@@ -32,11 +32,7 @@ export function Chip({
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onAccent' : 'text';
   const isGlass = isFloating && !isSelected;
-  const fill = {
-    backgroundColor: isSelected ? colors.accent : colors.controlBackground,
-    borderColor: isSelected ? colors.accentText : colors.border,
-    borderWidth: 1,
-  };
+  const fill = { ...getChipFill(colors, isSelected), borderWidth: 1 };
 
   return (
     <PressableSurface
@@ -57,6 +53,12 @@ export function Chip({
       </View>
     </PressableSurface>
   );
+}
+
+export function getChipFill(colors: ThemeColors, isSelected: boolean) {
+  return isSelected
+    ? { backgroundColor: colors.accent, borderColor: colors.accentText }
+    : { backgroundColor: colors.controlBackground, borderColor: colors.border };
 }
 
 const styles = StyleSheet.create({

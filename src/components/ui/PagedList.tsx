@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/layout/useBottomClearance';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
-import type { PagedQuery } from '@/lib/hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '@/lib/hooks/usePagedQuery';
 
 import { Button } from './Button';
 import { QueryFallback } from './QueryFallback';
@@ -46,12 +46,6 @@ export function PagedList<Row extends { id: string }>({
       {...props}
     />
   );
-}
-
-export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-    void query.fetchNextPage();
-  }
 }
 
 export function PagingFooter({ query }: { query: PagedQuery<unknown> }) {

@@ -5,14 +5,15 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useBackPress } from '@/lib/hooks/useBackPress';
 
 import { IconButton } from './IconButton';
 import { SHEET_APPEARANCE } from './SheetChrome';
@@ -37,16 +38,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
-  const closeOnBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackPress(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBack);
-    return () => subscription.remove();
   }, []);
 
   // The sheet would otherwise cover the next screen, such as Sign-in or a pressed reminder's club.

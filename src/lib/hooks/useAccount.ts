@@ -4,21 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { User } from '@/lib/api/schema';
-import { clubKeys, moderationKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { setCachedUser } from '@/lib/query/cachedUser';
+import { invalidateKeys } from '@/lib/query/invalidateKeys';
+import {
+  AUTHOR_DEPENDENT_KEYS,
+  clubKeys,
+  moderationKeys,
+  photoKeys,
+  ratingKeys,
+  userKeys,
+} from '@/lib/query/keys';
 import { showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
-import { checkOnline, useWrite } from './useWrite';
+import { useConfirmWrite } from './useConfirm';
+import { useWrite } from './useWrite';
 
 const EXPORT_FILE_NAME = 'nightpin-data.json';
-const KEYS_SHOWN_ON_PROFILE = [
+const PROFILE_TAB_KEYS = [
   userKeys.all,
   clubKeys.favourites,
   ratingKeys.own,
   photoKeys.own,
   moderationKeys.counts,
 ];
-const KEYS_WITH_AUTHORS = [clubKeys.details, ratingKeys.all, photoKeys.all];
 
 interface ProfileInput {
   displayName: string;
@@ -30,10 +38,7 @@ interface ProfileInput {
 export function useRefreshProfile(): () => Promise<unknown> {
   const queryClient = useQueryClient();
 
-  return () =>
-    Promise.all(
-      KEYS_SHOWN_ON_PROFILE.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-    );
+  return () => invalidateKeys(queryClient, PROFILE_TAB_KEYS);
 }
 
 export function useSaveProfile(user: User) {
@@ -42,10 +47,8 @@ export function useSaveProfile(user: User) {
   const { t } = useTranslation('profile');
 
   async function cacheUser(updatedUser: User) {
-    // A slow response from before the change would restore the old values.
-    await queryClient.cancelQueries({ queryKey: userKeys.profile });
-    queryClient.setQueryData(userKeys.profile, updatedUser);
-    KEYS_WITH_AUTHORS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+    await setCachedUser(queryClient, updatedUser);
+    void invalidateKeys(queryClient, AUTHOR_DEPENDENT_KEYS);
   }
 
   async function savePicture(uri: string | null) {
@@ -83,7 +86,7 @@ export function useExportUserData() {
 export function useDeleteAccount() {
   const { api } = useServices();
   const { endSession } = useSession();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { t } = useTranslation(['settings', 'common']);
   const { mutate, isPending } = useWrite({
     write: () => api.users.deleteUser(),
@@ -94,12 +97,12 @@ export function useDeleteAccount() {
   });
 
   async function deleteAccount({ email }: User) {
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t('deletion.confirmTitle'),
       message: t('deletion.confirmMessage', { email }),
       confirmLabel: t('common:actions.delete'),
-    };
-    if (checkOnline() && (await confirm(question))) {
+    });
+    if (isConfirmed) {
       mutate();
     }
   }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Api } from '@/lib/api';
-import type { PasswordInput, User } from '@/lib/api/schema';
+import type { PasswordInput, Session, User } from '@/lib/api/schema';
 import { usePhotoDraftStore } from '@/lib/photos/drafts';
-import { clubKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { setCachedUser } from '@/lib/query/cachedUser';
+import { AUTHOR_DEPENDENT_KEYS } from '@/lib/query/keys';
 import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
 import { showToast } from '@/lib/utils/toast';
 
@@ -29,43 +30,35 @@ export function useRequestSignInMail({ showsErrorInline } = { showsErrorInline: 
 export function useVerifySignIn() {
   const { api } = useServices();
   const { t } = useTranslation('auth');
-  const { startSession } = useSession();
-  const previousUser = useCurrentUser();
+  const replaceSession = useReplaceSession();
   const finishSignIn = useFinishSignIn();
 
   return useWrite({
     write: async (secret: MailedSecret) => {
       const { newPassword } = pendingPasswordStore.getState();
       const session = await api.auth.verifySignIn({ ...secret, newPassword });
-      if (previousUser && previousUser.id !== session.user.id) {
-        await revokeSession(api, previousUser);
-      }
-      await startSession(session);
-      return { user: session.user, hasSetPassword: newPassword !== undefined };
+      return { ...(await replaceSession(session)), hasSetPassword: newPassword !== undefined };
     },
     showsErrorInline: true,
-    onSuccess: ({ user, hasSetPassword }) => {
+    onSuccess: ({ user, isAccountSwitch, hasSetPassword }) => {
       if (hasSetPassword) {
         showToast('success', t('password.saved'));
       } else if (!user.needsDisplayName) {
         showToast('success', t('signIn.done', { name: user.displayName }));
       }
-      finishSignIn(user);
+      finishSignIn({ user, isAccountSwitch });
     },
   });
 }
 
 export function usePasswordSignIn() {
   const { api } = useServices();
-  const { startSession } = useSession();
+  const replaceSession = useReplaceSession();
   const finishSignIn = useFinishSignIn();
 
   return useWrite({
-    write: async (credentials: PasswordInput) => {
-      const session = await api.auth.signInWithPassword(credentials);
-      await startSession(session);
-      return session.user;
-    },
+    write: async (credentials: PasswordInput) =>
+      replaceSession(await api.auth.signInWithPassword(credentials)),
     showsErrorInline: true,
     // The mutation cache would otherwise keep the password in memory after the screen closes.
     gcTime: 0,
@@ -81,13 +74,11 @@ export function useChooseDisplayName() {
 
   return useWrite({
     write: (displayName: string) => api.users.updateUser({ displayName }),
-    invalidates: [clubKeys.details, ratingKeys.all, photoKeys.all],
+    invalidates: AUTHOR_DEPENDENT_KEYS,
     showsErrorInline: true,
     onSuccess: async (user) => {
-      // A slow response from before the change would restore the placeholder name.
-      await queryClient.cancelQueries({ queryKey: userKeys.profile });
-      queryClient.setQueryData(userKeys.profile, user);
-      finishSignIn(user);
+      await setCachedUser(queryClient, user);
+      finishSignIn({ user, isAccountSwitch: false });
     },
   });
 }
@@ -123,6 +114,21 @@ export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: bool
   }
 
   return { signOut, isSigningOut: isPending };
+}
+
+/** Returns a function that starts `session`, after revoking the session of any other account. */
+function useReplaceSession() {
+  const { api } = useServices();
+  const { startSession } = useSession();
+  const currentUser = useCurrentUser();
+
+  return async (session: Session) => {
+    if (currentUser && currentUser.id !== session.user.id) {
+      await revokeSession(api, currentUser);
+    }
+    const { isAccountSwitch } = await startSession(session);
+    return { user: session.user, isAccountSwitch };
+  };
 }
 
 /** Ends the current session on the server, if it can be reached. It never rejects. */

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { ApiError } from '@/lib/api/errors';
-import { userKeys } from '@/lib/query/keys';
+import { setCachedUser } from '@/lib/query/cachedUser';
 import { createPersistedStore } from '@/lib/stores/createPersistedStore';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
 
+import { useConfirm, useOfferSettings } from './useConfirm';
 import { useIsInForeground, useIsOnline } from './useConnectivity';
 import { useCurrentUser } from './useCurrentUser';
 import { useWrite } from './useWrite';
@@ -29,30 +30,33 @@ interface BackgroundLocationToggle {
 
 /** Changes `user.bgLocation`. `useBackgroundLocationSync` then starts or stops the updates. */
 export function useBackgroundLocationToggle(): BackgroundLocationToggle {
-  const { api, backgroundLocation, dialogs, links } = useServices();
+  const { api, backgroundLocation } = useServices();
   const { t } = useTranslation('background');
   const queryClient = useQueryClient();
   const user = useCurrentUser();
+  const confirm = useConfirm();
+  const offerSettings = useOfferSettings();
   const isRecordingDevice = useRecordingStore((state) => state.isRecordingDevice);
-
-  function showDialog(name: 'disclosure' | 'refused'): Promise<boolean> {
-    return dialogs.confirm({
-      title: t(`${name}.title`),
-      message: t(`${name}.message`),
-      confirmLabel: t(`${name}.confirm`),
-      cancelLabel: t(`${name}.cancel`),
-      isDestructive: false,
-    });
-  }
 
   /** Google Play requires the disclosure to precede the system's prompt. */
   async function requestConsent(): Promise<boolean> {
-    if (!(await showDialog('disclosure'))) {
+    const hasAgreed = await confirm({
+      title: t('disclosure.title'),
+      message: t('disclosure.message'),
+      confirmLabel: t('disclosure.confirm'),
+      cancelLabel: t('cancel'),
+      isDestructive: false,
+    });
+    if (!hasAgreed) {
       return false;
     }
     const isGranted = await backgroundLocation.requestPermission();
-    if (!isGranted && (await showDialog('refused'))) {
-      await links.openSettings();
+    if (!isGranted) {
+      await offerSettings({
+        title: t('refused.title'),
+        message: t('refused.message'),
+        cancelLabel: t('cancel'),
+      });
     }
     return isGranted;
   }
@@ -60,7 +64,7 @@ export function useBackgroundLocationToggle(): BackgroundLocationToggle {
   const { mutate, isPending } = useWrite({
     async write(bgLocation: boolean) {
       if (!bgLocation || (await requestConsent())) {
-        queryClient.setQueryData(userKeys.profile, await api.users.updateUser({ bgLocation }));
+        await setCachedUser(queryClient, await api.users.updateUser({ bgLocation }));
         useRecordingStore.setState({ isRecordingDevice: bgLocation });
       }
     },
@@ -114,10 +118,7 @@ export function useBackgroundLocationSync(): void {
       }
       await backgroundLocation.stopUpdates();
       if (isOnline && isRecordingDevice) {
-        queryClient.setQueryData(
-          userKeys.profile,
-          await api.users.updateUser({ bgLocation: false }),
-        );
+        await setCachedUser(queryClient, await api.users.updateUser({ bgLocation: false }));
       }
     }
 

@@ -4,23 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { PublicUser } from '@/lib/api/schema';
-import { clubKeys, eventKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { CONTENT_DEPENDENT_KEYS, userKeys } from '@/lib/query/keys';
 import { removePagedItems } from '@/lib/query/pagedCache';
 import { showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
+import { useConfirmWrite } from './useConfirm';
 import { usePagedQuery } from './usePagedQuery';
-import { checkOnline, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
-/** The queries that can hold a user's ratings or photos, the clubs' covers included. */
-const KEYS_AFFECTED_BY_BLOCK = [
-  userKeys.blocks,
-  ratingKeys.all,
-  photoKeys.all,
-  clubKeys.details,
-  clubKeys.lists,
-  eventKeys.feeds,
-];
+const BLOCK_DEPENDENT_KEYS = [userKeys.blocks, ...CONTENT_DEPENDENT_KEYS];
 
 export function useBlockedUsers() {
   const { api } = useServices();
@@ -36,21 +28,21 @@ export function useBlockedUsers() {
 /** Returns a function that asks first, and then blocks the user. */
 export function useBlockUser(): (user: PublicUser) => Promise<void> {
   const { api } = useServices();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { t } = useTranslation('reports');
   const { mutate } = useWrite({
     write: (user: PublicUser) => api.blocks.addBlock(user.id),
-    invalidates: KEYS_AFFECTED_BY_BLOCK,
+    invalidates: BLOCK_DEPENDENT_KEYS,
     onSuccess: (_result, user) => showToast('success', t('block.done', { name: user.displayName })),
   });
 
   return async (user) => {
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t('block.title', { name: user.displayName }),
       message: t('block.message'),
       confirmLabel: t('block.confirm'),
-    };
-    if (checkOnline() && (await confirm(question))) {
+    });
+    if (isConfirmed) {
       mutate(user);
     }
   };
@@ -63,7 +55,7 @@ export function useUnblockUser() {
 
   return useWrite({
     write: (user: PublicUser) => api.blocks.removeBlock(user.id),
-    invalidates: KEYS_AFFECTED_BY_BLOCK,
+    invalidates: BLOCK_DEPENDENT_KEYS,
     onSuccess: (_result, user) => {
       removePagedItems<PublicUser>(queryClient, userKeys.blocks, ({ id }) => id === user.id);
       showToast('success', t('block.undone', { name: user.displayName }));

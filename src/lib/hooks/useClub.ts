@@ -3,18 +3,23 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ClubSummary } from '@/lib/api/schema';
-import { listCachedClubs } from '@/lib/query/cachedClubs';
+import { invalidateOutdatedCopies, listCachedClubs } from '@/lib/query/cachedClubs';
 import { clubKeys } from '@/lib/query/keys';
 
-/** Counts change often, and a closed screen hears no live updates. */
+/** Counts change often, and a closed screen receives no live updates. */
 const CLUB_STALE_TIME_MS = 5000;
 
 export function useClub(clubId: string) {
   const { api } = useServices();
+  const queryClient = useQueryClient();
 
   return useQuery({
     queryKey: clubKeys.detail(clubId),
-    queryFn: () => api.clubs.getClub(clubId),
+    queryFn: async () => {
+      const club = await api.clubs.getClub(clubId);
+      invalidateOutdatedCopies(queryClient, club);
+      return club;
+    },
     staleTime: CLUB_STALE_TIME_MS,
   });
 }

@@ -3,6 +3,7 @@ import { useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Club, User } from '@/lib/api/schema';
+import { invalidateKeys } from '@/lib/query/invalidateKeys';
 import { clubKeys, eventKeys, userKeys } from '@/lib/query/keys';
 import { showPointsToast } from '@/lib/utils/toast';
 
@@ -16,7 +17,7 @@ const RELATIONS = {
   follows: { idsField: 'followedClubIds', countField: 'followerCount' },
 } as const;
 
-const OUTDATED_KEYS = [
+const RELATION_DEPENDENT_KEYS = [
   userKeys.all,
   clubKeys.lists,
   clubKeys.details,
@@ -89,7 +90,7 @@ export function useSetClubRelation(relation: ClubRelation) {
     onSettled: () => {
       const isLastChange = queryClient.isMutating({ mutationKey: [relation] }) === 1;
       if (isLastChange) {
-        OUTDATED_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+        void invalidateKeys(queryClient, RELATION_DEPENDENT_KEYS);
       }
     },
   });

@@ -14,6 +14,8 @@ export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving: () =>
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const shouldLeave =
       isLeavingAllowed.current ||
+      // A reset removes a form only when another account has signed in.
+      data.action.type === 'RESET' ||
       (await confirm({
         title: t('discard.title'),
         message: t('discard.message'),

@@ -10,27 +10,19 @@ import { joinDetails } from '@/lib/utils/text';
 import { showToast } from '@/lib/utils/toast';
 
 import { useSetClubRelation } from './useClubRelation';
-import { useConfirm } from './useConfirm';
+import { useOfferSettings } from './useConfirm';
 
 /** Returns a function that resolves to whether notifications are allowed. A refusal offers settings. */
 export function useRequestReminderPermission(): () => Promise<boolean> {
-  const { reminders, links } = useServices();
-  const { t } = useTranslation(['reminders', 'common']);
-  const confirm = useConfirm();
+  const { reminders } = useServices();
+  const { t } = useTranslation('reminders');
+  const offerSettings = useOfferSettings();
 
   return async () => {
     if ((await reminders.requestPermission()) === 'granted') {
       return true;
     }
-    const shouldOpenSettings = await confirm({
-      title: t('refused.title'),
-      message: t('refused.message'),
-      confirmLabel: t('common:actions.openSettings'),
-      isDestructive: false,
-    });
-    if (shouldOpenSettings) {
-      await links.openSettings();
-    }
+    await offerSettings({ title: t('refused.title'), message: t('refused.message') });
     return false;
   };
 }

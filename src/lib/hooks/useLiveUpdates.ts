@@ -4,12 +4,14 @@ import { createStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { LiveUpdate } from '@/lib/api/schema';
+import { invalidateKeys } from '@/lib/query/invalidateKeys';
 import { clubKeys, eventKeys, photoKeys, ratingKeys } from '@/lib/query/keys';
 
 import { useIsInForeground, useIsOnline } from './useConnectivity';
 
 /** The limit of `LiveSubscription.clubIds`. */
 const MAX_SUBSCRIBED_CLUBS = 500;
+const LIVE_KEYS = [clubKeys.details, eventKeys.all, ratingKeys.all, photoKeys.all];
 
 /** The club ids that each mounted `useLiveClubs` asks for. */
 const subscriptionStore = createStore<Record<string, string[]>>(() => ({}));
@@ -54,15 +56,9 @@ export function useLiveSocket(): void {
     if (!isOnline || !isInForeground) {
       return;
     }
-    const invalidateKeys = (queryKeys: QueryKey[], refetchType: 'active' | 'none' = 'active') =>
-      queryKeys.forEach(
-        (queryKey) => void queryClient.invalidateQueries({ queryKey, refetchType }),
-      );
-    const liveKeys = [clubKeys.details, eventKeys.all, ratingKeys.all, photoKeys.all];
-
     const socket = api.openLiveSocket({
-      onUpdate: (update) => invalidateKeys(listOutdatedKeys(update)),
-      onReconnect: () => invalidateKeys(liveKeys),
+      onUpdate: (update) => void invalidateKeys(queryClient, listOutdatedKeys(update)),
+      onReconnect: () => void invalidateKeys(queryClient, LIVE_KEYS),
     });
     const sendSubscription = () => socket.setClubIds(listSubscribedClubIds());
     const unsubscribe = subscriptionStore.subscribe(sendSubscription);
@@ -72,7 +68,7 @@ export function useLiveSocket(): void {
       unsubscribe();
       socket.close();
       // Updates are missed from now on. Stale queries refetch on the next focus or reconnect.
-      invalidateKeys(liveKeys, 'none');
+      void invalidateKeys(queryClient, LIVE_KEYS, 'none');
     };
   }, [api, queryClient, isOnline, isInForeground]);
 }

@@ -1,34 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceLocation } from '@/contexts/LocationContext';
-import { useServices } from '@/contexts/ServicesContext';
 import type { Coordinates } from '@/lib/api/schema';
 import { showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
+import { useOfferSettings } from './useConfirm';
 
 /** Returns the action of the locate button: it gets permission and a fix, or says what is missing. */
 export function useLocateDevice(onLocated?: (position: Coordinates) => void): () => Promise<void> {
-  const { links } = useServices();
   const { permission, position, requestPermission, refreshPosition } = useDeviceLocation();
-  const confirm = useConfirm();
-  const { t } = useTranslation(['map', 'common']);
-
-  async function offerSettings() {
-    const isConfirmed = await confirm({
-      title: t('location.blockedTitle'),
-      message: t('location.blockedMessage'),
-      confirmLabel: t('common:actions.openSettings'),
-      isDestructive: false,
-    });
-    if (isConfirmed) {
-      await links.openSettings();
-    }
-  }
+  const offerSettings = useOfferSettings();
+  const { t } = useTranslation('map');
 
   return async () => {
     if (permission === 'blocked') {
-      return offerSettings();
+      return offerSettings({
+        title: t('location.blockedTitle'),
+        message: t('location.blockedMessage'),
+      });
     }
     if (permission !== 'granted' && (await requestPermission()) !== 'granted') {
       return;

@@ -28,7 +28,20 @@ export function usePagedQuery<Item>({
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    // `loadNextPage` reads the result in event handlers, which property tracking does not cover.
+    notifyOnChangeProps: 'all',
   });
+}
+
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) {
+    return;
+  }
+  // Fetching a page cancels a refetch, which would leave the earlier pages outdated.
+  if (query.isRefetching) {
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {

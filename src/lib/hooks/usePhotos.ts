@@ -4,23 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Club, Photo } from '@/lib/api/schema';
-import { clubKeys, eventKeys, photoKeys, ratingKeys, userKeys } from '@/lib/query/keys';
+import { clubKeys, CONTENT_DEPENDENT_KEYS, photoKeys, userKeys } from '@/lib/query/keys';
 import { removePagedItems } from '@/lib/query/pagedCache';
 import { showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
+import { useConfirmWrite } from './useConfirm';
 import { usePagedQuery } from './usePagedQuery';
-import { checkOnline, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
-/** A photo changes the user's points, and the newest one is its club's cover in every list. */
-export const PHOTO_DEPENDENT_KEYS = [
-  photoKeys.all,
-  clubKeys.details,
-  clubKeys.lists,
-  eventKeys.feeds,
-  ratingKeys.own,
-  userKeys.all,
-];
+/** A photo also changes its author's points. */
+export const PHOTO_DEPENDENT_KEYS = [...CONTENT_DEPENDENT_KEYS, userKeys.all];
 
 type PhotoReference = Pick<Photo, 'id' | 'clubId'>;
 
@@ -49,7 +42,7 @@ export function useDeletePhoto(): (photo: PhotoReference) => Promise<void> {
   const { api } = useServices();
   const { t } = useTranslation(['photos', 'common']);
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
 
   const { mutate } = useWrite({
     write: (photo: PhotoReference) => api.photos.deletePhoto(photo.id),
@@ -65,13 +58,11 @@ export function useDeletePhoto(): (photo: PhotoReference) => Promise<void> {
   });
 
   return async (photo) => {
-    const isConfirmed =
-      checkOnline() &&
-      (await confirm({
-        title: t('delete.title'),
-        message: t('delete.message'),
-        confirmLabel: t('common:actions.delete'),
-      }));
+    const isConfirmed = await confirmWrite({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+    });
     if (isConfirmed) {
       mutate(photo);
     }

@@ -6,7 +6,7 @@ import { compressImage } from '@/lib/photos/compression';
 import type { ImageOrigin } from '@/lib/services/types';
 import { showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
+import { useOfferSettings } from './useConfirm';
 
 interface PickOptions {
   cropToSquare: boolean;
@@ -17,9 +17,9 @@ interface PickOptions {
  * the user cancels or has been shown the failure. Upload it with `files.createUploadFile`.
  */
 export function usePickImage() {
-  const { imagePicker, files, links } = useServices();
-  const { t } = useTranslation(['photos', 'common']);
-  const confirm = useConfirm();
+  const { imagePicker, files } = useServices();
+  const { t } = useTranslation('photos');
+  const offerSettings = useOfferSettings();
   const [isPreparing, setIsPreparing] = useState(false);
 
   async function prepareImage(sourceUri: string, options?: PickOptions): Promise<string | null> {
@@ -32,24 +32,15 @@ export function usePickImage() {
     return uri;
   }
 
-  async function offerSettings(origin: ImageOrigin) {
-    const shouldOpen = await confirm({
-      title: t(`picker.refused.${origin}.title`),
-      message: t(`picker.refused.${origin}.message`),
-      confirmLabel: t('common:actions.openSettings'),
-      isDestructive: false,
-    });
-    if (shouldOpen) {
-      await links.openSettings();
-    }
-  }
-
   async function pickImage(origin: ImageOrigin, options?: PickOptions): Promise<string | null> {
     const result = await imagePicker.pickImage(origin, options).catch(() => null);
     if (result === null) {
       showToast('error', t(origin === 'camera' ? 'picker.noCamera' : 'picker.unreadable'));
     } else if (result.status === 'permissionDenied') {
-      await offerSettings(origin);
+      await offerSettings({
+        title: t('picker.refused.title'),
+        message: t('picker.refused.message'),
+      });
     }
     return result?.status === 'picked' ? prepareImage(result.uri, options) : null;
   }

@@ -8,13 +8,13 @@ import { clubKeys, ratingKeys, userKeys } from '@/lib/query/keys';
 import { removePagedItems } from '@/lib/query/pagedCache';
 import { showPointsToast, showToast } from '@/lib/utils/toast';
 
-import { useConfirm } from './useConfirm';
+import { useConfirmWrite } from './useConfirm';
 import { useCurrentUser } from './useCurrentUser';
 import { usePagedQuery } from './usePagedQuery';
-import { checkOnline, useWrite } from './useWrite';
+import { useWrite } from './useWrite';
 
 /** A rating changes the club's average wherever it is shown, and the author's points. */
-const KEYS_AFFECTED_BY_RATING = [clubKeys.all, ratingKeys.all, userKeys.all];
+const RATING_DEPENDENT_KEYS = [clubKeys.all, ratingKeys.all, userKeys.all];
 
 export function useClubRatings(clubId: string) {
   const { api } = useServices();
@@ -22,7 +22,7 @@ export function useClubRatings(clubId: string) {
   return usePagedQuery({
     queryKey: ratingKeys.ofClub(clubId),
     fetchPage: (cursor) => api.ratings.listClubRatings(clubId, cursor),
-    // A closed screen hears no live updates, and the list must agree with the club's count.
+    // A closed screen receives no live updates, and the list must agree with the club's count.
     staleTime: 0,
   });
 }
@@ -55,7 +55,7 @@ export function useSaveRating(clubId: string) {
 
   return useWrite({
     write: (input: RatingInput) => api.ratings.saveRating(clubId, input),
-    invalidates: KEYS_AFFECTED_BY_RATING,
+    invalidates: RATING_DEPENDENT_KEYS,
     onSuccess: ({ pointsAwarded }) => {
       if (pointsAwarded > 0) {
         showPointsToast(pointsAwarded);
@@ -71,11 +71,11 @@ export function useDeleteRating() {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { t } = useTranslation(['ratings', 'common']);
   const { mutate, isPending } = useWrite({
     write: (clubId: string) => api.ratings.deleteRating(clubId),
-    invalidates: KEYS_AFFECTED_BY_RATING,
+    invalidates: RATING_DEPENDENT_KEYS,
     onSuccess: (_result, clubId) => {
       removePagedItems<Rating>(
         queryClient,
@@ -87,12 +87,12 @@ export function useDeleteRating() {
   });
 
   async function deleteRating(club: Pick<Club, 'id' | 'name'>, onDeleted?: () => void) {
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t('delete.title'),
       message: t('delete.message', { name: club.name }),
       confirmLabel: t('common:actions.delete'),
-    };
-    if (checkOnline() && (await confirm(question))) {
+    });
+    if (isConfirmed) {
       mutate(club.id, { onSuccess: () => onDeleted?.() });
     }
   }

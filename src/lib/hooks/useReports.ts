@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReportInput } from '@/lib/api/schema';
-import { clubKeys, moderationKeys, photoKeys, ratingKeys } from '@/lib/query/keys';
+import { CONTENT_DEPENDENT_KEYS, moderationKeys } from '@/lib/query/keys';
 import { showToast } from '@/lib/utils/toast';
 
 import { useWrite } from './useWrite';
@@ -13,14 +13,8 @@ export function useCreateReport() {
 
   return useWrite({
     write: (input: ReportInput) => api.reports.createReport(input),
-    // The third report hides a rating or a photo, which can be a club's cover.
-    invalidates: [
-      ratingKeys.all,
-      photoKeys.all,
-      clubKeys.details,
-      clubKeys.lists,
-      moderationKeys.all,
-    ],
+    // The third report hides a rating or a photo.
+    invalidates: [...CONTENT_DEPENDENT_KEYS, moderationKeys.all],
     onSuccess: () => showToast('success', t('sent')),
   });
 }

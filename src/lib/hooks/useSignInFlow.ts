@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { User } from '@/lib/api/schema';
 import { usePendingActionStore } from '@/lib/stores/pendingActionStore';
-import type { AuthRoutes } from '@/navigation/groups/authScreens';
+import type { RootRoutes } from '@/navigation/types';
 
 import { useCurrentUser } from './useCurrentUser';
 import { useMemberActions } from './useMemberActions';
@@ -16,23 +16,38 @@ const AUTH_ROUTE_NAMES: string[] = [
   'PasswordSignIn',
   'SetPassword',
   'DisplayName',
-] satisfies (keyof AuthRoutes)[];
+] satisfies (keyof RootRoutes)[];
+
+/** The screens that keep nothing of an account in their state or parameters. */
+const PUBLIC_ROUTE_NAMES: string[] = [
+  'Tabs',
+  'ClubDetail',
+  'ClubEvents',
+] satisfies (keyof RootRoutes)[];
+
+interface SignInResult {
+  user: User;
+  /** Also closes the forms that the previous account left open. */
+  isAccountSwitch: boolean;
+}
 
 /**
  * Returns a function that removes every sign-in screen from the stack. It then asks for a display
  * name if `user` has none, and otherwise resumes the guest's action.
  */
-export function useFinishSignIn(): (user: User) => void {
+export function useFinishSignIn(): (result: SignInResult) => void {
   const navigation = useNavigation();
   const { resumePendingAction } = useMemberActions();
 
-  return ({ needsDisplayName }) => {
+  return ({ user, isAccountSwitch }) => {
     Keyboard.dismiss();
     navigation.dispatch((state) => {
-      const routes = state.routes.filter((route) => !AUTH_ROUTE_NAMES.includes(route.name));
+      const routes = state.routes.filter(({ name }) =>
+        isAccountSwitch ? PUBLIC_ROUTE_NAMES.includes(name) : !AUTH_ROUTE_NAMES.includes(name),
+      );
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
-    if (needsDisplayName) {
+    if (user.needsDisplayName) {
       navigation.navigate('DisplayName');
     } else {
       resumePendingAction();

@@ -1,7 +1,16 @@
-import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  type MutateOptions,
+  onlineManager,
+  type QueryKey,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { UseMutationOptions } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { createOfflineError, hasErrorCode } from '@/lib/api/errors';
+import { invalidateKeys } from '@/lib/query/invalidateKeys';
 import { showErrorToast } from '@/lib/utils/toast';
 
 interface WriteOptions<Result, Input> extends Omit<
@@ -15,7 +24,10 @@ interface WriteOptions<Result, Input> extends Omit<
   showsErrorInline?: boolean;
 }
 
-/** The mutation behind every write: it refuses to run offline, and reports failure in a toast. */
+/**
+ * The mutation behind every write. It refuses to run offline, ignores a repeat of the input that
+ * is being sent, and reports failure in a toast.
+ */
 export function useWrite<Result, Input = void>({
   write,
   invalidates = [],
@@ -23,14 +35,15 @@ export function useWrite<Result, Input = void>({
   ...options
 }: WriteOptions<Result, Input>) {
   const queryClient = useQueryClient();
+  const pendingInputHash = useRef<string>(null);
 
-  return useMutation<Result, Error, Input>({
+  const mutation = useMutation<Result, Error, Input>({
     ...options,
     mutationFn: (input) =>
       onlineManager.isOnline() ? write(input) : Promise.reject(createOfflineError()),
     onSuccess: async (...parameters) => {
       await options.onSuccess?.(...parameters);
-      invalidates.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+      void invalidateKeys(queryClient, invalidates);
     },
     onError: (error, ...parameters) => {
       const needsToast = showsErrorInline
@@ -41,7 +54,23 @@ export function useWrite<Result, Input = void>({
       }
       return options.onError?.(error, ...parameters);
     },
+    onSettled: (...parameters) => {
+      pendingInputHash.current = null;
+      return options.onSettled?.(...parameters);
+    },
   });
+
+  // `isPending` disables a button only at the next render, and never the keyboard's return key.
+  function mutate(input: Input, callbacks?: MutateOptions<Result, Error, Input>) {
+    const inputHash = hashKey([input]);
+    // A `scope` queues every call on purpose.
+    if (options.scope || inputHash !== pendingInputHash.current) {
+      pendingInputHash.current = inputHash;
+      mutation.mutate(input, callbacks);
+    }
+  }
+
+  return { ...mutation, mutate };
 }
 
 /** For a step that only leads to a write, such as opening a form. Shows the toast when offline. */

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 
 import type { ClubSummary } from '@/lib/api/schema';
 import type { Page } from '@/lib/api/types';
@@ -18,14 +18,45 @@ const CLUB_SOURCES = [
   userKeys.claims,
 ];
 
+/** What a row or a pin shows of a club, and other users can change. */
+const COMPARED_FIELDS = [
+  'name',
+  'status',
+  'averageRating',
+  'ratingCount',
+  'favCount',
+  'followerCount',
+  'hasPromotion',
+] as const;
+
 /** Returns every club in the cache, each in its newest version. */
 export function listCachedClubs(queryClient: QueryClient): ClubSummary[] {
   const clubs = CLUB_SOURCES.flatMap((queryKey) =>
     queryClient.getQueryCache().findAll({ queryKey }),
   )
     .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data ? extractClubs(state.data as ClubData) : []));
+    .flatMap(listClubsOfQuery);
   return [...new Map(clubs.map((club) => [club.id, club])).values()];
+}
+
+/** Invalidates the lists and pins whose copy of `club` differs from it. */
+export function invalidateOutdatedCopies(queryClient: QueryClient, club: ClubSummary): void {
+  // A pin has only some of the fields.
+  const isOutdated = (copy: ClubSummary) =>
+    copy.id === club.id &&
+    COMPARED_FIELDS.some((field) => field in copy && copy[field] !== club[field]);
+
+  for (const queryKey of [clubKeys.lists, clubKeys.pinLists]) {
+    void queryClient.invalidateQueries({
+      queryKey,
+      fetchStatus: 'idle',
+      predicate: (query) => listClubsOfQuery(query).some(isOutdated),
+    });
+  }
+}
+
+function listClubsOfQuery({ state }: Query): ClubSummary[] {
+  return state.data ? extractClubs(state.data as ClubData) : [];
 }
 
 function extractClubs(data: ClubData): ClubSummary[] {

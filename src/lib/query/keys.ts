@@ -75,3 +75,9 @@ export const moderationKeys = {
   queue: (name: 'clubs' | 'claims' | 'reports' | 'users') => ['moderation', 'queue', name],
   managers: (clubId: string) => ['moderation', 'managers', clubId],
 };
+
+/** The queries that show the name and picture of a rating's or photo's author. */
+export const AUTHOR_DEPENDENT_KEYS = [clubKeys.details, ratingKeys.all, photoKeys.all];
+
+/** The queries that can hold a rating or a photo. A club's newest photo is its cover in every list. */
+export const CONTENT_DEPENDENT_KEYS = [...AUTHOR_DEPENDENT_KEYS, clubKeys.lists, eventKeys.feeds];

@@ -75,6 +75,7 @@ export interface DialogService {
 
 export type ImageOrigin = 'camera' | 'library';
 
+/** Only the camera needs a permission. */
 export type PickImageResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
@@ -106,7 +107,7 @@ export interface Reminder {
 export interface ReminderService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Makes `reminders` the complete schedule. */
+  /** Makes `reminders`, as `planReminders` returns them, the complete schedule. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Also reports the reminder that launched the app. */
   subscribeToPresses(listener: (clubId: string) => void): Unsubscribe;

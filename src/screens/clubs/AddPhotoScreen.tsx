@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import HandRaisedIcon from 'react-native-heroicons/outline/HandRaisedIcon';
 
 import { FormScreen } from '@/components/layout/FormScreen';
-import { useRevealFields } from '@/components/layout/useRevealFields';
 import { PickActions, PostActions } from '@/components/photos/AddPhotoActions';
 import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
 import { PhotoPreview } from '@/components/photos/PhotoPreview';
@@ -30,7 +29,6 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
   const { image, isPreparing, startPick, initialCaption } = useClubImagePick(clubId);
   const form = useForm({ defaultValues: { caption: initialCaption } });
   const caption = useWatch({ control: form.control, name: 'caption' }).trim();
-  const { scrollRef, onFieldsLayout } = useRevealFields();
   const { mutate: uploadDraft, isPending } = useUploadDraft();
   const activeUpload = useActiveUpload(image?.draftId);
   const savedDraft = usePhotoDraftStore().drafts.find(({ id }) => id === image?.draftId);
@@ -59,7 +57,6 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
   return (
     <FormScreen
       header={{ trailing: <PointsTag action="photo" /> }}
-      scrollRef={scrollRef}
       footer={
         image && !isPreparing ? (
           <PostActions
@@ -86,21 +83,19 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
         isPreparing={isPreparing}
         onPick={isPending ? undefined : pickFrom}
       />
-      <View onLayout={onFieldsLayout}>
-        {image ? (
-          <FormTextField
-            control={form.control}
-            name="caption"
-            rule={textRules.photoCaption}
-            label={t('add.caption')}
-            placeholder={t('add.captionPlaceholder')}
-            multiline
-            readOnly={isPending}
-          />
-        ) : (
-          <Notice icon={HandRaisedIcon} message={t('add.etiquette')} />
-        )}
-      </View>
+      {image ? (
+        <FormTextField
+          control={form.control}
+          name="caption"
+          rule={textRules.photoCaption}
+          label={t('add.caption')}
+          placeholder={t('add.captionPlaceholder')}
+          multiline
+          readOnly={isPending}
+        />
+      ) : (
+        <Notice icon={HandRaisedIcon} message={t('add.etiquette')} />
+      )}
       <PhotoDraftList excludedDraftId={image?.draftId} />
     </FormScreen>
   );

@@ -13,9 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useServices } from '@/contexts/ServicesContext';
-import { useOpenPage } from '@/lib/hooks/useOpenPage';
-import { showToast } from '@/lib/utils/toast';
+import { useBrowser } from '@/lib/hooks/useBrowser';
 
 const LOGO_SIZE = 80;
 const PAGES = ['terms', 'privacy', 'account-deletion'] as const;
@@ -28,14 +26,9 @@ const CREDITS = [
 ] as const;
 
 export function AboutScreen() {
-  const { links } = useServices();
-  const { t } = useTranslation(['settings', 'common', 'auth']);
-  const openPage = useOpenPage();
+  const { t } = useTranslation(['settings', 'common']);
+  const { openUrl, openServerPage } = useBrowser();
   const linkIcon = <Icon icon={ArrowUpRightIcon} size={16} color="textMuted" />;
-
-  function openCredit(url: string) {
-    links.openUrl(url).catch(() => showToast('error', t('auth:legal.openFailed')));
-  }
 
   return (
     <Screen header={{ title: t('about.title') }} backdrop={<ProfileGlow />}>
@@ -55,7 +48,7 @@ export function AboutScreen() {
               key={page}
               label={t(`about.pages.${page}`)}
               trailing={linkIcon}
-              onPress={() => openPage(page)}
+              onPress={() => openServerPage(page)}
             />
           ))}
         </ListGroup>
@@ -66,7 +59,7 @@ export function AboutScreen() {
               label={t(`about.credits.${name}.name`)}
               description={t(`about.credits.${name}.detail`)}
               trailing={linkIcon}
-              onPress={() => openCredit(url)}
+              onPress={() => openUrl(url)}
             />
           ))}
         </ListGroup>

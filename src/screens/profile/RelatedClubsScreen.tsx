@@ -8,9 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useRelatedClubs, type ClubRelation } from '@/lib/hooks/useClubRelation';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { checkOnline } from '@/lib/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
 
 const ACTION_TYPES = { favourites: 'favourite', follows: 'follow' } as const;
@@ -39,16 +38,16 @@ export function RelatedClubsScreen({ route }: ScreenProps<'RelatedClubs'>) {
 /** Asks first, unlike the toggles elsewhere, because the row then disappears with its button. */
 function RemoveButton({ club, relation }: { club: ClubSummary; relation: ClubRelation }) {
   const { t } = useTranslation('profile');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { performAction } = useMemberActions();
 
   async function removeClub() {
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t(`${relation}.removeTitle`),
       message: t(`${relation}.removeMessage`, { name: club.name }),
       confirmLabel: t(`${relation}.removeConfirm`),
-    };
-    if (checkOnline() && (await confirm(question))) {
+    });
+    if (isConfirmed) {
       performAction({ type: ACTION_TYPES[relation], club, isActive: false });
     }
   }

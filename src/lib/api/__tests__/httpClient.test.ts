@@ -22,8 +22,6 @@ function createTestApi(response?: { status: number; data: unknown }) {
   return { api, requests };
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('a refusal carries the message of the server', async () => {
   const { api } = createTestApi({
     status: 403,
@@ -66,7 +64,6 @@ test('a 401 for a replaced token leaves the new session alone', async () => {
 });
 
 test('an upload fails after 15 s without progress', async () => {
-  jest.useFakeTimers();
   const upload = createTestApi().api.photos.uploadPhoto(photoFields);
 
   jest.advanceTimersByTime(15_000);
@@ -75,7 +72,6 @@ test('an upload fails after 15 s without progress', async () => {
 });
 
 test('an upload that makes progress may take longer than 15 s', () => {
-  jest.useFakeTimers();
   const { api, requests } = createTestApi();
   void api.photos.uploadPhoto(photoFields);
 

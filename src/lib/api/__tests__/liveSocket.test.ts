@@ -26,12 +26,9 @@ function dropAndReopen() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   TestSocket.instances = [];
   Object.assign(globalThis, { WebSocket: TestSocket });
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('a reopened socket subscribes again', () => {
   openTestSocket().socket.setClubIds(['club-1']);

@@ -19,7 +19,6 @@ let mockIsSignedIn: boolean;
 jest.mock('@/contexts/SessionContext', () => ({
   useSession: () => ({ isSignedIn: mockIsSignedIn }),
 }));
-jest.useFakeTimers();
 
 /** Runs `action`, then every promise and query notification that follows from it. */
 async function runAction(action?: () => void): Promise<void> {

@@ -12,8 +12,6 @@ const BELL_NAME = 'Remind me of Gold Rush';
 const LEAD_TIME_MS = 2 * 3_600_000;
 const SERVER_ERROR = new ApiError('internal', 'Something went wrong on our side.');
 
-jest.useFakeTimers();
-
 function createPartyApp() {
   const app = createTestApp();
   const clubId = insertClub(app.database, { name: 'Goldfisch' }).id;

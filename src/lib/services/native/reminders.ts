@@ -7,8 +7,6 @@ import type { Reminder, ReminderService, Unsubscribe } from '../types';
 import { getPermissionStatus } from './permissionStatus';
 
 const CHANNEL_ID = 'reminders';
-/** iOS keeps at most 64 pending notifications. */
-const MAX_SCHEDULED_COUNT = 50;
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === 'android') {
@@ -20,14 +18,9 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 async function replaceSchedule(reminders: Reminder[]): Promise<void> {
-  const nextReminders = reminders
-    .filter((reminder) => reminder.triggerAt.getTime() > Date.now())
-    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
-    .slice(0, MAX_SCHEDULED_COUNT);
-
   await createAndroidChannel();
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { clubId, title, body, triggerAt } of nextReminders) {
+  for (const { clubId, title, body, triggerAt } of reminders) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true, data: { clubId } },
       trigger: {

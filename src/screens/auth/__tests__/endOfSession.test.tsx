@@ -13,8 +13,6 @@ import {
 
 import { EMAIL, fillField, findHeading, requestSignInLink } from './signInSteps';
 
-jest.useFakeTimers();
-
 const draft = { id: 'draft', clubId: 'club', clubName: 'Goldfisch', caption: 'Private draft' };
 
 async function launchAsMember(fields: Partial<StoredUser> = {}) {

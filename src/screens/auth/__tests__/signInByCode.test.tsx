@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
@@ -13,8 +13,6 @@ import {
   requestSignInLink,
   startClubAction,
 } from './signInSteps';
-
-jest.useFakeTimers();
 
 async function openCodeScreen(actionName = 'Rate') {
   const app = createTestApp();
@@ -164,4 +162,17 @@ test('a display name of one character is refused', async () => {
   await pressControl('Continue');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 2 characters.');
+});
+
+test('a second submission during the request sends no second mail', async () => {
+  const app = createTestApp();
+  const requestMail = jest
+    .spyOn(app.services.api.auth, 'requestSignInMail')
+    .mockReturnValue(new Promise(() => {}));
+  await startClubAction(app, 'Rate');
+  await requestSignInLink();
+
+  await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing'));
+
+  expect(requestMail).toHaveBeenCalledTimes(1);
 });

@@ -12,8 +12,6 @@ import {
   startClubAction,
 } from './signInSteps';
 
-jest.useFakeTimers();
-
 const linkPath = `sign-in?token=${EMAIL}`;
 
 function createAppWithMailedLink() {

@@ -14,8 +14,6 @@ import {
   startClubAction,
 } from './signInSteps';
 
-jest.useFakeTimers();
-
 const oldPassword = 'acid house 303';
 const newPassword = 'four on the floor';
 

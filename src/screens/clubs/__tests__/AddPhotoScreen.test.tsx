@@ -5,8 +5,6 @@ import { insertClub } from '@dev/fake-api/factories';
 import { mockImageManipulator } from '@dev/testing/imageManipulator';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
-jest.useFakeTimers();
-
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 type TestApp = ReturnType<typeof createTestApp>;

@@ -5,8 +5,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup, stallRequest } from './clubTestApp';
 
-jest.useFakeTimers();
-
 async function launchAsMember() {
   const app = createClubTestApp({ address: 'Köpenicker Straße 131' });
   const member = app.signInAsMember();

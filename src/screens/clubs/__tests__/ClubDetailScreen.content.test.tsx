@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { createFakeApi } from '@dev/fake-api';
 import {
   getTimestamp,
@@ -13,12 +12,8 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
-jest.useFakeTimers();
-
 describe('the facts', () => {
   test('name the distance from the device, the price level and the dress code', async () => {
-    useSettingsStore.setState({ distanceUnit: 'km' });
-
     await createClubTestApp({ lat: 52.53, priceLevel: 2, dressCode: 'casual' }).launchOnClub();
 
     expect(await screen.findByText(/1\.1 km · €€ · Casual$/)).toBeOnTheScreen();

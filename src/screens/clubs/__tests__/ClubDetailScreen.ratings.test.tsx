@@ -7,8 +7,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
-jest.useFakeTimers();
-
 function createAppWithRating(fields: Partial<Rating> = {}) {
   const app = createClubTestApp();
   const author = insertUser(app.database, { displayName: 'Jonas' });

@@ -6,8 +6,6 @@ import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup, stallRequest } from './clubTestApp';
 
-jest.useFakeTimers();
-
 const RATED = { averageRating: 4.8, ratingCount: 126 };
 const MAP_CONTROLS = { list: /^Kesselraum/, pin: /^Pin: Kesselraum/ };
 

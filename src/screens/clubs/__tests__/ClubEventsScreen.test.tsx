@@ -3,8 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { insertClub, insertEvent } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
-jest.useFakeTimers();
-
 async function openClubEvents() {
   const { database, launch } = createTestApp();
   const clubId = insertClub(database).id;

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '@/lib/api/errors';
 import type { Photo } from '@/lib/api/schema';
 import { getTimestamp, insertClub, insertPhoto, insertUser } from '@dev/fake-api/factories';
+import { stallRequest } from '@dev/testing/requests';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
 
 /** Mara is signed in. `addPhoto` adds one by Aylin, unless its fields name another author. */
 function createAppWithClub() {
@@ -164,4 +164,64 @@ test('a public photo is requested without the session token', async () => {
   await openNewestPhoto(app);
 
   expect(screen.getByLabelText('Photo by Aylin')).toHaveProp('source', [{ uri: photo.url }]);
+});
+
+describe('when the club no longer holds the open photo', () => {
+  async function openDeletedPhoto(app = createAppWithClub()) {
+    const { clubId } = app.addPhoto();
+    await openNewestPhoto(app);
+    app.database.photos = [];
+    await act(async () => app.database.publish({ topic: 'photos', clubId }));
+  }
+
+  test('a skeleton shows while the list loads', async () => {
+    const app = createAppWithClub();
+    jest.spyOn(app.services.api.photos, 'listClubPhotos').mockImplementation(stallRequest);
+
+    await openDeletedPhoto(app);
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('Retry loads the list after a failure', async () => {
+    const app = createAppWithClub();
+    const listClubPhotos = jest
+      .spyOn(app.services.api.photos, 'listClubPhotos')
+      .mockRejectedValue(new ApiError('internal', 'Try again.'));
+    await openDeletedPhoto(app);
+    await screen.findByText('Try again.');
+    listClubPhotos.mockRestore();
+    app.addPhoto({ caption: 'Main floor' });
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Main floor')).toBeOnTheScreen();
+  });
+});
+
+describe('a photo that was deleted just before the press', () => {
+  async function pressDeletedPhoto() {
+    const app = createAppWithClub();
+    const { clubId } = app.addPhoto();
+    await app.openClub();
+    const slide = await screen.findByRole('button', { name: /^Photo 1 of/ });
+    app.database.photos = [];
+    // The cache changes at once, and Club detail renders it only when the timers advance.
+    await act(async () => app.database.publish({ topic: 'photos', clubId }));
+    await act(async () => fireEvent.press(slide));
+  }
+
+  test('is reported as gone', async () => {
+    await pressDeletedPhoto();
+
+    expect(await screen.findByRole('heading', { name: 'This photo is gone' })).toBeOnTheScreen();
+  });
+
+  test('leads back to the club', async () => {
+    await pressDeletedPhoto();
+
+    await pressControl('Go back');
+
+    expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+  });
 });

@@ -7,8 +7,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
-jest.useFakeTimers();
-
 const CREDENTIALS = { email: 'mara@example.com', password: 'correct horse' };
 
 async function openRatingForm(ownRating?: Partial<Rating>) {
@@ -37,10 +35,10 @@ async function submitRating(addedStarCount: number, text = '') {
   await pressControl('Save');
 }
 
-async function signInWithPassword() {
+async function signInWithPassword(email = CREDENTIALS.email) {
   await pressControl('Use a password');
   fireEvent.changeText(await screen.findByLabelText('Password'), CREDENTIALS.password);
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), CREDENTIALS.email);
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
   await pressControl('Sign in');
 }
 
@@ -129,6 +127,19 @@ describe('the form', () => {
     await signInWithPassword();
 
     expect(await screen.findByLabelText('Your night')).toHaveDisplayValue('Great sound.');
+  });
+
+  test('closes without a question when another account signs in', async () => {
+    const { database, services } = await openRatingForm();
+    const otherUser = insertUser(database, { password: CREDENTIALS.password });
+    database.userIdsByToken.clear();
+    await submitRating(4, 'Great sound.');
+
+    await signInWithPassword(otherUser.email);
+
+    await screen.findByRole('button', { name: 'Navigate' });
+    expect(screen.queryByLabelText('Your night', { includeHiddenElements: true })).toBeNull();
+    expect(services.dialogs.confirm).not.toHaveBeenCalled();
   });
 
   test('shows the server’s message beside its field', async () => {

@@ -7,8 +7,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp } from './clubTestApp';
 
-jest.useFakeTimers();
-
 async function openClubReport() {
   const app = createClubTestApp();
   app.signInAsMember();

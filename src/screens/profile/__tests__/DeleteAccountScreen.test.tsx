@@ -6,8 +6,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 async function openDeletion(app = createProfileApp()) {
   await app.openFromProfile('Settings', 'Delete account');
   return app;

@@ -8,8 +8,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 async function openForm(userFields?: Partial<StoredUser>) {
   const app = createProfileApp(userFields);
   mockImageManipulator();

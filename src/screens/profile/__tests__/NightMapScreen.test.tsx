@@ -5,8 +5,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 const OPEN_NIGHT_MAP = /^Open your night map/;
 
 function createAppWithTwoCities() {

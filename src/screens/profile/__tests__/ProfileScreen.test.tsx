@@ -8,8 +8,6 @@ import { createTestApp, pressControl, waitForPersistedCache } from '@dev/testing
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 test('shows the name and the month of joining', async () => {
   await createProfileApp({ createdAt: '2026-03-15T12:00:00Z' }).openFromProfile();
 

@@ -1,12 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { type User } from '@/lib/api/schema';
 import { BERLIN } from '@dev/fake-api/database';
-import { insertClub, insertUser } from '@dev/fake-api/factories';
+import { getTimestamp, insertClub, insertUser } from '@dev/fake-api/factories';
+import { createDeferred } from '@dev/testing/requests';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
-
-jest.useFakeTimers();
 
 const BACKGROUND_LOCATION = 'Background location';
 
@@ -63,6 +64,23 @@ describe('background location', () => {
     await pressControl(BACKGROUND_LOCATION, 'switch');
 
     await waitFor(() => expect(app.services.backgroundLocation.startUpdates).toHaveBeenCalled());
+    expect(screen.getByRole('switch', { name: BACKGROUND_LOCATION })).toBeChecked();
+  });
+
+  test('stays on when a profile from before the change arrives late', async () => {
+    const app = createProfileApp();
+    await app.openFromProfile('Settings');
+    const response = createDeferred<User>();
+    jest.spyOn(app.services.api.users, 'getUser').mockReturnValue(response.promise);
+    // Android's permission screen sends the app to the background, and the resume refetches.
+    await act(async () => focusManager.setFocused(false));
+    jest.setSystemTime(Date.parse(getTimestamp(1)));
+    await act(async () => focusManager.setFocused(true));
+    await pressControl(BACKGROUND_LOCATION, 'switch');
+
+    response.resolve({ ...app.user, bgLocation: false });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
     expect(screen.getByRole('switch', { name: BACKGROUND_LOCATION })).toBeChecked();
   });
 

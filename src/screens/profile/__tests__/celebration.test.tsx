@@ -6,8 +6,6 @@ import { pressControl, waitForPersistedCache } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 const CELEBRATION_TITLE = /^New (badge|level)$/;
 
 /** Launches on a club's page, where toggling a favourite or a follow reloads the achievements. */

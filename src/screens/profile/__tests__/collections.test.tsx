@@ -5,8 +5,6 @@ import { pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 const SEE_ALL_FAVOURITES = /^Favourites: See all/;
 const REMOVE_FAVOURITE = 'Remove Kesselraum from favourites';
 

@@ -4,8 +4,6 @@ import { insertClub } from '@dev/fake-api/factories';
 
 import { createProfileApp, findButton } from './profileTestApp';
 
-jest.useFakeTimers();
-
 function createAppWithRules() {
   const app = createProfileApp();
   jest.spyOn(app.services.api.points, 'getPointRules').mockResolvedValue({

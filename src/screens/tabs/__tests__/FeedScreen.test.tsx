@@ -11,8 +11,7 @@ const FRIDAY_PARTY = {
   endsAt: '2027-01-09T06:00:00+01:00',
 };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T01:30+01:00') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-09T01:30+01:00')));
 
 function createFollowerApp() {
   const app = createTestApp();

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { MapRegion } from '@/lib/services/mapTypes';
 import { useMapStore } from '@/lib/stores/mapStore';
 import { BERLIN } from '@dev/fake-api/database';
-import { insertClub } from '@dev/fake-api/factories';
+import { insertClub, insertRating, insertUser } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 async function launchWithClub(app = createTestApp()) {
@@ -30,6 +30,23 @@ test('a pin opens Club detail', async () => {
   await pressControl(/^Pin: Kesselraum/);
 
   expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['pin', 'Pin: Kesselraum, Rated 5.0'],
+  ['row', /^Kesselraum, .*Rated 5\.0/],
+])('a %s shows the average that Club detail received live', async (_name, expectedLabel) => {
+  const { database, launch } = createTestApp();
+  const clubId = insertClub(database, { name: 'Kesselraum' }).id;
+  await launch();
+  await pressControl(/^Pin: Kesselraum/);
+  await screen.findByRole('heading', { name: 'Opening hours' });
+
+  insertRating(database, { clubId, author: insertUser(database), stars: 5 });
+  await act(async () => database.publish({ topic: 'ratings', clubId }));
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
 });
 
 test('a pin marks a favourite and a promotion', async () => {

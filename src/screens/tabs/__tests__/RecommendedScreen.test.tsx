@@ -3,16 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
-import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { BERLIN, IBIZA } from '@dev/fake-api/database';
 import { getTimestamp, insertClub } from '@dev/fake-api/factories';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 const INVITATION = 'Follow or rate a club to get tailored picks';
-
-jest.useFakeTimers();
-
-beforeEach(() => void useSettingsStore.setState({ distanceUnit: 'km' }));
 
 /** A member who follows Kesselraum, and whose top pick is Prisma. */
 function createMemberApp() {

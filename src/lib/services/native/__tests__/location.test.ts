@@ -3,7 +3,6 @@ import * as Location from 'expo-location';
 import { location } from '../location';
 
 jest.mock('expo-location');
-jest.useFakeTimers();
 
 const mockedLocation = jest.mocked(Location);
 const fix = { coords: { latitude: 52.51, longitude: 13.42 } } as Location.LocationObject;

@@ -4,7 +4,6 @@ import type { MapMarkerProps } from '../../../mapTypes';
 import { Circle, Marker } from '../MapOverlays';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-jest.useFakeTimers();
 
 function renderMarker(props: Partial<MapMarkerProps> = {}) {
   render(
