@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
 import { launchApp, pressButton } from '../support/app';
-import { createUniqueName, findQueueCard, openQueue } from '../support/catalogue';
+import { createUniqueName, findQueueCard, openAddClub, openQueue } from '../support/catalogue';
 import { createApprovedClub, createManager } from '../support/clubs';
 import { getClubRow } from '../support/map';
 import { fillField } from '../support/signIn';
@@ -80,4 +80,16 @@ test('dragging the map moves a club and leaves its hours unchanged', async ({ pa
   const savedClub = await manager.api.clubs.getClub(club.id);
   expect(savedClub.lng).toBeGreaterThan(club.lng);
   expect(savedClub.hours).toEqual(club.hours);
+});
+
+test('focusing the address scrolls it to the top, to make room for suggestions', async ({
+  page,
+}) => {
+  await launchApp(page, { path: '/search', account: await createMember() });
+  await openAddClub(page, 'Funkhaus');
+
+  await page.getByRole('textbox', { name: 'Address' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Club name' })).not.toBeInViewport();
+  await expect(page.getByRole('textbox', { name: 'Address' })).toBeInViewport();
 });
