@@ -46,7 +46,10 @@ func OpenDatabase(ctx context.Context, databaseURL, databaseName string) (*Store
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		poolConfig.MaxConns = defaultMaxConnectionCount
 	}
-	poolConfig.AfterConnect = configureUTC
+	poolConfig.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
+		registerUUIDCodec(connection.TypeMap())
+		return configureUTC(ctx, connection)
+	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
