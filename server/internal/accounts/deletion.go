@@ -10,7 +10,6 @@ import (
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/clubs"
-	"nightpin.app/server/internal/counters"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/media"
 	"nightpin.app/server/internal/users"
@@ -62,6 +61,13 @@ func deleteAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID) (
 	if err := queries.LockClubsInOrder(ctx, clubIDs); err != nil {
 		return deletionResult{}, fmt.Errorf("lock affected clubs: %w", err)
 	}
+	if err := subtractCounters(ctx, queries, userID); err != nil {
+		return deletionResult{}, err
+	}
+	memberValueClubIDs, err := queries.ListMemberValueClubIDsOfUser(ctx, userID)
+	if err != nil {
+		return deletionResult{}, fmt.Errorf("list clubs with member values: %w", err)
+	}
 	if err := withdrawReports(ctx, queries, userID); err != nil {
 		return deletionResult{}, err
 	}
@@ -69,7 +75,24 @@ func deleteAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID) (
 	if err != nil {
 		return deletionResult{}, err
 	}
-	return deletionResult{affectedClubs: affectedClubs, fileKeys: fileKeys}, counters.RecountClubs(ctx, queries, clubIDs)
+	if err := queries.RefreshMemberValues(ctx, memberValueClubIDs); err != nil {
+		return deletionResult{}, fmt.Errorf("refresh member values: %w", err)
+	}
+	return deletionResult{affectedClubs: affectedClubs, fileKeys: fileKeys}, nil
+}
+
+// subtractCounters takes the user's ratings, favourites and follows out of the locked clubs' counters.
+func subtractCounters(ctx context.Context, queries *db.Queries, userID uuid.UUID) error {
+	if err := queries.SubtractRatingsOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("subtract ratings: %w", err)
+	}
+	if err := queries.SubtractFavouritesOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("subtract favourites: %w", err)
+	}
+	if err := queries.SubtractFollowsOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("subtract follows: %w", err)
+	}
+	return nil
 }
 
 // withdrawReports deletes the user's open reports, and restores what was hidden only with their help.

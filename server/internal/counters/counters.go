@@ -23,7 +23,7 @@ func Repair(ctx context.Context, store *db.Store) (repairedCount int, err error)
 	if err != nil {
 		return 0, fmt.Errorf("audit club counters: %w", err)
 	}
-	if err := recountInBatches(ctx, store, clubIDs, RecountClubs); err != nil {
+	if err := recountInBatches(ctx, store, clubIDs, recountClubs); err != nil {
 		return 0, err
 	}
 	userIDs, err := store.ListMiscountedUserIDs(ctx)
@@ -36,8 +36,8 @@ func Repair(ctx context.Context, store *db.Store) (repairedCount int, err error)
 	return len(clubIDs) + len(userIDs), nil
 }
 
-// RecountClubs locks the clubs, and sets their counters and member values from their rows.
-func RecountClubs(ctx context.Context, queries *db.Queries, clubIDs []uuid.UUID) error {
+// recountClubs locks the clubs, and sets their counters and member values from their rows.
+func recountClubs(ctx context.Context, queries *db.Queries, clubIDs []uuid.UUID) error {
 	if err := queries.LockClubsInOrder(ctx, clubIDs); err != nil {
 		return fmt.Errorf("lock %d clubs: %w", len(clubIDs), err)
 	}

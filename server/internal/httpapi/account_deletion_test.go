@@ -184,3 +184,27 @@ func TestRemovalOutlastsTheAccountsOfItsReporterAndModerator(t *testing.T) {
 
 	assert.True(t, rateClub(author, clubID, 1).Hidden)
 }
+
+func TestAccountDeletionDoesNotSubtractARemovedRatingAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := server.SignInAsMember()
+	addUpheldReport(server, api.ReportTargetTypeRating, rateClub(author, server.CreateClub(dbtest.Club{}), 4).ID)
+
+	author.Delete("/me").RequireSuccess()
+
+	assertCountersEqualRows(t, server)
+}
+
+func TestAccountDeletionCountsTheGenresOfARestoredRating(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	reporter, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	ratingID := rateWithGenres(server.SignInAsMember(), clubID, api.GenreRock).ID
+	createReport(reporter, api.ReportTargetTypeRating, ratingID).RequireSuccess()
+	addReports(server, api.ReportTargetTypeRating, ratingID, 2)
+
+	reporter.Delete("/me").RequireSuccess()
+
+	assert.Equal(t, []api.Genre{api.GenreRock}, getClub(server.NewGuest(), clubID).Genres)
+}

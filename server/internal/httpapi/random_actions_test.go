@@ -87,7 +87,7 @@ func TestRandomActionSequenceKeepsCountersEqualToRows(t *testing.T) {
 			server := apitest.NewServer(t)
 			sessions := startRandomSessions(t, server, seed)
 
-			// Checked after each round, because a later account deletion would recount the clubs.
+			// Checked after each round, because a later rating would refresh the member values.
 			for range 40 {
 				for _, session := range sessions {
 					session.sendRequest()

@@ -23,6 +23,29 @@ WITH changes AS (
 )
 SELECT clubs.id, clubs.status, changes.topic FROM changes JOIN clubs ON clubs.id = changes.club_id;
 
+-- name: SubtractRatingsOfUser :exec
+UPDATE clubs
+SET rating_sum = rating_sum - ratings.stars, rating_count = rating_count - 1,
+    rating_histogram[ratings.stars] = rating_histogram[ratings.stars] - 1
+FROM ratings
+WHERE ratings.user_id = sqlc.arg(user_id) AND NOT ratings.is_removed AND clubs.id = ratings.club_id;
+
+-- name: SubtractFavouritesOfUser :exec
+UPDATE clubs SET fav_count = fav_count - 1
+WHERE id IN (SELECT club_id FROM favourites WHERE user_id = sqlc.arg(user_id));
+
+-- name: SubtractFollowsOfUser :exec
+UPDATE clubs SET follower_count = follower_count - 1
+WHERE id IN (SELECT club_id FROM follows WHERE user_id = sqlc.arg(user_id));
+
+-- name: ListMemberValueClubIDsOfUser :many
+-- The clubs whose member values depend on the user: through a rating, or a report that may hide one.
+SELECT ratings.club_id FROM ratings
+WHERE ratings.user_id = sqlc.arg(user_id) AND (genres_heard <> '{}' OR dress_code_seen IS NOT NULL)
+UNION
+SELECT reports.club_id FROM reports
+WHERE reporter_id = sqlc.arg(user_id) AND status = 'open' AND target_type = 'rating';
+
 -- name: DeletePhotosOfUser :many
 DELETE FROM photos WHERE user_id = sqlc.arg(user_id) RETURNING storage_key;
 
