@@ -49,6 +49,8 @@ CREATE TABLE clubs (
     created_at        timestamptz NOT NULL,
     -- When a person last wrote the details. An import leaves such a club alone.
     edited_at         timestamptz
-);
+)
+-- With free space in its page, a row stays there when its counters change, and no index is written.
+WITH (fillfactor = 90);
 CREATE INDEX clubs_creator_idx ON clubs (created_by, created_at, id) WHERE created_by IS NOT NULL;
 CREATE INDEX clubs_pending_idx ON clubs (created_at, id) WHERE status = 'pending';

@@ -3,6 +3,7 @@
 package importer
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"reflect"
@@ -19,7 +20,7 @@ import (
 
 const batchSize = 1000
 
-// ProgressFunc is called after each batch of clubs.
+// ProgressFunc is called after each batch of new or changed clubs.
 type ProgressFunc func(completedCount, totalCount int)
 
 // Service holds the dependencies of the package's operations.
@@ -80,28 +81,39 @@ func (w clubWriter) writeEntries(ctx context.Context, entries []*entry, reportPr
 	}
 	storedByID := lo.KeyBy(storedClubs, func(club storedClub) uuid.UUID { return club.ID })
 
-	completedCount := 0
-	for batch := range slices.Chunk(matches, batchSize) {
-		if err := w.writeBatch(ctx, batch, storedByID); err != nil {
-			return err
-		}
-		completedCount += len(batch)
-		reportProgress(completedCount, len(matches))
+	inserts, updates := w.planWrites(matches, storedByID)
+	// In this order neighbouring clubs share a page of the table, so a search by position reads fewer pages.
+	slices.SortFunc(inserts, func(a, b db.InsertImportedClubsParams) int { return cmp.Compare(a.Geohash, b.Geohash) })
+	if err := w.writeClubs(ctx, inserts, updates, reportProgress); err != nil {
+		return err
+	}
+	if err := w.queries.SaveClubImportKeys(ctx, buildImportKeys(matches)); err != nil {
+		return fmt.Errorf("save import keys: %w", err)
+	}
+	if err := w.queries.AnalyzeClubs(ctx); err != nil {
+		return fmt.Errorf("analyze clubs: %w", err)
 	}
 	return nil
 }
 
-func (w clubWriter) writeBatch(ctx context.Context, matches []match, storedByID map[uuid.UUID]storedClub) error {
-	inserts, updates := w.planWrites(matches, storedByID)
-	if _, err := w.queries.InsertImportedClubs(ctx, inserts); err != nil {
-		return fmt.Errorf("insert %d clubs: %w", len(inserts), err)
+func (w clubWriter) writeClubs(
+	ctx context.Context, inserts []db.InsertImportedClubsParams, updates []db.UpdateImportedClubsParams, reportProgress ProgressFunc,
+) error {
+	completedCount, totalCount := 0, len(inserts)+len(updates)
+	for batch := range slices.Chunk(inserts, batchSize) {
+		if _, err := w.queries.InsertImportedClubs(ctx, batch); err != nil {
+			return fmt.Errorf("insert %d clubs: %w", len(batch), err)
+		}
+		completedCount += len(batch)
+		reportProgress(completedCount, totalCount)
 	}
-	// Close reads every result, and returns the first error.
-	if err := w.queries.UpdateImportedClubs(ctx, updates).Close(); err != nil {
-		return fmt.Errorf("update %d clubs: %w", len(updates), err)
-	}
-	if err := w.queries.SaveClubImportKeys(ctx, buildImportKeys(matches)); err != nil {
-		return fmt.Errorf("save import keys: %w", err)
+	for batch := range slices.Chunk(updates, batchSize) {
+		// Close reads every result, and returns the first error.
+		if err := w.queries.UpdateImportedClubs(ctx, batch).Close(); err != nil {
+			return fmt.Errorf("update %d clubs: %w", len(batch), err)
+		}
+		completedCount += len(batch)
+		reportProgress(completedCount, totalCount)
 	}
 	return nil
 }

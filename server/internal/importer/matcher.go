@@ -59,7 +59,8 @@ func matchEntries(entries []*entry, knownClubs []db.ListClubImportKeysRow, repor
 			continue
 		}
 		if !isKnown {
-			clubID = uuid.New()
+			// Version 7 ids of one import share their first digits, so a list of them compresses better.
+			clubID = uuid.Must(uuid.NewV7())
 		}
 		index.addClub(clubID, club.osmID, club.name, club.position)
 		labelsByClubID[clubID] = club.label

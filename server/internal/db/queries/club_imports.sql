@@ -35,3 +35,7 @@ SELECT unnest(sqlc.arg(club_ids)::uuid[]), unnest(sqlc.arg(names)::text[]),
        unnest(sqlc.arg(lats)::float8[]), unnest(sqlc.arg(lngs)::float8[])
 ON CONFLICT (club_id) DO UPDATE SET name = excluded.name, lat = excluded.lat, lng = excluded.lng
 WHERE club_import_keys.* <> excluded.*;
+
+-- name: AnalyzeClubs :exec
+-- Until autovacuum did this, a running server would keep the plans that it made for the smaller tables.
+ANALYZE clubs, club_search_keys;
