@@ -46,6 +46,3 @@ CREATE TABLE decisions (
 );
 CREATE INDEX decisions_moderator_idx ON decisions (moderator_id);
 CREATE INDEX decisions_target_idx ON decisions (target_id);
-
--- The duplicate check reads the clubs of a few geohash cells, whatever their status.
-CREATE INDEX clubs_geohash_cell_idx ON clubs (left(geohash, 6));

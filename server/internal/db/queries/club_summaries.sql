@@ -3,9 +3,7 @@
 SELECT clubs.id, clubs.name, clubs.address, clubs.city, clubs.country, clubs.lat, clubs.lng,
        clubs.status, clubs.genres, clubs.dress_code, clubs.price_level, clubs.average_tenths,
        clubs.rating_count, clubs.fav_count, clubs.follower_count, clubs.time_zone, clubs.hours,
-       EXISTS (
-           SELECT FROM list_active_promotions(sqlc.arg(now)) AS promotions WHERE promotions.club_id = clubs.id
-       ) AS has_promotion,
+       EXISTS (SELECT FROM list_active_promotions(clubs.id, sqlc.arg(now))) AS has_promotion,
        (
            SELECT photos.id FROM photos
            WHERE photos.club_id = clubs.id AND NOT photos.hidden

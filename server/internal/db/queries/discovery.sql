@@ -11,9 +11,7 @@ FROM list_nearest_clubs(
 -- average_tenths is 0 without ratings, because sqlc cannot type a nullable column of a function.
 SELECT nearest.id::uuid AS id, nearest.name::text AS name, nearest.lat::float8 AS lat, nearest.lng::float8 AS lng,
        coalesce(nearest.average_tenths, 0)::integer AS average_tenths,
-       EXISTS (
-           SELECT FROM list_active_promotions(sqlc.arg(now)) AS promotions WHERE promotions.club_id = nearest.id
-       ) AS has_promotion
+       EXISTS (SELECT FROM list_active_promotions(nearest.id, sqlc.arg(now))) AS has_promotion
 FROM list_nearest_clubs(
     sqlc.arg(lat), sqlc.arg(lng), sqlc.arg(radius_km), sqlc.arg(row_limit),
     sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)
