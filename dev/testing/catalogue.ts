@@ -1,18 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { Claim } from '@/lib/api/schema';
 import type { FakeDatabase, StoredClub } from '@dev/fake-api/database';
 import { getTimestamp, insertClub } from '@dev/fake-api/factories';
+import type { TestApp } from '@dev/testing/testApp';
 
 import { createTestApp, pressControl } from './testApp';
-
-export type TestApp = ReturnType<typeof createTestApp>;
-
-/** Waits for the text field or the date picker, and sets its value. */
-export async function fillField(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 export function insertClaim(
   database: FakeDatabase,

@@ -3,10 +3,13 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
+import type { PasswordInput } from '@/lib/api/schema';
 import { FakeDatabase, type StoredUser } from '@dev/fake-api/database';
 import { insertSession, insertUser } from '@dev/fake-api/factories';
 
 import { createTestServices, TestDevice } from './testServices';
+
+export type TestApp = ReturnType<typeof createTestApp>;
 
 /** The whole app on a test device, against the fake API. Arrange the data, then call `launch`. */
 export function createTestApp() {
@@ -32,6 +35,10 @@ export function createTestApp() {
       render(<App services={services} />);
       await screen.findAllByRole('tab', { includeHiddenElements: true });
     },
+
+    async setConnected(isConnected: boolean): Promise<void> {
+      await act(async () => device.setConnected(isConnected));
+    },
   };
 }
 
@@ -48,4 +55,26 @@ export function readPersistedCache(): Promise<string | null> {
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+/** Waits for the text field or the date picker, and sets its value. */
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Completes the Sign-in screen, which must be open. */
+export async function signInWithPassword({ email, password }: PasswordInput): Promise<void> {
+  await pressControl('Use a password');
+  await fillField('Password', password);
+  await fillField('E-mail address', email);
+  await pressControl('Sign in');
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole('heading', { name });
 }

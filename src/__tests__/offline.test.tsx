@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BERLIN } from '@dev/fake-api/database';
 import { insertClub } from '@dev/fake-api/factories';
 import {
   createTestApp,
+  fillField,
   pressControl,
   readPersistedCache,
   waitForPersistedCache,
@@ -54,7 +55,7 @@ test('Navigate works offline', async () => {
 test('club search runs on the cache', async () => {
   await (await createAppWithCache()).launch('search');
 
-  fireEvent.changeText(screen.getByLabelText('Club or city'), 'bens');
+  await fillField('Club or city', 'bens');
 
   expect(await screen.findByText('Ben’s Club')).toBeOnTheScreen();
 });

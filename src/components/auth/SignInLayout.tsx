@@ -4,7 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_HEADER_HEIGHT, ScreenHeader } from '@/components/layout/ScreenHeader';
+import { OverlayHeader, SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { spacing, themeColors } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 
@@ -13,7 +13,7 @@ import { SignInArtwork } from './SignInArtwork';
 /** How far the content reaches into the artwork's fade. */
 const CONTENT_OVERLAP = spacing.xxxl;
 
-/** Artwork above `children`, dark in both themes. The artwork gives way to the keyboard. */
+/** Artwork above `children`, dark in both themes. The artwork shrinks when the keyboard opens. */
 export function SignInLayout({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -38,9 +38,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
         >
           <SignInArtwork style={[styles.artwork, { minHeight: minArtworkHeight }]} />
           <View style={styles.content}>{children}</View>
-          <View style={[styles.header, { top: insets.top }]}>
-            <ScreenHeader dismissKind="close" isFloating />
-          </View>
+          <OverlayHeader dismissKind="close" />
         </ScrollView>
       </KeyboardAvoidingView>
     </ThemeProvider>
@@ -52,5 +50,4 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   artwork: { flex: 1 },
   content: { gap: spacing.md, marginTop: -CONTENT_OVERLAP, paddingHorizontal: spacing.xl },
-  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DressCodeChips } from '@/components/clubs/DressCodeChips';
 import { GenreChips } from '@/components/clubs/GenreChips';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
+import { OptionalChips } from '@/components/ui/OptionalChips';
 import type { Club } from '@/lib/api/schema';
 import type { ClubFormValues } from '@/lib/utils/clubForm';
 import { formatGenres } from '@/lib/utils/clubText';
@@ -42,17 +41,12 @@ export function AttributeFields({ control, club }: AttributeFieldsProps) {
         <DressCodeChips value={dressCode.value} onChange={dressCode.onChange} />
       </Field>
       <Field label={t('price.label')}>
-        <ChipGroup>
-          {PRICE_LEVELS.map((level) => (
-            <Chip
-              key={level}
-              role="radio"
-              label={t(`price.levels.${level}`)}
-              isSelected={level === priceLevel.value}
-              onPress={() => priceLevel.onChange(level === priceLevel.value ? null : level)}
-            />
-          ))}
-        </ChipGroup>
+        <OptionalChips
+          options={PRICE_LEVELS}
+          value={priceLevel.value}
+          getLabel={(level) => t(`price.levels.${level}`)}
+          onChange={(level) => priceLevel.onChange(level)}
+        />
       </Field>
     </>
   );

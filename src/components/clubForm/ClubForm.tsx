@@ -14,8 +14,8 @@ import type { Club, ClubInput, ClubSummary, Coordinates } from '@/lib/api/schema
 import { useDuplicateCheck } from '@/lib/hooks/useClubWrites';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { convertToClubInput, needsDuplicateCheck, type ClubFormValues } from '@/lib/utils/clubForm';
+import { applyFieldErrors } from '@/lib/utils/formErrors';
 import { showToast } from '@/lib/utils/toast';
-import { applyFieldErrors } from '@/lib/utils/validation';
 
 import { AttributeFields } from './AttributeFields';
 import { DuplicateSheet } from './DuplicateSheet';

@@ -14,7 +14,7 @@ interface ClubFormFallbackProps {
   query: UseQueryResult;
 }
 
-/** Stands in for a form screen until its club has loaded. */
+/** Replaces a form screen until its club has loaded. */
 export function ClubFormFallback({ title, query }: ClubFormFallbackProps) {
   const skeleton = FIELD_HEIGHTS.map((height, index) => (
     <View key={index} style={styles.field}>

@@ -1,10 +1,12 @@
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 
+import { getChipFill } from '@/components/ui/Chip';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { toggleValue } from '@/lib/utils/filters';
 import { WEEKDAYS } from '@/lib/utils/openingHours';
 
 interface WeekdayTogglesProps {
@@ -17,9 +19,7 @@ export function WeekdayToggles({ value, onChange }: WeekdayTogglesProps) {
 
   function renderToggle(weekday: number) {
     const isSelected = value.includes(weekday);
-    const fill = isSelected
-      ? { backgroundColor: colors.accent, borderColor: colors.accentText }
-      : { backgroundColor: colors.controlBackground, borderColor: colors.border };
+    const fill = getChipFill(colors, isSelected);
     return (
       <PressableSurface
         key={weekday}
@@ -28,9 +28,7 @@ export function WeekdayToggles({ value, onChange }: WeekdayTogglesProps) {
         role="checkbox"
         aria-checked={isSelected}
         accessibilityLabel={moment.weekdays(weekday)}
-        onPress={() =>
-          onChange(isSelected ? value.filter((other) => other !== weekday) : [...value, weekday])
-        }
+        onPress={() => onChange(toggleValue(value, weekday))}
         style={styles.target}
       >
         <View style={[styles.tile, fill]}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { OptionalChips } from '@/components/ui/OptionalChips';
 import { dressCodeValues, type DressCode } from '@/lib/api/schema';
 
 interface DressCodeChipsProps {
@@ -15,16 +14,11 @@ export function DressCodeChips({ value, onChange }: DressCodeChipsProps) {
   const { t } = useTranslation('clubs');
 
   return (
-    <ChipGroup>
-      {dressCodeValues.map((dressCode) => (
-        <Chip
-          key={dressCode}
-          role="radio"
-          label={t(`dressCodes.${dressCode}`)}
-          isSelected={dressCode === value}
-          onPress={() => onChange(dressCode === value ? null : dressCode)}
-        />
-      ))}
-    </ChipGroup>
+    <OptionalChips
+      options={dressCodeValues}
+      value={value}
+      getLabel={(dressCode) => t(`dressCodes.${dressCode}`)}
+      onChange={onChange}
+    />
   );
 }

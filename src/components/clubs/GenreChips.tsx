@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { genreValues, type Genre } from '@/lib/api/schema';
+import { toggleValue } from '@/lib/utils/filters';
 import { showToast } from '@/lib/utils/toast';
 
 interface GenreChipsProps {
@@ -17,10 +18,8 @@ export function GenreChips({ value, maxCount, layout, onChange }: GenreChipsProp
   const { t } = useTranslation(['clubs', 'ratings']);
 
   function toggleGenre(genre: Genre) {
-    if (value.includes(genre)) {
-      onChange(value.filter((other) => other !== genre));
-    } else if (value.length < maxCount) {
-      onChange([...value, genre]);
+    if (value.includes(genre) || value.length < maxCount) {
+      onChange(toggleValue(value, genre));
     } else {
       showToast('error', t('ratings:genreLimit', { count: maxCount }));
     }

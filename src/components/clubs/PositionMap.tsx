@@ -17,10 +17,15 @@ interface PositionMapProps {
   position: Coordinates;
   /** Other clubs to compare the position with. */
   neighbours?: ClubPin[];
+  accessibilityLabels?: { map: string; pin: string };
 }
 
 /** A static map of the streets around `position`. Render it only where `map.isAvailable`. */
-export function PositionMap({ position: { lat, lng }, neighbours = [] }: PositionMapProps) {
+export function PositionMap({
+  position: { lat, lng },
+  neighbours = [],
+  accessibilityLabels,
+}: PositionMapProps) {
   const { MapView, Marker } = useServices().map;
   const { colors, scheme } = useTheme();
   const { t } = useTranslation('clubForm');
@@ -32,7 +37,7 @@ export function PositionMap({ position: { lat, lng }, neighbours = [] }: Positio
       isInteractive={false}
       initialRegion={{ lat, lng, latDelta: SPAN_DEGREES, lngDelta: SPAN_DEGREES }}
       colorScheme={scheme}
-      accessibilityLabel={t('position.map')}
+      accessibilityLabel={accessibilityLabels?.map ?? t('position.map')}
       style={styles.map}
     >
       {neighbours.map((club) => (
@@ -60,7 +65,7 @@ export function PositionMap({ position: { lat, lng }, neighbours = [] }: Positio
         height={MARKER_SIZE}
         anchor="bottom"
         zIndex={1}
-        accessibilityLabel={t('position.pin')}
+        accessibilityLabel={accessibilityLabels?.pin ?? t('position.pin')}
       >
         <Icon icon={Logo} size={MARKER_SIZE} color="accentText" />
       </Marker>

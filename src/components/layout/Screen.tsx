@@ -25,7 +25,7 @@ export function Screen({ header, avoidsKeyboard = false, backdrop, children }: S
   return (
     <KeyboardAvoidingView
       enabled={avoidsKeyboard}
-      // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+      // Android draws edge to edge and does not resize the window, so both platforms need padding.
       behavior="padding"
       // The keyboard covers the bottom inset, which the content already includes.
       keyboardVerticalOffset={-insets.bottom}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ArrowLeftIcon from 'react-native-heroicons/outline/ArrowLeftIcon';
 import ChevronLeftIcon from 'react-native-heroicons/outline/ChevronLeftIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -56,6 +57,17 @@ export function ScreenHeader({
   );
 }
 
+/** A `ScreenHeader` over a photo or a map that fills the screen. `children` follow below it. */
+export function OverlayHeader({ children, ...props }: PropsWithChildren<ScreenHeaderProps>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.overlay, { top: insets.top }]}>
+      <ScreenHeader isFloating {...props} />
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     height: SCREEN_HEADER_HEIGHT,
@@ -66,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   title: { flex: 1 },
   trailing: {
     minWidth: MIN_TOUCH_TARGET,

@@ -5,7 +5,7 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ClubEvent } from '@/lib/api/schema';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 import { useDeleteEvent } from '@/lib/hooks/useEventWrites';
 import { LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
 
@@ -16,11 +16,11 @@ interface DeleteEventButtonProps {
 
 export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) {
   const { t } = useTranslation(['manager', 'common']);
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { mutate: deleteEvent, isPending } = useDeleteEvent();
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       title: t('event.deleteTitle', { title: event.title }),
       message: t('event.deleteMessage', {
         date: moment.parseZone(event.startsAt).format(LONG_DATE_FORMAT),

@@ -5,16 +5,16 @@ import LockOpenIcon from 'react-native-heroicons/outline/LockOpenIcon';
 import { Button } from '@/components/ui/Button';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useSetClubClosed } from '@/lib/hooks/useClubWrites';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 
 /** Closes an approved club, or reopens a closed one. */
 export function ClubClosureButton({ club }: { club: ClubSummary }) {
   const { t } = useTranslation('moderation');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { mutate: setClubClosed, isPending } = useSetClubClosed(club.id);
 
   async function confirmClosure() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       title: t('club.closeTitle', { name: club.name }),
       message: t('club.closeMessage'),
       confirmLabel: t('club.closeConfirm'),

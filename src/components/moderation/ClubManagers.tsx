@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ClubSummary, PublicUser } from '@/lib/api/schema';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 import { useClubManagers, useRemoveClubManager } from '@/lib/hooks/useModeration';
 
 import { UserRow, UserRowSkeleton } from './UserRow';
@@ -33,12 +33,12 @@ export function ClubManagers({ club }: { club: ClubSummary }) {
 
 function ManagerRow({ club, manager }: { club: ClubSummary; manager: PublicUser }) {
   const { t } = useTranslation('moderation');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { mutate: removeManager, isPending } = useRemoveClubManager(club.id);
   const name = manager.displayName;
 
   async function confirmRemoval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       title: t('club.removeTitle', { name }),
       message: t('club.removeMessage', { club: club.name }),
       confirmLabel: t('club.remove'),

@@ -22,7 +22,7 @@ export function QueueList<Item extends { id: string }>({
   skeleton,
   emptyState,
 }: QueueListProps<Item>) {
-  // Deciding from the top drains the loaded pages without any scrolling.
+  // Deciding from the top empties the loaded pages without any scrolling.
   useEffect(() => {
     if (query.data && query.data.length < MIN_LOADED_ITEM_COUNT && query.fetchStatus === 'idle') {
       void loadNextPage(query);

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FormScreen } from '@/components/layout/FormScreen';
-import { useRevealFields } from '@/components/layout/useRevealFields';
 import { ReasonList } from '@/components/reports/ReasonList';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -36,7 +34,6 @@ export function ReasonForm({
 }: ReasonFormProps) {
   const navigation = useNavigation();
   const { t } = useTranslation('moderation');
-  const { scrollRef, onFieldsLayout } = useRevealFields();
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { reason: '' } });
   const text = useWatch({ control, name: 'reason' });
   const commonReason = commonReasons.find((reason) => text.startsWith(reason)) ?? '';
@@ -55,7 +52,6 @@ export function ReasonForm({
   return (
     <FormScreen
       header={{ title: actionLabel }}
-      scrollRef={scrollRef}
       footer={
         <Button
           variant="destructive"
@@ -70,16 +66,14 @@ export function ReasonForm({
           {question}
         </Text>
       </Field>
-      <View onLayout={onFieldsLayout}>
-        <FormTextField
-          multiline
-          control={control}
-          name="reason"
-          rule={textRules.reason}
-          label={t('reason.label')}
-          placeholder={t('reason.placeholder')}
-        />
-      </View>
+      <FormTextField
+        multiline
+        control={control}
+        name="reason"
+        rule={textRules.reason}
+        label={t('reason.label')}
+        placeholder={t('reason.placeholder')}
+      />
       <Field label={t('reason.common')}>
         <ReasonList reasons={commonReasons} value={commonReason} onChange={selectReason} />
       </Field>

@@ -7,7 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ReportedItem } from '@/lib/api/schema';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 import { useDismissReport, useUpholdReport } from '@/lib/hooks/useModerationQueue';
 import { useNow } from '@/lib/hooks/useNow';
 import { joinDetails } from '@/lib/utils/text';
@@ -19,7 +19,7 @@ import { ReportedContent } from './ReportedContent';
 export function ReportedItemCard({ item }: { item: ReportedItem }) {
   const { id, targetType } = item;
   const { t } = useTranslation('moderation');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const nowMs = useNow();
   const { mutate: upholdReport, isPending: isUpholding } = useUpholdReport();
   const { mutate: dismissReport, isPending: isDismissing } = useDismissReport();
@@ -35,7 +35,7 @@ export function ReportedItemCard({ item }: { item: ReportedItem }) {
   async function confirmUpholding() {
     const isConfirmed =
       !isRemovable ||
-      (await confirm({
+      (await confirmWrite({
         title: t(`reports.${targetType}.confirmTitle`),
         message: t(`reports.${targetType}.confirmMessage`),
         confirmLabel: upholdLabel,

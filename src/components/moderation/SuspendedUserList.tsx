@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
 import type { PublicUser } from '@/lib/api/schema';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 import { useReinstateUser, useSuspendedUsers } from '@/lib/hooks/useModerationQueue';
 
 import { QueueList } from './QueueList';
@@ -43,12 +43,12 @@ export function SuspendedUserSkeleton() {
 
 function SuspendedUserCard({ item: user }: { item: PublicUser }) {
   const { t } = useTranslation('moderation');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const { mutate: reinstateUser, isPending } = useReinstateUser();
   const name = user.displayName;
 
   async function confirmReinstatement() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmWrite({
       title: t('suspension.reinstateTitle', { name }),
       message: t('suspension.reinstateMessage'),
       confirmLabel: t('suspension.reinstate'),

@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { OverlayHeader } from '@/components/layout/ScreenHeader';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { PagingFooter } from '@/components/ui/PagedList';
 import { themeColors } from '@/constants/theme';
@@ -93,24 +93,22 @@ export function PhotoPager({ photos, totalCount = 0, query, initialIndex }: Phot
           />
         )}
       />
-      <View style={[styles.header, { top: insets.top }]}>
-        <ScreenHeader
-          dismissKind="close"
-          isFloating
-          trailing={
-            <>
-              <PhotoCounter
-                index={index}
-                total={Math.max(totalCount, photos.length)}
-                onStep={(direction) => carouselRef.current?.[direction]()}
-              />
-              <PhotoMenu key={photo.id} photo={photo} />
-            </>
-          }
-        />
+      <OverlayHeader
+        dismissKind="close"
+        trailing={
+          <>
+            <PhotoCounter
+              index={index}
+              total={Math.max(totalCount, photos.length)}
+              onStep={(direction) => carouselRef.current?.[direction]()}
+            />
+            <PhotoMenu key={photo.id} photo={photo} />
+          </>
+        }
+      >
         <OfflineNotice />
         {index === photos.length - 1 && <PagingFooter query={query} />}
-      </View>
+      </OverlayHeader>
       {!isZoomed && <PhotoDetails photo={photo} />}
     </View>
   );
@@ -119,5 +117,4 @@ export function PhotoPager({ photos, totalCount = 0, query, initialIndex }: Phot
 const styles = StyleSheet.create({
   container: { flex: 1, backgroundColor: themeColors.dark.background },
   backdrop: { position: 'absolute', inset: 0, opacity: 0.3 },
-  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -19,8 +19,8 @@ import { useSaveProfile } from '@/lib/hooks/useAccount';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { usePickImage } from '@/lib/hooks/usePickImage';
 import type { ImageOrigin } from '@/lib/services/types';
+import { applyFieldErrors } from '@/lib/utils/formErrors';
 import { showErrorToast } from '@/lib/utils/toast';
-import { applyFieldErrors } from '@/lib/utils/validation';
 
 import { LevelRingAvatar } from './LevelRingAvatar';
 

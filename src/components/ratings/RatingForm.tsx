@@ -16,7 +16,7 @@ import { spacing } from '@/constants/theme';
 import type { Club, Rating, RatingInput } from '@/lib/api/schema';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useDeleteRating, useSaveRating } from '@/lib/hooks/useRatings';
-import { applyFieldErrors } from '@/lib/utils/validation';
+import { applyFieldErrors } from '@/lib/utils/formErrors';
 
 import { RatingFormHeading } from './RatingFormHeading';
 import { StarsField } from './StarsField';

@@ -4,7 +4,7 @@ import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import { Notice } from '@/components/ui/Notice';
 import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
 
-/** Says that a city stands in for the device's position. */
+/** Says that a city is the fallback for the device's position. */
 export function CityNotice({ cityName }: { cityName: string }) {
   const { t } = useTranslation('recommended');
   const locateDevice = useLocateDevice();

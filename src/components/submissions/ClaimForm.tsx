@@ -1,12 +1,10 @@
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import CalendarDaysIcon from 'react-native-heroicons/outline/CalendarDaysIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
 import { ClubHeading } from '@/components/clubs/ClubHeading';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { useRevealFields } from '@/components/layout/useRevealFields';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -15,7 +13,7 @@ import { textRules } from '@/constants/textRules';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useCreateClaim } from '@/lib/hooks/useSubmissions';
-import { showRefusal } from '@/lib/utils/refusal';
+import { showRefusal } from '@/lib/utils/formErrors';
 
 interface ClaimFormProps {
   club: ClubSummary;
@@ -27,7 +25,6 @@ export function ClaimForm({ club, onSent }: ClaimFormProps) {
   const form = useForm({ defaultValues: { note: '' } });
   const { control, handleSubmit } = form;
   const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
-  const { scrollRef, onFieldsLayout } = useRevealFields();
   const { mutate: createClaim, isPending } = useCreateClaim();
 
   function sendClaim({ note }: { note: string }) {
@@ -46,23 +43,20 @@ export function ClaimForm({ club, onSent }: ClaimFormProps) {
   return (
     <FormScreen
       header={{ title: t('title') }}
-      scrollRef={scrollRef}
       footer={
         <Button label={t('form.submit')} isLoading={isPending} onPress={handleSubmit(sendClaim)} />
       }
     >
       <ClubHeading variant="screen" club={club} />
-      <View onLayout={onFieldsLayout}>
-        <FormTextField
-          multiline
-          control={control}
-          name="note"
-          rule={textRules.claimNote}
-          label={t('form.note')}
-          placeholder={t('form.notePlaceholder')}
-          hint={t('form.noteHint')}
-        />
-      </View>
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        rule={textRules.claimNote}
+        label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
+        hint={t('form.noteHint')}
+      />
       <ListGroup title={t('form.benefitsTitle')}>
         <ListRow icon={PencilSquareIcon} label={t('form.benefits.details')} />
         <ListRow icon={CalendarDaysIcon} label={t('form.benefits.events')} />

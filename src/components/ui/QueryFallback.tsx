@@ -22,7 +22,7 @@ interface QueryFallbackProps {
   isCompact?: boolean;
 }
 
-/** Stands in for a query that has no data: offline, failed or loading. */
+/** The state of a query that has no data: offline, failed or loading. */
 export function QueryFallback({ query, skeleton, isCompact = false }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

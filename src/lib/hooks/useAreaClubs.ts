@@ -40,7 +40,7 @@ export function useAreaClubs(centre: Coordinates | undefined, filters: Filters) 
   }
   const loadedClubs = query.isPlaceholderData ? undefined : query.data?.items;
 
-  /** Until this area loads, the previous list stands in; offline, every cached club does. */
+  /** Until this area loads, falls back to the previous list, or offline to the cached clubs. */
   const listInterimClubs = () => {
     const candidates = isOnline && query.data ? query.data.items : listCachedClubs(queryClient);
     const interimClubs = sortByDistance(candidates, centre)

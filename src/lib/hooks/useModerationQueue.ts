@@ -7,10 +7,9 @@ import { hasErrorCode } from '@/lib/api/errors';
 import type { Page } from '@/lib/api/types';
 import {
   clubKeys,
+  CONTENT_DEPENDENT_KEYS,
   geoKeys,
   moderationKeys,
-  photoKeys,
-  ratingKeys,
   userKeys,
 } from '@/lib/query/keys';
 import { removePagedItems } from '@/lib/query/pagedCache';
@@ -25,7 +24,7 @@ type QueueName = Parameters<typeof moderationKeys.queue>[0];
 const DEPENDENT_KEYS: Record<QueueName, QueryKey[]> = {
   clubs: [clubKeys.all, geoKeys.hotspots, userKeys.activity],
   claims: [clubKeys.details, clubKeys.managed, userKeys.all],
-  reports: [clubKeys.all, ratingKeys.all, photoKeys.all, userKeys.all],
+  reports: [...CONTENT_DEPENDENT_KEYS, clubKeys.pinLists, userKeys.all],
   users: [],
 };
 

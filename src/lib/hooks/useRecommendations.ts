@@ -105,7 +105,7 @@ function getFilterParameters(filter: RecommendationFilter) {
 }
 
 /**
- * Returns the newest list from around `position` that the cache or the background task holds. It is
+ * Returns the newest list near `position` that the cache or the background task holds. It is
  * shown offline, and until the list for `position` itself has loaded.
  */
 function findInterimList(

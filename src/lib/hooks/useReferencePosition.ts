@@ -10,7 +10,7 @@ const POSITION_DECIMAL_COUNT = 3;
 
 interface ReferencePosition {
   coordinates: Coordinates;
-  /** Set when the device's position is unknown, and a city stands in for it. */
+  /** Set when the device's position is unknown, and the fallback city is used. */
   cityName?: string;
 }
 

@@ -4,9 +4,9 @@ import {
   onlineManager,
   type QueryKey,
   useMutation,
+  type UseMutationOptions,
   useQueryClient,
 } from '@tanstack/react-query';
-import type { UseMutationOptions } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { createOfflineError, hasErrorCode } from '@/lib/api/errors';

@@ -130,7 +130,7 @@ export interface DateTimePickerProps {
   onChange: (value: string) => void;
 }
 
-/** Everything that an entry point hands to `App`. */
+/** Everything that an entry point passes to `App`. */
 export interface Services {
   api: Api;
   map: MapService;

@@ -24,7 +24,7 @@ export async function eraseAccountData(
   await files.deleteAllDraftFiles();
 }
 
-/** Hands the device to `userId`, or to a guest, and erases any data that another account left. */
+/** Records `userId`, or null for a guest, as the owner, and erases the data of any other account. */
 export async function setDataOwner(
   userId: string | null,
   queryClient: QueryClient,

@@ -1,7 +1,5 @@
 import { Filter } from 'bad-words';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
-import { ApiError } from '@/lib/api/errors';
 import { i18n } from '@/lib/i18n';
 
 import blockedWords from '../../../server/internal/usertext/blocked_words.json';
@@ -32,15 +30,4 @@ export function findTextError(text: string, rule: TextRule): string | undefined 
   return checksLanguage && languageFilter.isProfane(text)
     ? i18n.t('validation.language')
     : undefined;
-}
-
-/** Shows each field message of a refused request beside the form's field of the same name. */
-export function applyFieldErrors<Values extends FieldValues>(
-  form: UseFormReturn<Values>,
-  error: unknown,
-): void {
-  const fields = error instanceof ApiError ? error.fields : {};
-  Object.entries(fields)
-    .filter(([name]) => name in form.getValues())
-    .forEach(([name, message]) => form.setError(name as Path<Values>, { message }));
 }

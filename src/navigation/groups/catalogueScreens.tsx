@@ -1,6 +1,3 @@
-import type { Club, ClubEvent, ClubSummary, Coordinates, EventKind } from '@/lib/api/schema';
-import type { SubmissionKind } from '@/lib/hooks/useSubmissions';
-import type { ClubPosition } from '@/lib/utils/clubForm';
 import { AddClubScreen } from '@/screens/catalogue/AddClubScreen';
 import { ClaimClubScreen } from '@/screens/catalogue/ClaimClubScreen';
 import { EditClubScreen } from '@/screens/catalogue/EditClubScreen';
@@ -18,27 +15,6 @@ import { SuspendedUsersScreen } from '@/screens/catalogue/SuspendedUsersScreen';
 import { SuspendUserScreen } from '@/screens/catalogue/SuspendUserScreen';
 
 import { formScreenOptions, Stack } from '../Stack';
-
-export type CatalogueRoutes = {
-  /** `position` is where the user was looking, not the club's. */
-  AddClub: { name?: string; position?: Coordinates; placedPin?: Coordinates } | undefined;
-  EditClub: { clubId: string; placedPin?: Coordinates };
-  /** Returns to the screen `formRouteName`, and sets its `placedPin`. */
-  PlacePin: { formRouteName: string; start?: ClubPosition };
-  FindClubToClaim: undefined;
-  ClaimClub: { clubId: string };
-  SubmissionSent: { kind: SubmissionKind; club: ClubSummary };
-  Submissions: { kind: SubmissionKind } | undefined;
-  ManagerConsole: undefined;
-  ManagedClub: { clubId: string };
-  /** Edits `event`, or without it creates one. */
-  EventForm: { club: Club; kind: EventKind; event?: ClubEvent };
-  ModerationQueue: undefined;
-  RejectSubmission: { kind: SubmissionKind; id: string; name: string };
-  ModerateClub: { clubId: string };
-  SuspendUser: { userId: string; displayName: string };
-  SuspendedUsers: undefined;
-};
 
 export function renderCatalogueScreens() {
   return (

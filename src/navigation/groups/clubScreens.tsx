@@ -1,5 +1,3 @@
-import type { ClubPin } from '@/lib/api/schema';
-import type { ReportTarget } from '@/lib/stores/pendingActionStore';
 import { AddPhotoScreen } from '@/screens/clubs/AddPhotoScreen';
 import { ClubDetailScreen } from '@/screens/clubs/ClubDetailScreen';
 import { ClubEventsScreen } from '@/screens/clubs/ClubEventsScreen';
@@ -8,17 +6,6 @@ import { RateScreen } from '@/screens/clubs/RateScreen';
 import { ReportScreen } from '@/screens/clubs/ReportScreen';
 
 import { formScreenOptions, Stack } from '../Stack';
-
-export type ClubRoutes = {
-  /** `pin` supplies the name, the rating and Navigate for a club that no cached list holds. */
-  ClubDetail: { clubId: string; pin?: ClubPin };
-  ClubEvents: { clubId: string };
-  Rate: { clubId: string };
-  AddPhoto: { clubId: string };
-  /** Pages through the club's photos, or without `clubId` through the user's own. */
-  PhotoViewer: { photoId: string; clubId?: string };
-  Report: ReportTarget;
-};
 
 export function renderClubScreens() {
   return (

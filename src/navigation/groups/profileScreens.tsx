@@ -1,4 +1,3 @@
-import type { ClubRelation } from '@/lib/hooks/useClubRelation';
 import { AboutScreen } from '@/screens/profile/AboutScreen';
 import { BadgesScreen } from '@/screens/profile/BadgesScreen';
 import { BlockedUsersScreen } from '@/screens/profile/BlockedUsersScreen';
@@ -13,21 +12,6 @@ import { RelatedClubsScreen } from '@/screens/profile/RelatedClubsScreen';
 import { SettingsScreen } from '@/screens/profile/SettingsScreen';
 
 import { formScreenOptions, Stack } from '../Stack';
-
-export type ProfileRoutes = {
-  RelatedClubs: { relation: ClubRelation };
-  OwnRatings: undefined;
-  OwnPhotos: undefined;
-  PointHistory: undefined;
-  PointRules: undefined;
-  Badges: undefined;
-  NightMap: undefined;
-  Settings: undefined;
-  BlockedUsers: undefined;
-  About: undefined;
-  EditProfile: undefined;
-  DeleteAccount: undefined;
-};
 
 export function renderProfileScreens(isSignedIn: boolean) {
   return (

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { textRules } from '@/constants/textRules';
 import { useChooseDisplayName } from '@/lib/hooks/useAuth';
 import { useDropPendingActionOnClose } from '@/lib/hooks/useSignInFlow';
-import { showRefusal } from '@/lib/utils/refusal';
+import { showRefusal } from '@/lib/utils/formErrors';
 
 export function DisplayNameScreen() {
   const { t } = useTranslation('auth');

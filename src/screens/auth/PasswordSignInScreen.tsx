@@ -11,7 +11,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import { usePasswordSignIn } from '@/lib/hooks/useAuth';
 import { normalizeEmail } from '@/lib/utils/credentials';
-import { showRefusal } from '@/lib/utils/refusal';
+import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PasswordSignInScreen({ navigation, route }: ScreenProps<'PasswordSignIn'>) {

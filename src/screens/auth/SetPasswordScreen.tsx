@@ -11,7 +11,7 @@ import { useRequestSignInMail } from '@/lib/hooks/useAuth';
 import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
 import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
 import { findNewPasswordError, MIN_PASSWORD_LENGTH, normalizeEmail } from '@/lib/utils/credentials';
-import { showRefusal } from '@/lib/utils/refusal';
+import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPassword'>) {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { useRequestSignInMail } from '@/lib/hooks/useAuth';
 import { useDropPendingActionOnClose } from '@/lib/hooks/useSignInFlow';
 import { normalizeEmail } from '@/lib/utils/credentials';
-import { showRefusal } from '@/lib/utils/refusal';
+import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

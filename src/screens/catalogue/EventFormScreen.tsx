@@ -20,8 +20,8 @@ import {
   suggestSchedule,
   type Schedule,
 } from '@/lib/utils/eventSchedule';
+import { applyFieldErrors } from '@/lib/utils/formErrors';
 import { showToast } from '@/lib/utils/toast';
-import { applyFieldErrors } from '@/lib/utils/validation';
 import type { ScreenProps } from '@/navigation/types';
 
 interface EventValues {

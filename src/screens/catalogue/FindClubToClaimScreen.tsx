@@ -13,7 +13,7 @@ export function FindClubToClaimScreen() {
   const [text, setText] = useState('');
 
   return (
-    <Screen header={{ title: t('title') }}>
+    <Screen avoidsKeyboard header={{ title: t('title') }}>
       <ScrollContent keyboardDismissMode="on-drag">
         <SearchField autoFocus label={t('find.label')} value={text} onChangeText={setText} />
         {text.trim() === '' ? (

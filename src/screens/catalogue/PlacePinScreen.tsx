@@ -6,7 +6,7 @@ import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircl
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CentrePin } from '@/components/clubForm/CentrePin';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { OverlayHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +60,8 @@ export function PlacePinScreen({ navigation, route }: ScreenProps<'PlacePin'>) {
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill}>
+      {/* Under the status bar, Apple Maps would report a centre that lies below the pin. */}
+      <View style={[styles.fill, { marginTop: insets.top }]}>
         <MapView
           ref={mapRef}
           initialRegion={initialRegion}
@@ -73,9 +74,7 @@ export function PlacePinScreen({ navigation, route }: ScreenProps<'PlacePin'>) {
         />
         <CentrePin />
       </View>
-      <View style={[styles.header, { top: insets.top }]}>
-        <ScreenHeader isFloating />
-      </View>
+      <OverlayHeader />
       <View
         style={[
           styles.panel,
@@ -103,7 +102,6 @@ export function PlacePinScreen({ navigation, route }: ScreenProps<'PlacePin'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   panel: {
     gap: spacing.sm,
     marginTop: -radii.sheet,

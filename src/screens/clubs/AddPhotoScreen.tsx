@@ -18,7 +18,7 @@ import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useActiveUpload, useUploadDraft } from '@/lib/hooks/usePhotoDrafts';
 import { usePhotoDraftStore } from '@/lib/photos/drafts';
 import type { ImageOrigin } from '@/lib/services/types';
-import { applyFieldErrors } from '@/lib/utils/validation';
+import { applyFieldErrors } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {

@@ -13,7 +13,7 @@ import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import type { RootRoutes, ScreenProps } from '@/navigation/types';
 
 export function ClubDetailScreen({ route }: ScreenProps<'ClubDetail'>) {
-  // A link or a reminder can replace the club of the open screen, which must then start afresh.
+  // A link or a reminder can replace the club of the open screen, which must then remount.
   return <ClubDetail key={route.params.clubId} {...route.params} />;
 }
 

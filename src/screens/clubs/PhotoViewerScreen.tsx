@@ -39,7 +39,7 @@ function OwnPhotoViewer({ photoId }: { photoId: string }) {
 function ClubPhotoViewer({ photoId, clubId }: { photoId: string; clubId: string }) {
   const query = useClubPhotos(clubId);
   const { data: club } = useClub(clubId);
-  // The club holds its newest photos. They stand in for a list that is not cached or is outdated.
+  // The club holds its newest photos. They are the fallback for a missing or outdated list.
   const photoLists = [query.data, club?.photos].filter((photos) => photos !== undefined);
   const photos = photoLists.find((list) => list.some(({ id }) => id === photoId)) ?? photoLists[0];
   const isComplete = photos === query.data && !query.hasNextPage;

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import { setAllReminders } from '@/lib/stores/reminderStore';
 import { getTimestamp, insertClub, insertEvent, insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findHeading, pressControl, signInWithPassword } from '@dev/testing/testApp';
 import type { TestDevice } from '@dev/testing/testServices';
 
 const BELL_NAME = 'Remind me of Gold Rush';
@@ -57,10 +57,10 @@ describe('opting in', () => {
   });
 
   test('the bell of a followed club works offline', async () => {
-    const { device, launch } = createFollowerApp();
+    const { device, setConnected, launch } = createFollowerApp();
     await launch('feed');
     await screen.findByText('Gold Rush');
-    act(() => device.setConnected(false));
+    await setConnected(false);
 
     await pressControl(BELL_NAME, 'switch');
 
@@ -92,14 +92,12 @@ describe('opting in', () => {
 
   test("a guest's reminder is scheduled after Sign-in", async () => {
     const { database, device, clubId, launch } = createPartyApp();
-    const user = insertUser(database, { password: 'correct horse' });
+    const credentials = { email: 'mara@example.com', password: 'correct horse' };
+    insertUser(database, credentials);
     await launch(`clubs/${clubId}`);
     await pressControl(BELL_NAME, 'switch');
 
-    await pressControl('Use a password');
-    fireEvent.changeText(await screen.findByLabelText('Password'), user.password);
-    fireEvent.changeText(screen.getByLabelText('E-mail address'), user.email);
-    await pressControl('Sign in');
+    await signInWithPassword(credentials);
 
     await expectSchedule(device, ['Gold Rush']);
   });
@@ -218,7 +216,7 @@ describe('a pressed reminder', () => {
 
     act(() => device.reminderPressListeners.forEach((listener) => listener(clubId)));
 
-    expect(await screen.findByRole('heading', { name: 'Goldfisch' })).toBeOnTheScreen();
+    expect(await findHeading('Goldfisch')).toBeOnTheScreen();
   });
 
   test('opens its club from a cold start', async () => {
@@ -230,6 +228,6 @@ describe('a pressed reminder', () => {
 
     await launch();
 
-    expect(await screen.findByRole('heading', { name: 'Goldfisch' })).toBeOnTheScreen();
+    expect(await findHeading('Goldfisch')).toBeOnTheScreen();
   });
 });

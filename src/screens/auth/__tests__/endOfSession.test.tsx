@@ -4,14 +4,17 @@ import { saveDraft } from '@/lib/photos/drafts';
 import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import type { StoredUser } from '@dev/fake-api/database';
 import { insertClub, insertRating, insertUser } from '@dev/fake-api/factories';
+import { stallRequest } from '@dev/testing/requests';
 import {
   createTestApp,
+  fillField,
+  findHeading,
   pressControl,
   readPersistedCache,
   waitForPersistedCache,
 } from '@dev/testing/testApp';
 
-import { EMAIL, fillField, findHeading, requestSignInLink } from './signInSteps';
+import { EMAIL, requestSignInLink } from './signInSteps';
 
 const draft = { id: 'draft', clubId: 'club', clubName: 'Goldfisch', caption: 'Private draft' };
 
@@ -40,8 +43,8 @@ test('signing out ends the session on the server and on the device', async () =>
 });
 
 test('signing out works offline', async () => {
-  const { device } = await launchAsMember();
-  act(() => device.setConnected(false));
+  const { device, setConnected } = await launchAsMember();
+  await setConnected(false);
 
   await signOut();
 
@@ -106,7 +109,7 @@ test('nothing of one account shows to the next, even while its own data loads', 
   await act(() => saveDraft(services.files, draft, 'file:///photo.jpg'));
   await screen.findByText('Private draft');
   insertUser(database, { email: EMAIL, displayName: 'Mara' });
-  jest.spyOn(services.api.ratings, 'listOwnRatings').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(services.api.ratings, 'listOwnRatings').mockImplementation(stallRequest);
 
   await signOut();
   await pressControl('Sign in');

@@ -3,16 +3,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import { insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
+import { stallRequest } from '@dev/testing/requests';
 import {
-  EMAIL,
+  createTestApp,
   fillField,
+  findButton,
   findHeading,
-  findRateHeading,
-  requestSignInLink,
-  startClubAction,
-} from './signInSteps';
+  pressControl,
+} from '@dev/testing/testApp';
+
+import { EMAIL, findRateHeading, requestSignInLink, startClubAction } from './signInSteps';
 
 async function openCodeScreen(actionName = 'Rate') {
   const app = createTestApp();
@@ -76,7 +76,7 @@ test('Back from the resumed action leads to the club, not to a sign-in screen', 
 
   await pressControl('Close');
 
-  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+  expect(await findButton('Navigate')).toBeOnTheScreen();
 });
 
 test('a guest’s Follow is applied after sign-in', async () => {
@@ -84,7 +84,7 @@ test('a guest’s Follow is applied after sign-in', async () => {
 
   await fillField('6-digit code', FAKE_SIGN_IN_CODE);
 
-  expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  expect(await findButton('Following')).toBeOnTheScreen();
   await waitFor(() => expect(user.followedClubIds).toEqual([club.id]));
 });
 
@@ -98,12 +98,12 @@ test('a wrong code shows its error and empties the field', async () => {
 });
 
 test('a code that was entered offline can be sent again', async () => {
-  const { device } = await openCodeScreen();
-  act(() => device.setConnected(false));
+  const { setConnected } = await openCodeScreen();
+  await setConnected(false);
   await fillField('6-digit code', FAKE_SIGN_IN_CODE);
   await screen.findByText('You are offline');
 
-  await act(async () => device.setConnected(true));
+  await setConnected(true);
   await screen.findByRole('button', { name: 'Continue', disabled: false });
   await pressControl('Continue');
 
@@ -168,7 +168,7 @@ test('a second submission during the request sends no second mail', async () => 
   const app = createTestApp();
   const requestMail = jest
     .spyOn(app.services.api.auth, 'requestSignInMail')
-    .mockReturnValue(new Promise(() => {}));
+    .mockImplementation(stallRequest);
   await startClubAction(app, 'Rate');
   await requestSignInLink();
 

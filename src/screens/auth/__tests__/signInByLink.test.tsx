@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 import {
   EMAIL,
-  findHeading,
   findRateHeading,
   openSignInLink,
   requestSignInLink,
@@ -56,7 +55,7 @@ test.each(['sign-in?token=used', 'sign-in'])('the link %s offers a new one', asy
 
   await pressControl('Get a new link');
 
-  expect(await screen.findByRole('button', { name: 'Send me a sign-in link' })).toBeOnTheScreen();
+  expect(await findButton('Send me a sign-in link')).toBeOnTheScreen();
 });
 
 test('an expired link leads back to an open code screen', async () => {
@@ -85,7 +84,7 @@ test('a link that was opened offline can be retried', async () => {
   await app.launch(linkPath);
   await findHeading('We couldn’t sign you in');
 
-  await act(async () => app.device.setConnected(true));
+  await app.setConnected(true);
   await pressControl('Retry');
 
   expect(await screen.findByText('Signed in as Mara')).toBeOnTheScreen();

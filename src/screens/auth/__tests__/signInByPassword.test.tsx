@@ -3,16 +3,9 @@ import { screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import { insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, fillField, findHeading, pressControl } from '@dev/testing/testApp';
 
-import {
-  EMAIL,
-  fillField,
-  findHeading,
-  findRateHeading,
-  openSignInLink,
-  startClubAction,
-} from './signInSteps';
+import { EMAIL, findRateHeading, openSignInLink, startClubAction } from './signInSteps';
 
 const oldPassword = 'acid house 303';
 const newPassword = 'four on the floor';

@@ -1,22 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { insertClub } from '@dev/fake-api/factories';
-import { pressControl, type createTestApp } from '@dev/testing/testApp';
+import {
+  fillField,
+  findButton,
+  findHeading,
+  pressControl,
+  type TestApp,
+} from '@dev/testing/testApp';
 
 export const EMAIL = 'mara@example.com';
 
 /** Launches the app on Kesselraum, and presses one of its member actions. */
-export async function startClubAction(app: ReturnType<typeof createTestApp>, actionName: string) {
+export async function startClubAction(app: TestApp, actionName: string) {
   const club = insertClub(app.database, { name: 'Kesselraum' });
   await app.launch(`clubs/${club.id}`);
   await pressControl(actionName);
   return club;
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 export async function requestSignInLink(email = EMAIL): Promise<void> {
@@ -30,12 +31,8 @@ export async function openSignInLink(token: string): Promise<void> {
   await act(async () => listener?.({ url: `nightpin://sign-in?token=${token}` }));
 }
 
-export function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
-
 /** Waits until Rate has loaded, and returns its heading for Kesselraum. */
 export async function findRateHeading() {
-  await screen.findByRole('button', { name: 'Save' });
+  await findButton('Save');
   return findHeading('How was Kesselraum?');
 }

@@ -3,10 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import { BERLIN } from '@dev/fake-api/database';
 import { insertClub } from '@dev/fake-api/factories';
-import { fillField, type TestApp } from '@dev/testing/catalogue';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  pressControl,
+  type TestApp,
+} from '@dev/testing/testApp';
 
 const DOOR = { lat: 52.511, lng: 13.42 };
 
@@ -166,7 +169,7 @@ test('a likely duplicate is shown instead of saving', async () => {
 
   await pressControl('Send for review');
 
-  expect(await screen.findByRole('button', { name: /^Tresor, .* away/ })).toBeOnTheScreen();
+  expect(await findButton(/^Tresor, .* away/)).toBeOnTheScreen();
   expect(app.database.clubs).toHaveLength(1);
 });
 
@@ -195,7 +198,7 @@ test('a refused website shows its message beside the field', async () => {
 
 test('saving offline keeps the input', async () => {
   const app = await openFilledForm();
-  act(() => app.device.setConnected(false));
+  await app.setConnected(false);
 
   await pressControl('Send for review');
 

@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { StoredClub } from '@dev/fake-api/database';
-import { createManagerApp, fillField, openManagedClub } from '@dev/testing/catalogue';
-import { pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
+import { createManagerApp, openManagedClub } from '@dev/testing/catalogue';
+import { fillField, pressControl } from '@dev/testing/testApp';
 
 const VALUES_FROM_MEMBERS: Partial<StoredClub> = {
   genres: ['techno', 'house'],

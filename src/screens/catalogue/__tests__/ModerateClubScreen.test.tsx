@@ -2,10 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { ClubStatus } from '@/lib/api/schema';
 import { insertClub, insertUser } from '@dev/fake-api/factories';
-import { fillField } from '@dev/testing/catalogue';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  findHeading,
+  pressControl,
+} from '@dev/testing/testApp';
 
 async function openModerateClub(status: ClubStatus = 'approved') {
   const app = createTestApp();
@@ -23,7 +26,7 @@ test('a moderator can close a club', async () => {
 
   await pressControl('Close permanently');
 
-  await screen.findByRole('button', { name: 'Reopen club' });
+  await findButton('Reopen club');
   expect(club.status).toBe('closed');
 });
 
@@ -32,7 +35,7 @@ test('a moderator can reopen a club', async () => {
 
   await pressControl('Reopen club');
 
-  await screen.findByRole('button', { name: 'Close permanently' });
+  await findButton('Close permanently');
   expect(club.status).toBe('approved');
 });
 
@@ -43,7 +46,7 @@ test('a moderator can rename a club', async () => {
   await fillField('Club name', 'Globus');
   await pressControl('Save changes');
 
-  expect(await screen.findByRole('heading', { name: 'Globus' })).toBeOnTheScreen();
+  expect(await findHeading('Globus')).toBeOnTheScreen();
 });
 
 test('a removed manager leaves the list', async () => {
@@ -59,5 +62,5 @@ test('a pending club leads to the queue', async () => {
 
   await pressControl('Open queue');
 
-  expect(await screen.findByRole('button', { name: 'Approve club' })).toBeOnTheScreen();
+  expect(await findButton('Approve club')).toBeOnTheScreen();
 });

@@ -9,10 +9,15 @@ import {
   insertRating,
   insertUser,
 } from '@dev/fake-api/factories';
-import { fillField, insertClaim, type TestApp } from '@dev/testing/catalogue';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
+import { insertClaim } from '@dev/testing/catalogue';
+import { createDeferred } from '@dev/testing/requests';
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  pressControl,
+  type TestApp,
+} from '@dev/testing/testApp';
 
 function createModeratorApp() {
   const app = createTestApp();
@@ -129,18 +134,17 @@ describe('claims', () => {
     const { app, club, member } = createModeratorApp();
     const firstClaim = insertClaim(app.database, { club, claimant: member, note: 'First page' });
     const secondClaim = insertClaim(app.database, { club, claimant: member, note: 'Second page' });
-    let resolveSecondPage: (page: ClaimList) => void;
-    const secondPage = new Promise<ClaimList>((resolve) => (resolveSecondPage = resolve));
+    const secondPage = createDeferred<ClaimList>();
     jest
       .spyOn(app.services.api.moderation, 'listOpenClaims')
       .mockImplementation(async (cursor) =>
-        cursor ? secondPage : { items: [firstClaim], nextCursor: '2' },
+        cursor ? secondPage.promise : { items: [firstClaim], nextCursor: '2' },
       );
     await openQueue(app, /^Claims/);
 
     await pressControl('Approve claim');
     await screen.findByText(/now manages/);
-    await act(async () => resolveSecondPage({ items: [secondClaim] }));
+    await act(async () => secondPage.resolve({ items: [secondClaim] }));
 
     expect(await screen.findByText('Second page')).toBeOnTheScreen();
     expect(screen.queryByText('First page')).toBeNull();
@@ -216,7 +220,7 @@ describe('reports', () => {
 
     await pressControl('Edit or close club');
 
-    expect(await screen.findByRole('button', { name: 'Close permanently' })).toBeOnTheScreen();
+    expect(await findButton('Close permanently')).toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertClub } from '@dev/fake-api/factories';
-import { fillField, insertClaim, type TestApp } from '@dev/testing/catalogue';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-jest.useFakeTimers();
+import { insertClaim } from '@dev/testing/catalogue';
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  pressControl,
+  type TestApp,
+} from '@dev/testing/testApp';
 
 function createMemberApp() {
   const app = createTestApp();
@@ -72,7 +76,7 @@ test('picking a club that the member manages opens its console', async () => {
 
   await pressControl(/^Tresor, /);
 
-  expect(await screen.findByRole('button', { name: 'New party' })).toBeOnTheScreen();
+  expect(await findButton('New party')).toBeOnTheScreen();
 });
 
 test.each([
@@ -111,5 +115,5 @@ test('a claim approved while the app is open leads to the console', async () => 
   await pressControl('Claims', 'radio');
   await pressControl('Manage club');
 
-  expect(await screen.findByRole('button', { name: 'New party' })).toBeOnTheScreen();
+  expect(await findButton('New party')).toBeOnTheScreen();
 });

@@ -1,13 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { insertClub } from '@dev/fake-api/factories';
 import { mockImageManipulator } from '@dev/testing/imageManipulator';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { stallRequest } from '@dev/testing/requests';
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  findHeading,
+  pressControl,
+  type TestApp,
+} from '@dev/testing/testApp';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
-type TestApp = ReturnType<typeof createTestApp>;
 
 const serverError = new ApiError('internal', 'Something went wrong on our side.');
 
@@ -23,7 +29,7 @@ async function openAddPhoto() {
 
 async function choosePhoto(caption = '') {
   await pressControl('Choose from library');
-  fireEvent.changeText(await screen.findByLabelText('Caption (optional)'), caption);
+  await fillField('Caption (optional)', caption);
 }
 
 /** Makes the next upload stop at 40% until it is cancelled. */
@@ -46,7 +52,7 @@ async function failUpload({ services }: TestApp) {
 async function restartOnProfile(app: TestApp) {
   await screen.unmountAsync();
   await app.launch('profile');
-  await screen.findByRole('heading', { name: 'Photo drafts' });
+  await findHeading('Photo drafts');
 }
 
 describe('picking', () => {
@@ -94,7 +100,7 @@ describe('picking', () => {
     const app = await openAddPhoto();
     const { imagePicker } = app.services;
     await choosePhoto('Main floor');
-    jest.mocked(imagePicker.pickImage).mockReturnValue(new Promise(() => {}));
+    jest.mocked(imagePicker.pickImage).mockImplementation(stallRequest);
     await pressControl('Take another photo');
     await screen.unmountAsync();
     jest.spyOn(imagePicker, 'getPendingImageUri').mockResolvedValue('file:///camera.jpg');
@@ -113,7 +119,7 @@ describe('posting', () => {
 
     await pressControl('Post photo');
 
-    expect(await screen.findByRole('button', { name: 'Photo 1 of 1, by Mara' })).toBeOnTheScreen();
+    expect(await findButton('Photo 1 of 1, by Mara')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent('+5 points');
     expect(database.photos).toMatchObject([{ clubId: club.id, caption: 'Main floor' }]);
   });
@@ -150,9 +156,9 @@ describe('posting', () => {
   });
 
   test('posting offline shows the toast and keeps a draft', async () => {
-    const { database, device } = await openAddPhoto();
+    const { database, device, setConnected } = await openAddPhoto();
     await choosePhoto();
-    act(() => device.setConnected(false));
+    await setConnected(false);
 
     await pressControl('Post photo');
 

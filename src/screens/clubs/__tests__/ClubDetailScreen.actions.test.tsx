@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
-import { pressControl } from '@dev/testing/testApp';
+import { createDeferred, stallRequest } from '@dev/testing/requests';
+import { findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
-import { createClubTestApp, findGroup, stallRequest } from './clubTestApp';
+import { createClubTestApp, findGroup } from './clubTestApp';
 
 async function launchAsMember() {
   const app = createClubTestApp({ address: 'Köpenicker Straße 131' });
@@ -34,7 +35,7 @@ describe.each([
 
     await pressControl(offLabel);
 
-    expect(await screen.findByRole('button', { name: onLabel })).toBeOnTheScreen();
+    expect(await findButton(onLabel)).toBeOnTheScreen();
     expect(await findGroup(`1 ${noun}`)).toBeOnTheScreen();
   });
 
@@ -49,27 +50,26 @@ describe.each([
     await pressControl(offLabel);
     await screen.findByText('Oops');
 
-    expect(await screen.findByRole('button', { name: offLabel })).toBeOnTheScreen();
+    expect(await findButton(offLabel)).toBeOnTheScreen();
     expect(await findGroup(`0 ${noun}s`)).toBeOnTheScreen();
   });
 
   test('ends on the last tap when the first request is slow', async () => {
     const { services, club } = await launchAsMember();
     const { addClub } = services.api[relation];
-    let deliverRequest = () => {};
-    const delivery = new Promise<void>((resolve) => (deliverRequest = resolve));
+    const delivery = createDeferred();
     jest
       .spyOn(services.api[relation], 'addClub')
-      .mockImplementation((clubId) => delivery.then(() => addClub(clubId)));
+      .mockImplementation((clubId) => delivery.promise.then(() => addClub(clubId)));
     const removeClub = jest.spyOn(services.api[relation], 'removeClub');
 
     await pressControl(offLabel);
     await pressControl(onLabel);
-    await act(async () => deliverRequest());
+    await act(async () => delivery.resolve());
 
     await waitFor(() => expect(removeClub).toHaveBeenCalled());
     expect(club[countField]).toBe(0);
-    expect(await screen.findByRole('button', { name: offLabel })).toBeOnTheScreen();
+    expect(await findButton(offLabel)).toBeOnTheScreen();
   });
 
   test('is refused offline and not replayed on reconnecting', async () => {
@@ -81,7 +81,7 @@ describe.each([
     club.name = 'Refetched';
     await setConnected(true);
 
-    await screen.findByRole('heading', { name: 'Refetched' });
+    await findHeading('Refetched');
     expect(club[countField]).toBe(0);
   });
 });

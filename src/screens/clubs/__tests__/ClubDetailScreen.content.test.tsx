@@ -8,7 +8,7 @@ import {
   insertSession,
   insertUser,
 } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { findButton, pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
@@ -48,7 +48,7 @@ describe('the carousel', () => {
     Array.from({ length: 12 }, () => insertPhoto(database, { clubId: club.id, author }));
     await launchOnClub();
 
-    fireEvent(await screen.findByRole('button', { name: /^Photo 1 of 12/ }), 'snapToItem', 1);
+    fireEvent(await findButton(/^Photo 1 of 12/), 'snapToItem', 1);
 
     expect(screen.getByText('2 / 12', { includeHiddenElements: true })).toBeOnTheScreen();
   });

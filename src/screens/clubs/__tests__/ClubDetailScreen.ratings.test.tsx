@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import type { Rating } from '@/lib/api/schema';
 import { insertPhoto, insertRating, insertUser } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
@@ -108,7 +108,7 @@ describe('the author', () => {
     await createAppWithOwnRating().launchOnClub();
 
     await pressControl('Options for your rating');
-    await screen.findByRole('heading', { name: 'Your rating' });
+    await findHeading('Your rating');
 
     expect(screen.queryByRole('button', { name: /Report|Block/ })).not.toBeOnTheScreen();
   });
@@ -133,7 +133,7 @@ describe('blocking', () => {
 
     await blockJonas();
 
-    expect(await screen.findByRole('button', { name: 'Add the first photo' })).toBeOnTheScreen();
+    expect(await findButton('Add the first photo')).toBeOnTheScreen();
   });
 
   test('does nothing when the confirmation is declined', async () => {
@@ -152,7 +152,7 @@ describe('blocking', () => {
     await createAppWithRating().launchOnClub();
 
     await pressControl('Options for Jonas’s rating');
-    await screen.findByRole('button', { name: 'Report Jonas' });
+    await findButton('Report Jonas');
 
     expect(screen.queryByRole('button', { name: 'Block Jonas' })).not.toBeOnTheScreen();
   });

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { insertPhoto, insertRating, insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { stallRequest } from '@dev/testing/requests';
+import { createTestApp, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
-import { createClubTestApp, findGroup, stallRequest } from './clubTestApp';
+import { createClubTestApp, findGroup } from './clubTestApp';
 
 const RATED = { averageRating: 4.8, ratingCount: 126 };
 const MAP_CONTROLS = { list: /^Kesselraum/, pin: /^Pin: Kesselraum/ };
@@ -15,7 +16,7 @@ async function launchOnMap(source: 'list' | 'pin') {
   const omittedRequest = source === 'list' ? 'listClubPins' : 'listNearbyClubs';
   jest.spyOn(app.services.api.clubs, omittedRequest).mockResolvedValue({ items: [] });
   await app.launch();
-  await screen.findByRole('button', { name: MAP_CONTROLS[source] });
+  await findButton(MAP_CONTROLS[source]);
   return app;
 }
 
@@ -26,7 +27,7 @@ describe('before the club has loaded', () => {
 
     await pressControl(MAP_CONTROLS.list);
 
-    expect(await screen.findByRole('heading', { name: 'Kesselraum' })).toBeOnTheScreen();
+    expect(await findHeading('Kesselraum')).toBeOnTheScreen();
     expect(await findGroup('Rated 4.8, 126 ratings')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
   });
@@ -37,7 +38,7 @@ describe('before the club has loaded', () => {
 
     await pressControl(MAP_CONTROLS.pin);
 
-    expect(await screen.findByRole('heading', { name: 'Kesselraum' })).toBeOnTheScreen();
+    expect(await findHeading('Kesselraum')).toBeOnTheScreen();
     expect(screen.getByText('Rated 4.8')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
   });
@@ -74,13 +75,13 @@ test('Retry loads the club after a failure', async () => {
 
   await pressControl('Retry');
 
-  expect(await screen.findByRole('heading', { name: 'Opening hours' })).toBeOnTheScreen();
+  expect(await findHeading('Opening hours')).toBeOnTheScreen();
 });
 
 test('an unknown club offers the way to the map', async () => {
   const { database, launch } = createTestApp();
   await launch(`clubs/${database.createId()}`);
-  await screen.findByRole('heading', { name: 'We can’t find this club' });
+  await findHeading('We can’t find this club');
 
   await pressControl('Explore the map');
 

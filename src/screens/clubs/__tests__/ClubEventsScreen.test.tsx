@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { insertClub, insertEvent } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findHeading, pressControl } from '@dev/testing/testApp';
 
 async function openClubEvents() {
   const { database, launch } = createTestApp();
@@ -16,7 +16,7 @@ async function openClubEvents() {
   });
   await launch(`clubs/${clubId}`);
   await pressControl('Upcoming parties: See all');
-  await screen.findByRole('heading', { name: 'What’s on' });
+  await findHeading('What’s on');
   await screen.findByText('Gold Rush');
   return { database, clubId };
 }

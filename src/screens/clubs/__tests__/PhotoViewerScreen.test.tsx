@@ -4,7 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import type { Photo } from '@/lib/api/schema';
 import { getTimestamp, insertClub, insertPhoto, insertUser } from '@dev/fake-api/factories';
 import { stallRequest } from '@dev/testing/requests';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 /** Mara is signed in. `addPhoto` adds one by Aylin, unless its fields name another author. */
 function createAppWithClub() {
@@ -71,8 +71,8 @@ test('offline, the viewer shows the cached club’s photos', async () => {
   const app = createAppWithClub();
   app.addPhoto({ caption: 'Main floor' });
   await app.openClub();
-  await screen.findByRole('button', { name: /^Photo 1 of/ });
-  act(() => app.device.setConnected(false));
+  await findButton(/^Photo 1 of/);
+  await app.setConnected(false);
 
   await pressControl(/^Photo 1 of/);
 
@@ -98,7 +98,7 @@ test('deleting the only photo closes the viewer', async () => {
 
   await pressControl('Delete photo');
 
-  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+  expect(await findButton('Navigate')).toBeOnTheScreen();
 });
 
 test('a photo stays when its deletion is not confirmed', async () => {
@@ -121,7 +121,7 @@ test('another member’s photo can be reported', async () => {
   await pressControl('Photo options');
   await pressControl('Report photo');
 
-  expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+  expect(await findButton('Send report')).toBeOnTheScreen();
 });
 
 test('blocking the author removes their photos from the viewer', async () => {
@@ -204,7 +204,7 @@ describe('a photo that was deleted just before the press', () => {
     const app = createAppWithClub();
     const { clubId } = app.addPhoto();
     await app.openClub();
-    const slide = await screen.findByRole('button', { name: /^Photo 1 of/ });
+    const slide = await findButton(/^Photo 1 of/);
     app.database.photos = [];
     // The cache changes at once, and Club detail renders it only when the timers advance.
     await act(async () => app.database.publish({ topic: 'photos', clubId }));
@@ -214,7 +214,7 @@ describe('a photo that was deleted just before the press', () => {
   test('is reported as gone', async () => {
     await pressDeletedPhoto();
 
-    expect(await screen.findByRole('heading', { name: 'This photo is gone' })).toBeOnTheScreen();
+    expect(await findHeading('This photo is gone')).toBeOnTheScreen();
   });
 
   test('leads back to the club', async () => {
@@ -222,6 +222,6 @@ describe('a photo that was deleted just before the press', () => {
 
     await pressControl('Go back');
 
-    expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+    expect(await findButton('Navigate')).toBeOnTheScreen();
   });
 });

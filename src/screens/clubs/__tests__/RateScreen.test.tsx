@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/lib/api/errors';
 import type { Rating } from '@/lib/api/schema';
 import { insertRating, insertUser } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { fillField, findButton, pressControl, signInWithPassword } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
 
@@ -31,15 +31,8 @@ function addStars(starCount: number) {
 
 async function submitRating(addedStarCount: number, text = '') {
   addStars(addedStarCount);
-  fireEvent.changeText(screen.getByLabelText('Your night'), text);
+  await fillField('Your night', text);
   await pressControl('Save');
-}
-
-async function signInWithPassword(email = CREDENTIALS.email) {
-  await pressControl('Use a password');
-  fireEvent.changeText(await screen.findByLabelText('Password'), CREDENTIALS.password);
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
-  await pressControl('Sign in');
 }
 
 describe('a first rating', () => {
@@ -55,7 +48,7 @@ describe('a first rating', () => {
     await pressControl('Techno', 'checkbox');
 
     await submitRating(4, 'DJ Hell played.');
-    await screen.findByRole('button', { name: 'Edit rating' });
+    await findButton('Edit rating');
 
     expect(database.ratings).toMatchObject([
       { stars: 4, dressCodeSeen: 'elegant', genresHeard: ['techno'], text: 'DJ Hell played.' },
@@ -124,20 +117,21 @@ describe('the form', () => {
     database.userIdsByToken.clear();
 
     await submitRating(4, 'Great sound.');
-    await signInWithPassword();
+    await signInWithPassword(CREDENTIALS);
 
     expect(await screen.findByLabelText('Your night')).toHaveDisplayValue('Great sound.');
   });
 
   test('closes without a question when another account signs in', async () => {
     const { database, services } = await openRatingForm();
-    const otherUser = insertUser(database, { password: CREDENTIALS.password });
+    const otherCredentials = { ...CREDENTIALS, email: 'jonas@example.com' };
+    insertUser(database, otherCredentials);
     database.userIdsByToken.clear();
     await submitRating(4, 'Great sound.');
 
-    await signInWithPassword(otherUser.email);
+    await signInWithPassword(otherCredentials);
 
-    await screen.findByRole('button', { name: 'Navigate' });
+    await findButton('Navigate');
     expect(screen.queryByLabelText('Your night', { includeHiddenElements: true })).toBeNull();
     expect(services.dialogs.confirm).not.toHaveBeenCalled();
   });
@@ -182,7 +176,7 @@ describe('an existing rating', () => {
     await launchOnClub();
 
     await pressControl('Rate');
-    await signInWithPassword();
+    await signInWithPassword(CREDENTIALS);
 
     expect(await screen.findByLabelText('Your night')).toHaveDisplayValue('Hot.');
   });

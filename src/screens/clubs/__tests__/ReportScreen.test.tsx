@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { textRules } from '@/constants/textRules';
 import { ApiError } from '@/lib/api/errors';
 import { insertRating, insertUser } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { fillField, findButton, pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp } from './clubTestApp';
 
@@ -26,13 +26,9 @@ async function openRatingMenu() {
   return { ...app, rating };
 }
 
-async function typeDetails(details: string) {
-  fireEvent.changeText(await screen.findByLabelText(/^Tell us more/), details);
-}
-
 async function submitReport(reason: string, details = '') {
   await pressControl(reason, 'radio');
-  await typeDetails(details);
+  await fillField(/^Tell us more/, details);
   await pressControl('Send report');
 }
 
@@ -74,7 +70,7 @@ test('sending returns to Club detail', async () => {
 
   await sendReport('Wrong details', 'It opens at 22:00.');
 
-  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+  expect(await findButton('Navigate')).toBeOnTheScreen();
 });
 
 test('the details follow the common reason', async () => {
@@ -131,7 +127,7 @@ test('a refusal shows its message and keeps the details', async () => {
 
 test('closing with typed details asks first', async () => {
   const { services } = await openClubReport();
-  await typeDetails('It opens at 22:00.');
+  await fillField(/^Tell us more/, 'It opens at 22:00.');
 
   await pressControl('Close');
 

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { insertClub } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { findButton, pressControl } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 async function openDeletion(app = createProfileApp()) {
   await app.openFromProfile('Settings', 'Delete account');
@@ -74,8 +74,8 @@ test('a failed deletion says so and keeps the session', async () => {
 });
 
 test('offline, nothing is asked or deleted', async () => {
-  const { device, services } = await openDeletion();
-  act(() => device.setConnected(false));
+  const { setConnected, services } = await openDeletion();
+  await setConnected(false);
 
   await pressControl('Delete my account');
 

@@ -1,22 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { createInvalidFieldError } from '@dev/fake-api/context';
 import type { StoredUser } from '@dev/fake-api/database';
 import { mockImageManipulator } from '@dev/testing/imageManipulator';
-import { pressControl } from '@dev/testing/testApp';
+import { fillField, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 async function openForm(userFields?: Partial<StoredUser>) {
   const app = createProfileApp(userFields);
   mockImageManipulator();
   await app.openFromProfile('Edit profile');
   return app;
-}
-
-async function enterName(name: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Display name'), name));
 }
 
 async function pickPicture(buttonName: string) {
@@ -31,17 +27,17 @@ async function saveForm() {
 
 test('a new name is trimmed and shown on the profile', async () => {
   const { user } = await openForm();
-  await enterName('  Mara K. ');
+  await fillField('Display name', '  Mara K. ');
 
   await saveForm();
 
-  expect(await screen.findByRole('heading', { name: 'Mara K.' })).toBeOnTheScreen();
+  expect(await findHeading('Mara K.')).toBeOnTheScreen();
   expect(user.displayName).toBe('Mara K.');
 });
 
 test('a name that is too short is not sent', async () => {
   const { user } = await openForm();
-  await enterName('M ');
+  await fillField('Display name', 'M ');
 
   await pressControl('Save');
 
@@ -54,7 +50,7 @@ test('a name that the server refuses stays in the form, with the reason', async 
   jest
     .spyOn(services.api.users, 'updateUser')
     .mockRejectedValue(createInvalidFieldError('displayName', 'Choose another name.'));
-  await enterName('Moderator');
+  await fillField('Display name', 'Moderator');
 
   await pressControl('Save');
 
@@ -80,7 +76,7 @@ test.each([
 test('changing only the name keeps the picture', async () => {
   const photoUrl = 'https://api.example.com/pictures/1';
   const { user } = await openForm({ photoUrl });
-  await enterName('Mara K.');
+  await fillField('Display name', 'Mara K.');
 
   await saveForm();
 

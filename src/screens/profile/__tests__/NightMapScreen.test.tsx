@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { IBIZA } from '@dev/fake-api/database';
-import { pressControl } from '@dev/testing/testApp';
+import { findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 const OPEN_NIGHT_MAP = /^Open your night map/;
 
@@ -61,7 +61,7 @@ test('a cluster of clubs at one address lists them', async () => {
 
   await app.openFromProfile(OPEN_NIGHT_MAP, /2 clubs/);
 
-  expect(await screen.findByRole('heading', { name: /^2 clubs at/ })).toBeOnTheScreen();
+  expect(await findHeading(/^2 clubs at/)).toBeOnTheScreen();
 });
 
 test('a build without a map lists the clubs and mounts no map', async () => {

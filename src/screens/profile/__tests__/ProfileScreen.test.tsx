@@ -4,9 +4,15 @@ import { RefreshControl } from 'react-native';
 import { ApiError } from '@/lib/api/errors';
 import { saveDraft } from '@/lib/photos/drafts';
 import { insertClub, insertPhoto } from '@dev/fake-api/factories';
-import { createTestApp, pressControl, waitForPersistedCache } from '@dev/testing/testApp';
+import {
+  createTestApp,
+  findButton,
+  findHeading,
+  pressControl,
+  waitForPersistedCache,
+} from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 test('shows the name and the month of joining', async () => {
   await createProfileApp({ createdAt: '2026-03-15T12:00:00Z' }).openFromProfile();
@@ -115,7 +121,7 @@ test('a failed load can be retried', async () => {
 
   await pressControl('Retry');
 
-  expect(await screen.findByRole('heading', { name: 'Mara' })).toBeOnTheScreen();
+  expect(await findHeading('Mara')).toBeOnTheScreen();
 });
 
 test('stays readable after a restart without a connection', async () => {

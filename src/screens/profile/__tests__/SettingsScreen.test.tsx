@@ -1,13 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { type User } from '@/lib/api/schema';
+import type { User } from '@/lib/api/schema';
 import { BERLIN } from '@dev/fake-api/database';
 import { getTimestamp, insertClub, insertUser } from '@dev/fake-api/factories';
 import { createDeferred } from '@dev/testing/requests';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findButton, pressControl } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 const BACKGROUND_LOCATION = 'Background location';
 

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { insertClub } from '@dev/fake-api/factories';
-import { pressControl, waitForPersistedCache } from '@dev/testing/testApp';
+import { findButton, pressControl, waitForPersistedCache } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 const CELEBRATION_TITLE = /^New (badge|level)$/;
 

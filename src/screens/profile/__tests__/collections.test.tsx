@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { insertClub, insertPhoto } from '@dev/fake-api/factories';
-import { pressControl } from '@dev/testing/testApp';
+import { findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 const SEE_ALL_FAVOURITES = /^Favourites: See all/;
 const REMOVE_FAVOURITE = 'Remove Kesselraum from favourites';
@@ -17,7 +17,7 @@ test.each([
 ])('"%s" opens an empty state', async (buttonName, expectedTitle) => {
   await createProfileApp().openFromProfile(buttonName);
 
-  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  expect(await findHeading(expectedTitle)).toBeOnTheScreen();
 });
 
 describe('favourites', () => {
@@ -49,9 +49,7 @@ describe('favourites', () => {
 
     await app.openFromProfile(SEE_ALL_FAVOURITES, REMOVE_FAVOURITE);
 
-    expect(
-      await screen.findByRole('heading', { name: 'Keep your best nights close' }),
-    ).toBeOnTheScreen();
+    expect(await findHeading('Keep your best nights close')).toBeOnTheScreen();
     expect(app.user.favouriteClubIds).toEqual([]);
   });
 
@@ -70,7 +68,7 @@ describe('favourites', () => {
     app.insertFavourite({ name: 'Kesselraum' });
     await app.openFromProfile(SEE_ALL_FAVOURITES);
     await findButton(REMOVE_FAVOURITE);
-    act(() => app.device.setConnected(false));
+    await app.setConnected(false);
 
     await pressControl(REMOVE_FAVOURITE);
 

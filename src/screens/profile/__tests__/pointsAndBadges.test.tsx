@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertClub } from '@dev/fake-api/factories';
+import { findButton } from '@dev/testing/testApp';
 
-import { createProfileApp, findButton } from './profileTestApp';
+import { createProfileApp } from './profileTestApp';
 
 function createAppWithRules() {
   const app = createProfileApp();

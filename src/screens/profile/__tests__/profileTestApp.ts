@@ -35,7 +35,3 @@ export function createProfileApp(userFields: Partial<StoredUser> = {}) {
     },
   };
 }
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}

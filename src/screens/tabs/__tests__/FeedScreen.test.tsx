@@ -3,7 +3,13 @@ import { RefreshControl } from 'react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import { insertClub, insertEvent } from '@dev/fake-api/factories';
-import { createTestApp, pressControl, waitForPersistedCache } from '@dev/testing/testApp';
+import {
+  createTestApp,
+  findButton,
+  findHeading,
+  pressControl,
+  waitForPersistedCache,
+} from '@dev/testing/testApp';
 
 const FRIDAY_PARTY = {
   title: 'Pressure Drop',
@@ -26,11 +32,7 @@ test('a party from 23:00 to 06:00 is on now at 01:30, in the night of Friday', a
 
   await launch('feed');
 
-  expect(
-    await screen.findByRole('button', {
-      name: /^Pressure Drop, On now, Kesselraum.* 23:00 – 06:00$/,
-    }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Pressure Drop, On now, Kesselraum.* 23:00 – 06:00$/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Tonight' })).toBeOnTheScreen();
   expect(screen.getByText('Fri 8 Jan')).toBeOnTheScreen();
 });
@@ -173,7 +175,7 @@ describe('the sheet of an event', () => {
 
     await pressControl('View club');
 
-    expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
+    expect(await findButton('Following')).toBeOnTheScreen();
     expect(screen.queryByText('No phones.', { includeHiddenElements: true })).toBeNull();
   });
 });
@@ -198,7 +200,7 @@ describe('the empty feed', () => {
 
     await launch('feed');
 
-    expect(await screen.findByRole('button', { name: 'Follow Goldfisch' })).toBeOnTheScreen();
+    expect(await findButton('Follow Goldfisch')).toBeOnTheScreen();
     expect(screen.queryByText('Kesselraum')).not.toBeOnTheScreen();
   });
 
@@ -208,7 +210,7 @@ describe('the empty feed', () => {
 
     await launch('feed');
 
-    expect(await screen.findByRole('button', { name: 'Follow Goldfisch' })).toBeOnTheScreen();
+    expect(await findButton('Follow Goldfisch')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
@@ -219,6 +221,6 @@ describe('the empty feed', () => {
 
     await launch('feed');
 
-    expect(await screen.findByRole('heading', { name: 'Clubs in Berlin' })).toBeOnTheScreen();
+    expect(await findHeading('Clubs in Berlin')).toBeOnTheScreen();
   });
 });

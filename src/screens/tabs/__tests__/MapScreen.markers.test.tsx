@@ -4,12 +4,13 @@ import type { MapRegion } from '@/lib/services/mapTypes';
 import { useMapStore } from '@/lib/stores/mapStore';
 import { BERLIN } from '@dev/fake-api/database';
 import { insertClub, insertRating, insertUser } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { stallRequest } from '@dev/testing/requests';
+import { createTestApp, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 async function launchWithClub(app = createTestApp()) {
   insertClub(app.database, { name: 'Kesselraum' });
   await app.launch();
-  await screen.findByRole('button', { name: /^Pin: Kesselraum/ });
+  await findButton(/^Pin: Kesselraum/);
   await screen.findByText('Kesselraum');
   return app;
 }
@@ -29,7 +30,7 @@ test('a pin opens Club detail', async () => {
 
   await pressControl(/^Pin: Kesselraum/);
 
-  expect(await screen.findByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
+  expect(await findButton('Navigate')).toBeOnTheScreen();
 });
 
 test.each([
@@ -40,13 +41,13 @@ test.each([
   const clubId = insertClub(database, { name: 'Kesselraum' }).id;
   await launch();
   await pressControl(/^Pin: Kesselraum/);
-  await screen.findByRole('heading', { name: 'Opening hours' });
+  await findHeading('Opening hours');
 
   insertRating(database, { clubId, author: insertUser(database), stars: 5 });
   await act(async () => database.publish({ topic: 'ratings', clubId }));
   await pressControl('Back');
 
-  expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  expect(await findButton(expectedLabel)).toBeOnTheScreen();
 });
 
 test('a pin marks a favourite and a promotion', async () => {
@@ -55,9 +56,7 @@ test('a pin marks a favourite and a promotion', async () => {
   app.signInAsMember({ favouriteClubIds: [club.id] });
   await app.launch();
 
-  expect(
-    await screen.findByRole('button', { name: /^Pin.*One of your favourites, Has a promotion/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Pin.*One of your favourites, Has a promotion/)).toBeOnTheScreen();
 });
 
 test('a cluster at one coordinate lists its clubs', async () => {
@@ -68,7 +67,7 @@ test('a cluster at one coordinate lists its clubs', async () => {
 
   await pressControl('Group of 2 clubs');
 
-  expect(await screen.findByRole('heading', { name: '2 clubs at this address' })).toBeOnTheScreen();
+  expect(await findHeading('2 clubs at this address')).toBeOnTheScreen();
 });
 
 test('a cluster of neighbours zooms in until they separate', async () => {
@@ -116,16 +115,16 @@ test('a long move loads the pins of the new area', async () => {
 
   await moveMap((camera) => ({ lng: camera.lng + 2 }));
 
-  expect(await screen.findByRole('button', { name: /^Pin: Eastern Club/ })).toBeOnTheScreen();
+  expect(await findButton(/^Pin: Eastern Club/)).toBeOnTheScreen();
 });
 
 test('the list stays while the next area loads', async () => {
   const app = await launchWithClub();
-  jest.spyOn(app.services.api.clubs, 'listNearbyClubs').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(app.services.api.clubs, 'listNearbyClubs').mockImplementation(stallRequest);
 
   await moveMap((camera) => ({ lng: camera.lng + 0.05 }));
 
-  await screen.findByRole('heading', { name: 'Clubs in this area' });
+  await findHeading('Clubs in this area');
   expect(screen.getByText('Kesselraum')).toBeOnTheScreen();
 });
 
@@ -136,9 +135,7 @@ test('zoomed far out, the map shows hotspots with their club counts', async () =
 
   await moveMap(() => ({ latDelta: 40, lngDelta: 40 }));
 
-  expect(
-    await screen.findByRole('button', { name: 'Hotspot: Berlin, 24 clubs' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Hotspot: Berlin, 24 clubs')).toBeOnTheScreen();
 });
 
 test('a narrowed radius is drawn', async () => {

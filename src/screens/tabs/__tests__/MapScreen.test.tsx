@@ -4,7 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import { useSettingsStore } from '@/lib/stores/settingsStore';
 import { BERLIN, IBIZA } from '@dev/fake-api/database';
 import { insertClub } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { createTestApp, findButton, pressControl } from '@dev/testing/testApp';
 
 const LONDON = { lat: 51.507, lng: -0.128, isApproximate: false };
 
@@ -35,9 +35,7 @@ describe('the list', () => {
   test('shows a walking time only for a close club', async () => {
     await createAppWithClubs().launch();
 
-    expect(await screen.findByRole('button', { name: /min walk/ })).toHaveAccessibleName(
-      /^Near Club.*7 min walk/,
-    );
+    expect(await findButton(/min walk/)).toHaveAccessibleName(/^Near Club.*7 min walk/);
   });
 
   test('marks distances as approximate for a coarse location', async () => {
@@ -71,7 +69,7 @@ describe('the list', () => {
   test('offers to add the first club of an empty area', async () => {
     await createTestApp().launch();
 
-    expect(await screen.findByRole('button', { name: 'Add the first club' })).toBeOnTheScreen();
+    expect(await findButton('Add the first club')).toBeOnTheScreen();
   });
 
   test('loads on Retry after an error', async () => {
@@ -128,7 +126,7 @@ describe('location', () => {
 
     for (let launchCount = 0; launchCount < 3; launchCount += 1) {
       await app.launch();
-      await screen.findByRole('button', { name: 'Open settings' });
+      await findButton('Open settings');
       screen.unmount();
     }
 
@@ -200,7 +198,7 @@ describe('filters', () => {
 
     await pressControl('Techno', 'checkbox');
 
-    expect(await screen.findByRole('button', { name: 'Apply · 1 club' })).toBeOnTheScreen();
+    expect(await findButton('Apply · 1 club')).toBeOnTheScreen();
   });
 
   test('the button counts the active filters', async () => {
@@ -209,6 +207,6 @@ describe('filters', () => {
     await pressControl('Open now', 'checkbox');
     await pressControl('Has promotion', 'checkbox');
 
-    expect(await screen.findByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
+    expect(await findButton('Filters, 2 active')).toBeOnTheScreen();
   });
 });

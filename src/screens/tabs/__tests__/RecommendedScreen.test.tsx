@@ -5,7 +5,8 @@ import type { ClubSummary } from '@/lib/api/schema';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
 import { BERLIN, IBIZA } from '@dev/fake-api/database';
 import { getTimestamp, insertClub } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
+import { stallRequest } from '@dev/testing/requests';
+import { createTestApp, findButton, pressControl } from '@dev/testing/testApp';
 
 const INVITATION = 'Follow or rate a club to get tailored picks';
 
@@ -36,9 +37,7 @@ test('each pick says why it was picked', async () => {
 
   await launch('recommended');
 
-  expect(
-    await screen.findByRole('button', { name: /^Prisma, .*Because you like Techno/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^Prisma, .*Because you like Techno/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Goldfisch, .*Top rated/ })).toBeOnTheScreen();
 });
 
@@ -96,7 +95,7 @@ test('a filter without a match leads back to all picks', async () => {
   expect(await screen.findByText('Prisma')).toBeOnTheScreen();
 });
 
-test('without a location the screen names the city that stands in', async () => {
+test('without a location the screen names the fallback city', async () => {
   const { device, launch } = createMemberApp();
   device.locationPermission = 'blocked';
 
@@ -122,7 +121,7 @@ test('after a move the picks stay, with new distances, while the next list loads
   const { device, listRecommendedClubs, launch } = createMemberApp();
   await launch('recommended');
   await screen.findByText('Prisma');
-  listRecommendedClubs.mockReturnValue(new Promise(() => {}));
+  listRecommendedClubs.mockImplementation(stallRequest);
 
   act(() => device.setPosition({ ...BERLIN, lat: BERLIN.lat + 0.01, isApproximate: false }));
 
@@ -145,7 +144,7 @@ describe("the background task's list", () => {
     user.bgLocation = true;
     saveBackgroundList(insertClub(database, { name: 'Sol Negro', ...IBIZA }));
     device.position = null;
-    listRecommendedClubs.mockReturnValue(new Promise(() => {}));
+    listRecommendedClubs.mockImplementation(stallRequest);
 
     await launch('recommended');
 

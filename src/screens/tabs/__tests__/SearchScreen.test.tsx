@@ -1,18 +1,22 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
+import type { ClubSummary } from '@/lib/api/schema';
 import { IBIZA } from '@dev/fake-api/database';
 import { insertClub } from '@dev/fake-api/factories';
-import { createTestApp, pressControl } from '@dev/testing/testApp';
-
-function typeSearch(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Club or city'), text);
-}
+import { createDeferred } from '@dev/testing/requests';
+import {
+  createTestApp,
+  fillField,
+  findButton,
+  findHeading,
+  pressControl,
+} from '@dev/testing/testApp';
 
 test('the hotspots show before typing', async () => {
   await createTestApp().launch('search');
 
-  expect(await screen.findByRole('button', { name: 'Ibiza, Spain' })).toBeOnTheScreen();
+  expect(await findButton('Ibiza, Spain')).toBeOnTheScreen();
 });
 
 test('typing finds clubs and cities', async () => {
@@ -20,21 +24,21 @@ test('typing finds clubs and cities', async () => {
   insertClub(app.database, { name: 'Bernstein' });
   await app.launch('search');
 
-  typeSearch(' ber ');
+  await fillField('Club or city', ' ber ');
 
   expect(await screen.findByText('Bernstein')).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Berlin, Germany' })).toBeOnTheScreen();
+  expect(await findButton('Berlin, Germany')).toBeOnTheScreen();
 });
 
 test('picking a city shows its clubs on the map', async () => {
   const app = createTestApp();
   insertClub(app.database, { name: 'Sol Negro', ...IBIZA });
   await app.launch('search');
-  typeSearch('Ibi');
+  await fillField('Club or city', 'Ibi');
 
   await pressControl('Ibiza, Spain');
 
-  expect(await screen.findByRole('button', { name: /^Pin: Sol Negro/ })).toBeOnTheScreen();
+  expect(await findButton(/^Pin: Sol Negro/)).toBeOnTheScreen();
 });
 
 test('a picked result becomes a recent search', async () => {
@@ -43,26 +47,25 @@ test('a picked result becomes a recent search', async () => {
 
   await pressControl('Search', 'tab');
 
-  expect(await screen.findByRole('heading', { name: 'Recent' })).toBeOnTheScreen();
+  expect(await findHeading('Recent')).toBeOnTheScreen();
 });
 
 test('a late response does not replace a newer one', async () => {
   const app = createTestApp();
   const earlierClub = insertClub(app.database, { name: 'Prisma' });
   insertClub(app.database, { name: 'Goldfisch' });
-  let answerEarlierSearch = () => {};
+  const earlierResponse = createDeferred<{ items: ClubSummary[] }>();
   const searchClubs = jest
     .spyOn(app.services.api.clubs, 'searchClubs')
-    .mockReturnValueOnce(
-      new Promise((resolve) => (answerEarlierSearch = () => resolve({ items: [earlierClub] }))),
-    );
+    .mockReturnValueOnce(earlierResponse.promise);
   await app.launch('search');
-  typeSearch('Pri');
+  await fillField('Club or city', 'Pri');
   await waitFor(() => expect(searchClubs).toHaveBeenCalled());
-  typeSearch('Gold');
+  await fillField('Club or city', 'Gold');
   await screen.findByText('Goldfisch');
 
-  await act(async () => answerEarlierSearch());
+  earlierResponse.resolve({ items: [earlierClub] });
+  await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(screen.queryByText('Prisma')).toBeNull();
 });
@@ -70,7 +73,7 @@ test('a late response does not replace a newer one', async () => {
 test('a search without results says so', async () => {
   await createTestApp().launch('search');
 
-  typeSearch('Qwxz');
+  await fillField('Club or city', 'Qwxz');
 
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
@@ -82,7 +85,7 @@ test('a failed city search is replaced by a note', async () => {
     .mockRejectedValue(new ApiError('internal', 'Broken.'));
   await app.launch('search');
 
-  typeSearch('Ber');
+  await fillField('Club or city', 'Ber');
 
   expect(await screen.findByText('City search needs a connection.')).toBeOnTheScreen();
 });

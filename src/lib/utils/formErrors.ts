@@ -13,3 +13,14 @@ export function showRefusal<Values extends FieldValues>(
     form.setError(name, { message: fieldMessage ?? getErrorMessage(error) }, { shouldFocus: true });
   }
 }
+
+/** Shows each field message of a refused request beside the form's field of the same name. */
+export function applyFieldErrors<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: unknown,
+): void {
+  const fields = error instanceof ApiError ? error.fields : {};
+  Object.entries(fields)
+    .filter(([name]) => name in form.getValues())
+    .forEach(([name, message]) => form.setError(name as Path<Values>, { message }));
+}
