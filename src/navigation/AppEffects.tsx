@@ -1,10 +1,10 @@
 import { AchievementCelebration } from '@/components/badges/AchievementCelebration';
-import { useBackgroundLocationSync } from '@/lib/hooks/useBackgroundLocation';
-import { useInterruptedPickRecovery } from '@/lib/hooks/useClubImagePick';
+import { useRejectedSessionRedirect } from '@/lib/hooks/account/useRejectedSessionRedirect';
+import { useDisplayNamePrompt } from '@/lib/hooks/account/useSignInFlow';
+import { useReminderSync } from '@/lib/hooks/events/useReminderSync';
+import { useBackgroundLocationSync } from '@/lib/hooks/location/useBackgroundLocation';
+import { useInterruptedPickRecovery } from '@/lib/hooks/photos/useClubImagePick';
 import { useLiveSocket } from '@/lib/hooks/useLiveUpdates';
-import { useRejectedSessionRedirect } from '@/lib/hooks/useRejectedSessionRedirect';
-import { useReminderSync } from '@/lib/hooks/useReminderSync';
-import { useDisplayNamePrompt } from '@/lib/hooks/useSignInFlow';
 import { useSystemAppearance } from '@/lib/hooks/useSystemAppearance';
 
 /** What runs for as long as the app does, whichever screen is open. */

@@ -9,8 +9,8 @@ import type {
   Coordinates,
   EventKind,
 } from '@/lib/api/schema';
-import type { ClubRelation } from '@/lib/hooks/useClubRelation';
-import type { SubmissionKind } from '@/lib/hooks/useSubmissions';
+import type { ClubRelation } from '@/lib/hooks/clubs/useClubRelation';
+import type { SubmissionKind } from '@/lib/hooks/clubs/useSubmissions';
 import type { ReportTarget } from '@/lib/stores/pendingActionStore';
 import type { ClubPosition } from '@/lib/utils/clubForm';
 

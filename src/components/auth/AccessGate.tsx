@@ -5,7 +5,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useSession } from '@/contexts/SessionContext';
 import type { User } from '@/lib/api/schema';
-import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 import { GuestPrompt } from './GuestPrompt';
 

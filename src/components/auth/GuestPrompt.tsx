@@ -9,7 +9,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing, themeColors } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 
 import { SignInArtwork } from './SignInArtwork';
 

@@ -6,7 +6,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
-import { useRequestSignInMail } from '@/lib/hooks/useAuth';
+import { useRequestSignInMail } from '@/lib/hooks/account/useAuth';
 import { showToast } from '@/lib/utils/toast';
 
 const SECOND_MS = 1000;

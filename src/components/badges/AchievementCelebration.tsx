@@ -13,8 +13,8 @@ import { springs } from '@/constants/motion';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { markAchievementSeen, useNewAchievement } from '@/lib/hooks/account/useNewAchievement';
 import { useIsInForeground } from '@/lib/hooks/useConnectivity';
-import { markAchievementSeen, useNewAchievement } from '@/lib/hooks/useNewAchievement';
 import type { Achievement } from '@/lib/utils/achievements';
 import { playHaptic } from '@/lib/utils/haptics';
 

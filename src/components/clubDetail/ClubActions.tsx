@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { IS_MATERIAL } from '@/constants/platform';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 
 const CIRCLE_SIZE = 50;
 

@@ -9,8 +9,8 @@ import { NavigateIcon } from '@/components/ui/NavigateIcon';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ClubPin, ClubSummary } from '@/lib/api/schema';
-import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
-import { useDirections } from '@/lib/hooks/useDirections';
+import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
+import { useDirections } from '@/lib/hooks/location/useDirections';
 
 export const FOOTER_FADE_HEIGHT = spacing.xl;
 

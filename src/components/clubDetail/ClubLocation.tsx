@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useDirections } from '@/lib/hooks/useDirections';
+import { useDirections } from '@/lib/hooks/location/useDirections';
 import { formatWebsite } from '@/lib/utils/clubFacts';
 import { formatAddress } from '@/lib/utils/clubText';
 import { showToast } from '@/lib/utils/toast';

@@ -12,8 +12,8 @@ import { PagingFooter } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { Club, Rating } from '@/lib/api/schema';
+import { useClubRatings } from '@/lib/hooks/clubs/useRatings';
 import { loadNextPage } from '@/lib/hooks/usePagedQuery';
-import { useClubRatings } from '@/lib/hooks/useRatings';
 
 import { FOOTER_FADE_HEIGHT } from './ClubFooter';
 

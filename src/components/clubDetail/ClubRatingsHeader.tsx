@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stars } from '@/components/ui/Stars';
 import { spacing } from '@/constants/theme';
 import type { Club } from '@/lib/api/schema';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 
 export function ClubRatingsHeader({ club }: { club: Club }) {
   const { t } = useTranslation('clubDetail');

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import type { Club, ClubPin, ClubSummary } from '@/lib/api/schema';
-import { useDistanceFromDevice } from '@/lib/hooks/useDistance';
+import { useDistanceFromDevice } from '@/lib/hooks/location/useDistance';
 import { formatDressCode, formatPriceLevel } from '@/lib/utils/clubFacts';
 import { describeAverage } from '@/lib/utils/clubText';
 import { joinDetails } from '@/lib/utils/text';

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Club } from '@/lib/api/schema';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useActionPoints } from '@/lib/hooks/usePointRules';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useActionPoints } from '@/lib/hooks/account/usePointRules';
 
 const CONTRIBUTIONS = {
   photo: { icon: CameraIcon, actionType: 'addPhoto' },

@@ -6,8 +6,8 @@ import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carou
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import type { Club, Photo } from '@/lib/api/schema';
+import { useClubPhotos } from '@/lib/hooks/photos/usePhotos';
 import { loadNextPage } from '@/lib/hooks/usePagedQuery';
-import { useClubPhotos } from '@/lib/hooks/usePhotos';
 
 const SWIPE_THRESHOLD = 10;
 const RENDERED_PHOTO_COUNT = 3;

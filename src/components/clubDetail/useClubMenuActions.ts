@@ -8,8 +8,8 @@ import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
 
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { isPublicClub } from '@/lib/utils/clubFacts';
 
 /** Returns the entries of the club's menu that its status and the user's permissions allow. */

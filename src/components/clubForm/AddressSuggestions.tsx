@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Spinner } from '@/components/ui/Spinner';
 import { radii } from '@/constants/theme';
 import type { Address, Coordinates } from '@/lib/api/schema';
-import { useAddressSuggestions } from '@/lib/hooks/useAddressSuggestions';
+import { useAddressSuggestions } from '@/lib/hooks/location/useAddressSuggestions';
 import { joinDetails } from '@/lib/utils/text';
 
 const ROW_HEIGHT = 64;

@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { textRules } from '@/constants/textRules';
 import type { Club, ClubInput, ClubSummary, Coordinates } from '@/lib/api/schema';
-import { useDuplicateCheck } from '@/lib/hooks/useClubWrites';
+import { useDuplicateCheck } from '@/lib/hooks/clubs/useClubWrites';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { convertToClubInput, needsDuplicateCheck, type ClubFormValues } from '@/lib/utils/clubForm';
 import { applyFieldErrors } from '@/lib/utils/formErrors';

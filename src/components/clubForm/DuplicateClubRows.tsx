@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ClubRow } from '@/components/clubs/ClubRow';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useFormatDistance } from '@/lib/hooks/useDistance';
+import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 
 interface DuplicateClubRowsProps {
   /** Each with its `distanceKm` from the club that it resembles. */

@@ -10,7 +10,7 @@ import { textRules } from '@/constants/textRules';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Address, Coordinates } from '@/lib/api/schema';
-import { useReferencePosition } from '@/lib/hooks/useReferencePosition';
+import { useReferencePosition } from '@/lib/hooks/location/useReferencePosition';
 import type { ClubFormValues } from '@/lib/utils/clubForm';
 import { findTextError } from '@/lib/utils/validation';
 

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Coordinates } from '@/lib/api/schema';
-import { useLocateDoor } from '@/lib/hooks/useLocateDoor';
+import { useLocateDoor } from '@/lib/hooks/location/useLocateDoor';
 import type { ClubPosition } from '@/lib/utils/clubForm';
 
 interface PositionCardProps {

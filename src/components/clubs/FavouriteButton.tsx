@@ -4,8 +4,8 @@ import SolidHeartIcon from 'react-native-heroicons/solid/HeartIcon';
 
 import { IconButton } from '@/components/ui/IconButton';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 
 interface FavouriteButtonProps {
   club: ClubSummary;

@@ -4,8 +4,8 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
 import { Chip } from '@/components/ui/Chip';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 
 export function FollowButton({ club }: { club: ClubSummary }) {
   const { t } = useTranslation('events');

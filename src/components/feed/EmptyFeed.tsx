@@ -6,7 +6,7 @@ import TicketIcon from 'react-native-heroicons/outline/TicketIcon';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { EventKind } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 
 import { FollowSuggestions } from './FollowSuggestions';
 

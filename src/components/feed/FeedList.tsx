@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import type { EventKind, FeedEvent } from '@/lib/api/schema';
-import { useFeed } from '@/lib/hooks/useEvents';
+import { useFeed } from '@/lib/hooks/events/useEvents';
 import { useNow } from '@/lib/hooks/useNow';
 import { dropEndedEvents, getEventPhase } from '@/lib/utils/eventTime';
 import { groupEventsByNight } from '@/lib/utils/nights';

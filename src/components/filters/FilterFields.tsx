@@ -14,7 +14,7 @@ import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { dressCodeValues, genreValues } from '@/lib/api/schema';
-import { useFormatDistance } from '@/lib/hooks/useDistance';
+import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { formatAverage } from '@/lib/utils/clubText';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM, toggleValue, type Filters } from '@/lib/utils/filters';
 

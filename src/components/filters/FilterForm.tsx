@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
-import { useFilterResultCount } from '@/lib/hooks/useFilterResultCount';
+import { useFilterResultCount } from '@/lib/hooks/discovery/useFilterResultCount';
 import { mergeFilters } from '@/lib/utils/filters';
 
 import { FilterFields } from './FilterFields';

@@ -5,8 +5,8 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import type { ClubEvent } from '@/lib/api/schema';
+import { useDeleteEvent } from '@/lib/hooks/events/useEventWrites';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
-import { useDeleteEvent } from '@/lib/hooks/useEventWrites';
 import { LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
 
 interface DeleteEventButtonProps {

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
-import { useManagedClubs } from '@/lib/hooks/useManagedClubs';
+import { useManagedClubs } from '@/lib/hooks/clubs/useManagedClubs';
 
 import { ManagedClubCard, ManagedClubSkeleton } from './ManagedClubCard';
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EventRow, EventRowsSkeleton } from '@/components/events/EventRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { spacing } from '@/constants/theme';
 import { eventPeriodValues, type Club, type ClubEvent, type EventPeriod } from '@/lib/api/schema';
-import { useClubEvents } from '@/lib/hooks/useEvents';
+import { useClubEvents } from '@/lib/hooks/events/useEvents';
 
 import { ManagedClubHeader } from './ManagedClubHeader';
 

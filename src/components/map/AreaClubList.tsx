@@ -6,9 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NavigateIcon } from '@/components/ui/NavigateIcon';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import type { AreaClubs } from '@/lib/hooks/useAreaClubs';
-import { useDirections } from '@/lib/hooks/useDirections';
-import { useFormatDistance } from '@/lib/hooks/useDistance';
+import type { AreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
+import { useDirections } from '@/lib/hooks/location/useDirections';
+import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { estimateWalkingMinutes } from '@/lib/map/walkingTime';
 
 import { EmptyArea } from './EmptyArea';

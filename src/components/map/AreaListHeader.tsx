@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LIST_LENGTH, type AreaClubs } from '@/lib/hooks/useAreaClubs';
+import { LIST_LENGTH, type AreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
 import { useNow } from '@/lib/hooks/useNow';
 import type { SearchArea } from '@/lib/stores/mapStore';
 import { getOpenStatus } from '@/lib/utils/openStatus';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { ClubPin } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import type { Cluster } from '@/lib/map/clustering';
 import { describeAverage } from '@/lib/utils/clubText';
 import { joinDetails } from '@/lib/utils/text';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
-import { useFormatDistance } from '@/lib/hooks/useDistance';
+import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { countActiveFilters, MAX_RADIUS_KM, mergeFilters } from '@/lib/utils/filters';
 
 export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {

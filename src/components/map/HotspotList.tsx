@@ -3,7 +3,7 @@ import FireIcon from 'react-native-heroicons/solid/FireIcon';
 
 import { ChoiceRow } from '@/components/search/ChoiceRow';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
-import { useHotspots } from '@/lib/hooks/useHotspots';
+import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
 
 /** Replaces the list of clubs while the map is zoomed far out. */
 export function HotspotList() {

@@ -7,7 +7,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useHotspots } from '@/lib/hooks/useHotspots';
+import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
 import { dropOverlappingPoints } from '@/lib/map/geometry';
 
 const MARKER_SIZE = { width: 150, height: 44 };

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import type { Coordinates } from '@/lib/api/schema';
-import { useHotspots } from '@/lib/hooks/useHotspots';
+import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
 import { computeDistanceKm } from '@/lib/utils/distance';
 
 import { LocationBanner } from './LocationBanner';

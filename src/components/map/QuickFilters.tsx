@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { mergeFilters } from '@/lib/utils/filters';
 
 export function QuickFilters() {

@@ -4,7 +4,7 @@ import LockOpenIcon from 'react-native-heroicons/outline/LockOpenIcon';
 
 import { Button } from '@/components/ui/Button';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useSetClubClosed } from '@/lib/hooks/useClubWrites';
+import { useSetClubClosed } from '@/lib/hooks/clubs/useClubWrites';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 
 /** Closes an approved club, or reopens a closed one. */

@@ -8,8 +8,8 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ClubSummary, PublicUser } from '@/lib/api/schema';
+import { useClubManagers, useRemoveClubManager } from '@/lib/hooks/moderation/useModeration';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
-import { useClubManagers, useRemoveClubManager } from '@/lib/hooks/useModeration';
 
 import { UserRow, UserRowSkeleton } from './UserRow';
 

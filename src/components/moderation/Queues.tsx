@@ -7,8 +7,12 @@ import { ClubCardsSkeleton } from '@/components/clubs/ClubCardsSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
-import { useModerationCounts } from '@/lib/hooks/useModerationCounts';
-import { useOpenClaims, usePendingClubs, useReportedItems } from '@/lib/hooks/useModerationQueue';
+import { useModerationCounts } from '@/lib/hooks/moderation/useModerationCounts';
+import {
+  useOpenClaims,
+  usePendingClubs,
+  useReportedItems,
+} from '@/lib/hooks/moderation/useModerationQueue';
 import { formatNumber, joinDetails } from '@/lib/utils/text';
 
 import { OpenClaimCard } from './OpenClaimCard';

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
 import type { PublicUser } from '@/lib/api/schema';
+import { useReinstateUser, useSuspendedUsers } from '@/lib/hooks/moderation/useModerationQueue';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
-import { useReinstateUser, useSuspendedUsers } from '@/lib/hooks/useModerationQueue';
 
 import { QueueList } from './QueueList';
 import { UserRow, UserRowSkeleton } from './UserRow';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useApproveSubmission } from '@/lib/hooks/useModerationQueue';
-import type { SubmissionKind } from '@/lib/hooks/useSubmissions';
+import type { SubmissionKind } from '@/lib/hooks/clubs/useSubmissions';
+import { useApproveSubmission } from '@/lib/hooks/moderation/useModerationQueue';
 import { checkOnline } from '@/lib/hooks/useWrite';
 
 import type { Choice } from './DecisionCard';

@@ -9,7 +9,7 @@ import { Stars } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { NightMapClub } from '@/lib/api/schema';
-import { useHasClubRelation } from '@/lib/hooks/useClubRelation';
+import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 import { joinDetails } from '@/lib/utils/text';
 
 /** A club with the reason that it is on the night map: the user's heart, stars or both. */

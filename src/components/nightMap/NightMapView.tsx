@@ -7,7 +7,7 @@ import { SharedAddressSheet } from '@/components/map/SharedAddressSheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { NightMapClub } from '@/lib/api/schema';
-import { usePinClusters } from '@/lib/hooks/usePinClusters';
+import { usePinClusters } from '@/lib/hooks/discovery/usePinClusters';
 import { listMarkers } from '@/lib/map/clustering';
 import { getZoomLevel } from '@/lib/map/geometry';
 import type { MapRegion, MapViewHandle } from '@/lib/services/mapTypes';

@@ -5,7 +5,7 @@ import { radii, SCREEN_MARGIN } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { NightMapClub } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { frameCity, type CityGroup } from '@/lib/utils/nightMap';
 
 export const STATIC_MAP_HEIGHT = 240;

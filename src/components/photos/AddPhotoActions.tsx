@@ -6,7 +6,7 @@ import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { ActiveUpload } from '@/lib/hooks/usePhotoDrafts';
+import type { ActiveUpload } from '@/lib/hooks/photos/usePhotoDrafts';
 import type { ImageOrigin } from '@/lib/services/types';
 
 import { UploadProgress } from './UploadProgress';

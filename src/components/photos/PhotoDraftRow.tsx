@@ -14,7 +14,7 @@ import {
   useDiscardDraft,
   useDraftImageUri,
   useUploadDraft,
-} from '@/lib/hooks/usePhotoDrafts';
+} from '@/lib/hooks/photos/usePhotoDrafts';
 import type { PhotoDraft } from '@/lib/photos/drafts';
 
 import { UploadProgress } from './UploadProgress';

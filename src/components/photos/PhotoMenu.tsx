@@ -9,10 +9,10 @@ import UserIcon from 'react-native-heroicons/outline/UserIcon';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Photo } from '@/lib/api/schema';
-import { useBlockUser } from '@/lib/hooks/useBlocks';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useDeletePhoto } from '@/lib/hooks/usePhotos';
+import { useBlockUser } from '@/lib/hooks/account/useBlocks';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useDeletePhoto } from '@/lib/hooks/photos/usePhotos';
 
 /** The author deletes a photo. Anyone else reports it, or reports or blocks the author. */
 export function PhotoMenu({ photo }: { photo: Photo }) {

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
-import { usePointRules } from '@/lib/hooks/usePointRules';
+import { usePointRules } from '@/lib/hooks/account/usePointRules';
 
 import { ActionIcon } from './ActionIcon';
 import { PointAmount } from './PointAmount';

@@ -11,8 +11,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/theme';
 import type { LevelRule } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { usePointRules } from '@/lib/hooks/usePointRules';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { usePointRules } from '@/lib/hooks/account/usePointRules';
 
 export const LEVEL_ICONS = { newcomer: SparklesIcon, clubber: BoltIcon, club_expert: TrophyIcon };
 

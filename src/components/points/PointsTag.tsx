@@ -3,7 +3,7 @@ import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 
 import { Tag } from '@/components/ui/Tag';
 import type { PointAction } from '@/lib/api/schema';
-import { useActionPoints } from '@/lib/hooks/usePointRules';
+import { useActionPoints } from '@/lib/hooks/account/usePointRules';
 
 /** "+10 points": what `action` will earn. */
 export function PointsTag({ action }: { action: PointAction }) {

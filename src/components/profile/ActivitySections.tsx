@@ -6,7 +6,7 @@ import { BadgeGrid } from '@/components/badges/BadgeGrid';
 import { NightMapSection } from '@/components/nightMap/NightMapSection';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useActivity } from '@/lib/hooks/useActivity';
+import { useActivity } from '@/lib/hooks/account/useActivity';
 import { listEarnedBadges, selectFeaturedBadges } from '@/lib/utils/badges';
 
 import { GenreMixSection } from './GenreMixSection';

@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useRelatedClubs } from '@/lib/hooks/useClubRelation';
+import { useRelatedClubs } from '@/lib/hooks/clubs/useClubRelation';
 import { joinDetails } from '@/lib/utils/text';
 
 import { InvitationCard } from './InvitationCard';

@@ -6,7 +6,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/constants/theme';
-import { useOwnPhotos } from '@/lib/hooks/usePhotos';
+import { useOwnPhotos } from '@/lib/hooks/photos/usePhotos';
 
 import { OwnPhotoTile } from './OwnPhotoTile';
 

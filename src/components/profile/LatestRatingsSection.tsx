@@ -6,7 +6,7 @@ import { RatingCardsSkeleton } from '@/components/ratings/RatingCard';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
-import { useOwnRatings } from '@/lib/hooks/useRatings';
+import { useOwnRatings } from '@/lib/hooks/clubs/useRatings';
 
 import { OwnRatingCard } from './OwnRatingCard';
 

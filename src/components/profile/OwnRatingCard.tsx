@@ -7,8 +7,8 @@ import { RatingCard } from '@/components/ratings/RatingCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import type { OwnRating } from '@/lib/api/schema';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useDeleteRating } from '@/lib/hooks/useRatings';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useDeleteRating } from '@/lib/hooks/clubs/useRatings';
 
 export function OwnRatingCard({ rating }: { rating: OwnRating }) {
   const { t } = useTranslation('profile');

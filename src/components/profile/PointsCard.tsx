@@ -8,7 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { StatStrip } from '@/components/ui/StatStrip';
 import { spacing } from '@/constants/theme';
 import type { User } from '@/lib/api/schema';
-import { useActivity } from '@/lib/hooks/useActivity';
+import { useActivity } from '@/lib/hooks/account/useActivity';
 import { formatNumber } from '@/lib/utils/text';
 
 const UNKNOWN_COUNT = '–';

@@ -7,7 +7,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { User } from '@/lib/api/schema';
-import { useModerationCounts } from '@/lib/hooks/useModerationCounts';
+import { useModerationCounts } from '@/lib/hooks/moderation/useModerationCounts';
 import { joinDetails } from '@/lib/utils/text';
 
 /** Renders nothing for a member who neither manages a club nor moderates. */

@@ -14,8 +14,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { textRules } from '@/constants/textRules';
 import { spacing } from '@/constants/theme';
 import type { Club, Rating, RatingInput } from '@/lib/api/schema';
+import { useDeleteRating, useSaveRating } from '@/lib/hooks/clubs/useRatings';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
-import { useDeleteRating, useSaveRating } from '@/lib/hooks/useRatings';
 import { applyFieldErrors } from '@/lib/utils/formErrors';
 
 import { RatingFormHeading } from './RatingFormHeading';

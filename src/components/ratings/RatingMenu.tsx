@@ -8,10 +8,10 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useSession } from '@/contexts/SessionContext';
 import type { ClubSummary, Rating, ReportTargetType } from '@/lib/api/schema';
-import { useBlockUser } from '@/lib/hooks/useBlocks';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useDeleteRating } from '@/lib/hooks/useRatings';
+import { useBlockUser } from '@/lib/hooks/account/useBlocks';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useDeleteRating } from '@/lib/hooks/clubs/useRatings';
 
 interface RatingMenuProps {
   rating: Rating;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 
 import { Notice } from '@/components/ui/Notice';
-import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
+import { useLocateDevice } from '@/lib/hooks/location/useLocateDevice';
 
 /** Says that a city is the fallback for the device's position. */
 export function CityNotice({ cityName }: { cityName: string }) {

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import type { Recommendation } from '@/lib/hooks/useRecommendations';
+import type { Recommendation } from '@/lib/hooks/discovery/useRecommendations';
 
 import { TOP_PICK_HEIGHT, TopPickCard } from './TopPickCard';
 

@@ -5,7 +5,7 @@ import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAreRemindersBlocked } from '@/lib/hooks/useReminders';
+import { useAreRemindersBlocked } from '@/lib/hooks/events/useReminders';
 
 /** Renders nothing unless the permission was withdrawn after a reminder had been turned on. */
 export function BlockedRemindersNotice() {

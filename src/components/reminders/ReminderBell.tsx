@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { MIN_TOUCH_TARGET, radii } from '@/constants/theme';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
-import { useEventReminder } from '@/lib/hooks/useReminders';
+import { useEventReminder } from '@/lib/hooks/events/useReminders';
 
 interface ReminderBellProps {
   event: ClubEvent;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useAllReminders } from '@/lib/hooks/useReminders';
+import { useAllReminders } from '@/lib/hooks/events/useReminders';
 import { REMINDER_LEAD_HOURS } from '@/lib/reminders/planner';
 
 /** For members only. */

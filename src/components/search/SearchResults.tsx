@@ -11,8 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useCitySearch, useClubSearch } from '@/lib/hooks/useSearch';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useCitySearch, useClubSearch } from '@/lib/hooks/discovery/useSearch';
 import type { SearchChoice } from '@/lib/stores/recentSearchesStore';
 import { countActiveFilters } from '@/lib/utils/filters';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Hotspot } from '@/lib/api/schema';
-import { useHotspots } from '@/lib/hooks/useHotspots';
+import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
 import {
   getChoiceKey,
   useRecentSearchesStore,

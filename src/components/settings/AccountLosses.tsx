@@ -14,7 +14,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { User } from '@/lib/api/schema';
-import { useActivity } from '@/lib/hooks/useActivity';
+import { useActivity } from '@/lib/hooks/account/useActivity';
 import { listEarnedBadges } from '@/lib/utils/badges';
 
 const SKELETON_HEIGHT = 126;

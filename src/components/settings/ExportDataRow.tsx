@@ -3,7 +3,7 @@ import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon'
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useExportUserData } from '@/lib/hooks/useAccount';
+import { useExportUserData } from '@/lib/hooks/account/useAccount';
 
 export function ExportDataRow() {
   const { t } = useTranslation('settings');

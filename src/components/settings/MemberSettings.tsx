@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/constants/theme';
-import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 import { ExportDataRow } from './ExportDataRow';
 import { NightsOutSettings } from './NightsOutSettings';

@@ -11,8 +11,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { textRules } from '@/constants/textRules';
 import type { ClubSummary } from '@/lib/api/schema';
+import { useCreateClaim } from '@/lib/hooks/clubs/useSubmissions';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
-import { useCreateClaim } from '@/lib/hooks/useSubmissions';
 import { showRefusal } from '@/lib/utils/formErrors';
 
 interface ClaimFormProps {

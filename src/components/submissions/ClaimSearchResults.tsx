@@ -7,9 +7,9 @@ import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useClubSearch } from '@/lib/hooks/useSearch';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useClubSearch } from '@/lib/hooks/discovery/useSearch';
 
 export function ClaimSearchResults({ text }: { text: string }) {
   const navigation = useNavigation();

@@ -10,9 +10,9 @@ import { Field } from '@/components/ui/Field';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import type { Claim } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
-import { useOwnClaims, useSubmittedClubs } from '@/lib/hooks/useSubmissions';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useOwnClaims, useSubmittedClubs } from '@/lib/hooks/clubs/useSubmissions';
 
 import { SubmissionCard } from './SubmissionCard';
 

@@ -7,8 +7,8 @@ import { AuthFormScreen } from '@/components/auth/AuthFormScreen';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { textRules } from '@/constants/textRules';
-import { useChooseDisplayName } from '@/lib/hooks/useAuth';
-import { useDropPendingActionOnClose } from '@/lib/hooks/useSignInFlow';
+import { useChooseDisplayName } from '@/lib/hooks/account/useAuth';
+import { useDropPendingActionOnClose } from '@/lib/hooks/account/useSignInFlow';
 import { showRefusal } from '@/lib/utils/formErrors';
 
 export function DisplayNameScreen() {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
-import { usePasswordSignIn } from '@/lib/hooks/useAuth';
+import { usePasswordSignIn } from '@/lib/hooks/account/useAuth';
 import { normalizeEmail } from '@/lib/utils/credentials';
 import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';

@@ -8,7 +8,7 @@ import { ResendButton } from '@/components/auth/ResendButton';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
-import { useVerifySignIn } from '@/lib/hooks/useAuth';
+import { useVerifySignIn } from '@/lib/hooks/account/useAuth';
 import { SIGN_IN_CODE_LENGTH } from '@/lib/utils/credentials';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -14,7 +14,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
-import { useVerifySignIn } from '@/lib/hooks/useAuth';
+import { useVerifySignIn } from '@/lib/hooks/account/useAuth';
 import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
 import type { ScreenProps } from '@/navigation/types';
 

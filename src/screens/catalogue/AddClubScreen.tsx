@@ -1,5 +1,5 @@
 import { ClubForm } from '@/components/clubForm/ClubForm';
-import { useCreateClub } from '@/lib/hooks/useClubWrites';
+import { useCreateClub } from '@/lib/hooks/clubs/useClubWrites';
 import { createBlankClubValues } from '@/lib/utils/clubForm';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -6,8 +6,8 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { ClaimForm } from '@/components/submissions/ClaimForm';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useClubSnapshot } from '@/lib/hooks/useClubSnapshot';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
+import { useClubSnapshot } from '@/lib/hooks/clubs/useClubSnapshot';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ClaimClubScreen({ navigation, route }: ScreenProps<'ClaimClub'>) {

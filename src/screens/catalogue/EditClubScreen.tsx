@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubForm } from '@/components/clubForm/ClubForm';
 import { ClubFormFallback } from '@/components/clubForm/ClubFormFallback';
-import { useClubSnapshot } from '@/lib/hooks/useClubSnapshot';
-import { useUpdateClub } from '@/lib/hooks/useClubWrites';
+import { useClubSnapshot } from '@/lib/hooks/clubs/useClubSnapshot';
+import { useUpdateClub } from '@/lib/hooks/clubs/useClubWrites';
 import { convertToClubValues } from '@/lib/utils/clubForm';
 import type { ScreenProps } from '@/navigation/types';
 

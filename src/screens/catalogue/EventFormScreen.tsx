@@ -10,8 +10,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { textRules } from '@/constants/textRules';
 import { eventKindValues, type EventKind } from '@/lib/api/schema';
+import { useCreateEvents, useUpdateEvent } from '@/lib/hooks/events/useEventWrites';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
-import { useCreateEvents, useUpdateEvent } from '@/lib/hooks/useEventWrites';
 import { useNow } from '@/lib/hooks/useNow';
 import {
   convertToSchedule,

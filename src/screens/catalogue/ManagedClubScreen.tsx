@@ -8,7 +8,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { ManagedEventList } from '@/components/manager/ManagedEventList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useClub } from '@/lib/hooks/useClub';
+import { useClub } from '@/lib/hooks/clubs/useClub';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import type { ScreenProps } from '@/navigation/types';
 

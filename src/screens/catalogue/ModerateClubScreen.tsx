@@ -12,7 +12,7 @@ import { ModeratorGate } from '@/components/moderation/ModeratorGate';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useClub } from '@/lib/hooks/useClub';
+import { useClub } from '@/lib/hooks/clubs/useClub';
 import { isPublicClub } from '@/lib/utils/clubFacts';
 import type { ScreenProps } from '@/navigation/types';
 

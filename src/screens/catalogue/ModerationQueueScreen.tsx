@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ModeratorGate } from '@/components/moderation/ModeratorGate';
 import { Queues, QueueSkeleton } from '@/components/moderation/Queues';
 import { IconButton } from '@/components/ui/IconButton';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQueue'>) {

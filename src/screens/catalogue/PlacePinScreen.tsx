@@ -15,7 +15,7 @@ import { useDeviceLocation } from '@/contexts/LocationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Coordinates } from '@/lib/api/schema';
-import { useLocateDoor } from '@/lib/hooks/useLocateDoor';
+import { useLocateDoor } from '@/lib/hooks/location/useLocateDoor';
 import { findPlacementProblem, getPlacementRegion } from '@/lib/map/pinPlacement';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
 import { roundCoordinates } from '@/lib/utils/distance';

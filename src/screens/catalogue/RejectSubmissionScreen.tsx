@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ReasonForm } from '@/components/moderation/ReasonForm';
-import { useRejectSubmission } from '@/lib/hooks/useModerationQueue';
+import { useRejectSubmission } from '@/lib/hooks/moderation/useModerationQueue';
 import type { ScreenProps } from '@/navigation/types';
 
 export function RejectSubmissionScreen({ route }: ScreenProps<'RejectSubmission'>) {

@@ -10,7 +10,7 @@ import {
 } from '@/components/submissions/SubmissionLists';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
-import type { SubmissionKind } from '@/lib/hooks/useSubmissions';
+import type { SubmissionKind } from '@/lib/hooks/clubs/useSubmissions';
 import type { ScreenProps } from '@/navigation/types';
 
 const KINDS: SubmissionKind[] = ['clubs', 'claims'];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ReasonForm } from '@/components/moderation/ReasonForm';
-import { useSuspendUser } from '@/lib/hooks/useModeration';
+import { useSuspendUser } from '@/lib/hooks/moderation/useModeration';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SuspendUserScreen({ route }: ScreenProps<'SuspendUser'>) {

@@ -8,7 +8,7 @@ import { ClubOverview } from '@/components/clubDetail/ClubOverview';
 import { ClubRatingList } from '@/components/clubDetail/ClubRatingList';
 import { ClubTitle } from '@/components/clubDetail/ClubTitle';
 import { hasErrorCode } from '@/lib/api/errors';
-import { useCachedClubSummary, useClub } from '@/lib/hooks/useClub';
+import { useCachedClubSummary, useClub } from '@/lib/hooks/clubs/useClub';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import type { RootRoutes, ScreenProps } from '@/navigation/types';
 

@@ -3,8 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { ThemeProvider } from '@/contexts/ThemeContext';
-import { useClub } from '@/lib/hooks/useClub';
-import { useClubPhotos, useOwnPhotos } from '@/lib/hooks/usePhotos';
+import { useClub } from '@/lib/hooks/clubs/useClub';
+import { useClubPhotos, useOwnPhotos } from '@/lib/hooks/photos/usePhotos';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {

@@ -6,8 +6,8 @@ import { RatingForm } from '@/components/ratings/RatingForm';
 import { RatingFormHeading } from '@/components/ratings/RatingFormHeading';
 import { RatingFormSkeleton } from '@/components/ratings/RatingFormSkeleton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useCachedClubSummary } from '@/lib/hooks/useClub';
-import { useClubForRating } from '@/lib/hooks/useRatings';
+import { useCachedClubSummary } from '@/lib/hooks/clubs/useClub';
+import { useClubForRating } from '@/lib/hooks/clubs/useRatings';
 import type { ScreenProps } from '@/navigation/types';
 
 export function RateScreen({ route }: ScreenProps<'Rate'>) {

@@ -8,8 +8,8 @@ import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { textRules } from '@/constants/textRules';
+import { useCreateReport } from '@/lib/hooks/moderation/useReports';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
-import { useCreateReport } from '@/lib/hooks/useReports';
 import { joinDetails } from '@/lib/utils/text';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { spacing } from '@/constants/theme';
 import type { Badge } from '@/lib/api/schema';
-import { useActivity } from '@/lib/hooks/useActivity';
+import { useActivity } from '@/lib/hooks/account/useActivity';
 import { listEarnedBadges, listLockedBadges } from '@/lib/utils/badges';
 
 const COLUMN_COUNT = 3;

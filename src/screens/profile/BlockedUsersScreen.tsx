@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import type { PublicUser } from '@/lib/api/schema';
-import { useBlockedUsers, useUnblockUser } from '@/lib/hooks/useBlocks';
+import { useBlockedUsers, useUnblockUser } from '@/lib/hooks/account/useBlocks';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation('settings');

@@ -13,8 +13,8 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useDeleteAccount } from '@/lib/hooks/useAccount';
-import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+import { useDeleteAccount } from '@/lib/hooks/account/useAccount';
+import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');

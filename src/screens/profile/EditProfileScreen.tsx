@@ -4,7 +4,7 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { SummaryRowsSkeleton } from '@/components/profile/SummaryRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 export function EditProfileScreen() {
   const { t } = useTranslation('profile');

@@ -16,7 +16,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import type { NightMapClub } from '@/lib/api/schema';
-import { useActivity } from '@/lib/hooks/useActivity';
+import { useActivity } from '@/lib/hooks/account/useActivity';
 import { groupClubsByCity } from '@/lib/utils/nightMap';
 
 const SKELETON_HEIGHT = 400;

@@ -12,8 +12,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
 import type { OwnPhoto } from '@/lib/api/schema';
+import { useDeletePhoto, useOwnPhotos } from '@/lib/hooks/photos/usePhotos';
 import { useNow } from '@/lib/hooks/useNow';
-import { useDeletePhoto, useOwnPhotos } from '@/lib/hooks/usePhotos';
 import { formatTimeAgo } from '@/lib/utils/timeAgo';
 
 const CELL_PADDING = 5;

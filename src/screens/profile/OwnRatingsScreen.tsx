@@ -5,7 +5,7 @@ import { EmptyCollection } from '@/components/profile/EmptyCollection';
 import { OwnRatingCard } from '@/components/profile/OwnRatingCard';
 import { RatingCardsSkeleton } from '@/components/ratings/RatingCard';
 import { PagedList } from '@/components/ui/PagedList';
-import { useOwnRatings } from '@/lib/hooks/useRatings';
+import { useOwnRatings } from '@/lib/hooks/clubs/useRatings';
 
 export function OwnRatingsScreen() {
   const { t } = useTranslation('profile');

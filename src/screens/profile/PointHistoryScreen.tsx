@@ -11,8 +11,8 @@ import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
-import { usePointEntries } from '@/lib/hooks/useActivity';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { usePointEntries } from '@/lib/hooks/account/useActivity';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { addMonthTitles } from '@/lib/utils/pointHistory';
 import type { ScreenProps } from '@/navigation/types';
 

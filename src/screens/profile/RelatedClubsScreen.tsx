@@ -7,9 +7,9 @@ import { EmptyCollection } from '@/components/profile/EmptyCollection';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import type { ClubSummary } from '@/lib/api/schema';
-import { useRelatedClubs, type ClubRelation } from '@/lib/hooks/useClubRelation';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useRelatedClubs, type ClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
 import type { ScreenProps } from '@/navigation/types';
 
 const ACTION_TYPES = { favourites: 'favourite', follows: 'follow' } as const;

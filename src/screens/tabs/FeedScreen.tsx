@@ -12,7 +12,7 @@ import { BlockedRemindersNotice } from '@/components/reminders/BlockedRemindersN
 import { RadioChips } from '@/components/ui/RadioChips';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
-import { useCurrentUser } from '@/lib/hooks/useCurrentUser';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 
 const FEED_FILTERS = ['all', 'party', 'promotion'] as const;

@@ -18,10 +18,10 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAreaClubs } from '@/lib/hooks/useAreaClubs';
-import { useLocateDevice } from '@/lib/hooks/useLocateDevice';
-import { useMapArea } from '@/lib/hooks/useMapArea';
-import { useMemberActions } from '@/lib/hooks/useMemberActions';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
+import { useAreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
+import { useMapArea } from '@/lib/hooks/discovery/useMapArea';
+import { useLocateDevice } from '@/lib/hooks/location/useLocateDevice';
 import { isZoomedFarOut } from '@/lib/map/searchArea';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
 

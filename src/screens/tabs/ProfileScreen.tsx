@@ -17,8 +17,8 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
-import { useRefreshProfile } from '@/lib/hooks/useAccount';
-import { useCurrentUserQuery } from '@/lib/hooks/useCurrentUser';
+import { useRefreshProfile } from '@/lib/hooks/account/useAccount';
+import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 export function ProfileScreen() {
   const { isSignedIn } = useSession();

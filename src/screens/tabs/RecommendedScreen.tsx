@@ -18,14 +18,14 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { spacing } from '@/constants/theme';
-import { useFormatDistance } from '@/lib/hooks/useDistance';
-import { useOpenTab } from '@/lib/hooks/useOpenTab';
 import {
   RECOMMENDATION_FILTERS,
   RECOMMENDATION_RADIUS_KM,
   useRecommendations,
   type RecommendationFilter,
-} from '@/lib/hooks/useRecommendations';
+} from '@/lib/hooks/discovery/useRecommendations';
+import { useFormatDistance } from '@/lib/hooks/location/useDistance';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
 const EMPTY_ICONS = { all: MapIcon, newToMe: SparklesIcon, openTonight: MoonIcon };
 

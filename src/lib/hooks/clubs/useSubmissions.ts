@@ -1,0 +1,39 @@
+import { useServices } from '@/contexts/ServicesContext';
+import type { ClaimInput } from '@/lib/api/schema';
+import { usePagedQuery } from '@/lib/hooks/usePagedQuery';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { clubKeys, moderationKeys, userKeys } from '@/lib/query/keys';
+
+export type SubmissionKind = 'clubs' | 'claims';
+
+// No live update announces a moderator's decision, so both lists refetch whenever they open.
+
+export function useSubmittedClubs() {
+  const { api } = useServices();
+
+  return usePagedQuery({
+    queryKey: clubKeys.submitted,
+    fetchPage: (cursor) => api.clubs.listSubmittedClubs(cursor),
+    staleTime: 0,
+  });
+}
+
+export function useOwnClaims() {
+  const { api } = useServices();
+
+  return usePagedQuery({
+    queryKey: userKeys.claims,
+    fetchPage: (cursor) => api.claims.listOwnClaims(cursor),
+    staleTime: 0,
+  });
+}
+
+export function useCreateClaim() {
+  const { api } = useServices();
+
+  return useWrite({
+    write: (input: ClaimInput) => api.claims.createClaim(input),
+    invalidates: [userKeys.claims, moderationKeys.all],
+    showsErrorInline: true,
+  });
+}
