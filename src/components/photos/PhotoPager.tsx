@@ -6,7 +6,6 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayHeader } from '@/components/layout/ScreenHeader';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
@@ -44,7 +43,6 @@ function limitToHorizontalDrags(gesture: CarouselPanGesture) {
 
 export function PhotoPager({ photos, totalCount = 0, query, initialIndex }: PhotoPagerProps) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   const [carouselIndex, setCarouselIndex] = useState(initialIndex);
