@@ -1,5 +1,6 @@
 -- name: ListClubSummaries :many
 -- The cover is the newest photo that the viewer can see.
+-- The subquery hides the number of ids from PostgreSQL, which would plan every short list again.
 SELECT clubs.id, clubs.name, clubs.address, clubs.city, clubs.country, clubs.lat, clubs.lng,
        clubs.status, clubs.genres, clubs.dress_code, clubs.price_level, clubs.average_tenths,
        clubs.rating_count, clubs.fav_count, clubs.follower_count, clubs.time_zone, clubs.hours,
@@ -12,4 +13,4 @@ SELECT clubs.id, clubs.name, clubs.address, clubs.city, clubs.country, clubs.lat
            LIMIT 1
        ) AS cover_photo_id
 FROM clubs
-WHERE clubs.id = ANY (sqlc.arg(ids)::uuid[]);
+WHERE clubs.id = ANY (ARRAY(SELECT unnest(sqlc.arg(ids)::uuid[])));
