@@ -44,13 +44,6 @@ func LoadSummariesByID(ctx context.Context, queries *db.Queries, actor access.Ac
 	return summariesByID, nil
 }
 
-// SetDistances sets the DistanceKm of each summary to its distance from centre.
-func SetDistances(summaries []api.ClubSummary, centre api.Coordinates) {
-	for index, summary := range summaries {
-		summaries[index].DistanceKm = new(geo.ComputeDistanceKm(centre, api.Coordinates{Lat: summary.Lat, Lng: summary.Lng}))
-	}
-}
-
 // ConvertAverage returns the average rating for clubs.average_tenths.
 func ConvertAverage(averageTenths *int) *float64 {
 	if averageTenths == nil {

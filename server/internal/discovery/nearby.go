@@ -41,12 +41,7 @@ func (s *Service) ListNearbyClubs(ctx context.Context, actor access.Actor, query
 	if err != nil {
 		return api.ClubList{}, fmt.Errorf("list nearest clubs: %w", err)
 	}
-	summaries, err := clubs.ListSummaries(ctx, s.store.Queries, actor, now, clubIDs)
-	if err != nil {
-		return api.ClubList{}, err
-	}
-	clubs.SetDistances(summaries, query.Centre)
-	return api.ClubList{Items: summaries}, nil
+	return s.loadClubList(ctx, actor, now, clubIDs, &query.Centre)
 }
 
 // ListPins returns the pins of the 2,000 clubs that are nearest to the centre, in the order of

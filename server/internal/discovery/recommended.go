@@ -10,7 +10,6 @@ import (
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
-	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 )
 
@@ -48,15 +47,14 @@ func (s *Service) ListRecommendedClubs(ctx context.Context, actor access.Actor, 
 		return api.RecommendedClubList{}, fmt.Errorf("rank clubs by score: %w", err)
 	}
 	clubIDs := lo.Map(rows, func(row db.RankClubsByScoreRow, _ int) uuid.UUID { return row.ID })
-	summaries, err := clubs.ListSummaries(ctx, s.store.Queries, actor, now, clubIDs)
+	list, err := s.loadClubList(ctx, actor, now, clubIDs, &query.Centre)
 	if err != nil {
 		return api.RecommendedClubList{}, err
 	}
-	clubs.SetDistances(summaries, query.Centre)
 
 	scoresByID := lo.SliceToMap(rows, func(row db.RankClubsByScoreRow) (uuid.UUID, float64) { return row.ID, row.Score })
 	isLiked := func(genre api.Genre, _ int) bool { return slices.Contains(taste.LikedGenres, string(genre)) }
-	items := lo.Map(summaries, func(summary api.ClubSummary, _ int) api.RecommendedClub {
+	items := lo.Map(list.Items, func(summary api.ClubSummary, _ int) api.RecommendedClub {
 		return api.RecommendedClub{ClubSummary: summary, Score: scoresByID[summary.ID], MatchingGenres: lo.Filter(summary.Genres, isLiked)}
 	})
 	return api.RecommendedClubList{Items: items, IsPersonalised: len(taste.KnownClubs) > 0}, nil

@@ -7,7 +7,6 @@ import (
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
-	"nightpin.app/server/internal/clubs"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/searchtext"
 )
@@ -42,12 +41,5 @@ func (s *Service) SearchClubs(ctx context.Context, actor access.Actor, query Nam
 	if err != nil {
 		return api.ClubList{}, fmt.Errorf("search clubs by name: %w", err)
 	}
-	summaries, err := clubs.ListSummaries(ctx, s.store.Queries, actor, now, clubIDs)
-	if err != nil {
-		return api.ClubList{}, err
-	}
-	if query.Centre != nil {
-		clubs.SetDistances(summaries, *query.Centre)
-	}
-	return api.ClubList{Items: summaries}, nil
+	return s.loadClubList(ctx, actor, now, clubIDs, query.Centre)
 }
