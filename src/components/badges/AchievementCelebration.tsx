@@ -1,13 +1,16 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { springs } from '@/constants/motion';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
@@ -41,7 +44,7 @@ function MemberCelebration() {
   ) : null;
 }
 
-/** Lies below the toast and the header's controls, and lets every touch through. */
+/** Lies below the toast and the header's controls. It can cover others, so a tap dismisses it. */
 function AchievementBanner({ kind, id }: Achievement) {
   const { t } = useTranslation(['badges', 'common']);
   const { colors } = useTheme();
@@ -68,19 +71,32 @@ function AchievementBanner({ kind, id }: Achievement) {
     <View style={[styles.overlay, { top: insets.top + SCREEN_HEADER_HEIGHT + spacing.xs }]}>
       <Confetti />
       <Animated.View style={scaleStyle}>
-        <Card style={[styles.banner, { borderColor: colors.accentGraphic }]}>
-          {kind === 'level' ? (
-            <IconCircle icon={BoltIcon} size={ARTWORK_SIZE} color="onAccent" background="accent" />
-          ) : (
-            <BadgeArtwork badgeId={id} size={ARTWORK_SIZE} />
-          )}
-          <View style={styles.labels}>
-            <Text variant="overline" color="accentText">
-              {title}
-            </Text>
-            <Text variant="heading">{name}</Text>
-          </View>
-        </Card>
+        <PressableSurface
+          accessibilityLabel={`${title}: ${name}`}
+          accessibilityHint={t('common:actions.dismiss')}
+          onPress={() => markAchievementSeen(id)}
+          style={styles.target}
+        >
+          <Card style={[styles.banner, { borderColor: colors.accentGraphic }]}>
+            {kind === 'level' ? (
+              <IconCircle
+                icon={BoltIcon}
+                size={ARTWORK_SIZE}
+                color="onAccent"
+                background="accent"
+              />
+            ) : (
+              <BadgeArtwork badgeId={id} size={ARTWORK_SIZE} />
+            )}
+            <View style={styles.labels}>
+              <Text variant="overline" color="accentText">
+                {title}
+              </Text>
+              <Text variant="heading">{name}</Text>
+            </View>
+            <Icon icon={XMarkIcon} size={18} color="textMuted" />
+          </Card>
+        </PressableSurface>
       </Animated.View>
     </View>
   );
@@ -92,17 +108,17 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  target: { borderRadius: radii.sheet, boxShadow: shadows.floating },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    paddingRight: spacing.xl,
+    paddingRight: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.sheet,
-    boxShadow: shadows.floating,
   },
   labels: { flexShrink: 1 },
 });

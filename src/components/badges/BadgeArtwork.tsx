@@ -16,6 +16,7 @@ import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
 import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { badgeGradients } from '@/constants/profilePalettes';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { BadgeId } from '@/lib/api/schema';
@@ -25,6 +26,10 @@ const OUTER_HEXAGON = '50,4 89.8,27 89.8,73 50,96 10.2,73 10.2,27';
 const INNER_HEXAGON = '50,11 83.8,30.5 83.8,69.5 50,89 16.2,69.5 16.2,30.5';
 const OUTER_PERIMETER = 6 * 46;
 const OUTLINE = { points: OUTER_HEXAGON, strokeWidth: 5, strokeLinejoin: 'round' } as const;
+
+// Fractions of the artwork's size.
+const ICON_SCALE = 0.38;
+const LOCK_SCALE = 0.3;
 
 const BADGE_ICONS: Record<BadgeId, IconComponent> = {
   first_verdict: HandThumbUpIcon,
@@ -57,10 +62,19 @@ export function BadgeArtwork({ badgeId, size, fraction = 1 }: BadgeArtworkProps)
         {isEarned ? <EarnedHexagon badgeId={badgeId} /> : <LockedHexagon fraction={fraction} />}
       </Svg>
       <Icon
-        icon={isEarned ? BADGE_ICONS[badgeId] : LockClosedIcon}
-        size={Math.round(size * 0.38)}
+        icon={BADGE_ICONS[badgeId]}
+        size={Math.round(size * ICON_SCALE)}
         color={isEarned ? 'onAccent' : 'textMuted'}
       />
+      {!isEarned && (
+        <View style={styles.lock}>
+          <IconCircle
+            icon={LockClosedIcon}
+            size={Math.round(size * LOCK_SCALE)}
+            background="track"
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -111,4 +125,5 @@ function LockedHexagon({ fraction }: { fraction: number }) {
 
 const styles = StyleSheet.create({
   artwork: { alignItems: 'center', justifyContent: 'center' },
+  lock: { position: 'absolute', right: '4%', bottom: '4%' },
 });

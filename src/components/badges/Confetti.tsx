@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     width: 6,
     height: 11,
     borderRadius: 2,
+    pointerEvents: 'none',
   },
 });

@@ -48,6 +48,16 @@ test('a level and a badge are celebrated one after the other', async () => {
   expect(screen.queryByText('New level')).toBeNull();
 });
 
+test('a tap dismisses the celebration', async () => {
+  const app = await launchOnClub();
+  app.insertRatedClub();
+  await pressControl('Add to favourites');
+
+  await pressControl('New badge: First Verdict');
+
+  expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
+});
+
 test('what the account has at its first load is not celebrated', async () => {
   const app = createProfileApp({ level: 'clubber' });
   app.insertRatedClub();
