@@ -57,7 +57,7 @@ test('blocked users', async ({ page }) => {
   const [club, account] = await Promise.all([findDemoClub('Kesselraum'), createMember()]);
   await launchForScreenshots(page, { path, account });
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Blocked users');
+  await pressButton(page, 'Blocked members');
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await captureScreen(page, 'blocked-users-empty');
 
@@ -67,7 +67,7 @@ test('blocked users', async ({ page }) => {
   );
   await page.goto(path);
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Blocked users');
+  await pressButton(page, 'Blocked members');
   await expect(page.getByRole('button', { name: /^Unblock / })).toHaveCount(3);
   await captureScreen(page, 'blocked-users-list');
 });

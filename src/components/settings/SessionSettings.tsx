@@ -16,7 +16,6 @@ export function SessionSettings() {
   return (
     <ListGroup>
       <ListRow
-        isDestructive
         icon={ArrowRightOnRectangleIcon}
         label={t('signOut')}
         trailing={isSigningOut ? <Spinner /> : null}

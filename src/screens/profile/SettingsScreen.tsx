@@ -4,6 +4,7 @@ import InformationCircleIcon from 'react-native-heroicons/outline/InformationCir
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { GuestSettings } from '@/components/settings/GuestSettings';
 import { MemberSettings } from '@/components/settings/MemberSettings';
 import { SessionSettings } from '@/components/settings/SessionSettings';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -19,7 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen header={{ title: t('title') }}>
       <ScrollContent>
         <DisplaySettings />
-        {isSignedIn && <MemberSettings />}
+        {isSignedIn ? <MemberSettings /> : <GuestSettings />}
         <ListGroup title={t('common:appName')}>
           <ListRow
             icon={InformationCircleIcon}

@@ -22,8 +22,16 @@ test('a guest has no account settings', async () => {
 
   expect(await findButton('About and credits')).toBeOnTheScreen();
   expect(
-    screen.queryByText(/Sign out|Delete account|Blocked users|Background location/),
+    screen.queryByText(/Sign out|Delete account|Blocked members|Background location/),
   ).toBeNull();
+});
+
+test('a guest can open Sign-in from Settings', async () => {
+  await openSettingsAsGuest();
+
+  await pressControl('Sign in');
+
+  expect(await screen.findByText('Sign in and join the night')).toBeOnTheScreen();
 });
 
 test('the chosen theme is applied', async () => {
@@ -108,7 +116,7 @@ test('a blocked user can be unblocked', async () => {
   const app = createProfileApp();
   app.user.blockedUserIds.push(insertUser(app.database, { displayName: 'Jonas' }).id);
 
-  await app.openFromProfile('Settings', 'Blocked users', 'Unblock Jonas');
+  await app.openFromProfile('Settings', 'Blocked members', 'Unblock Jonas');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
   expect(app.user.blockedUserIds).toEqual([]);
