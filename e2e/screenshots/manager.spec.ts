@@ -65,3 +65,31 @@ test('manager loading and error', async ({ page }) => {
   await pressButton(page, 'Retry');
   await captureScreen(page, 'manager-console-loading');
 });
+
+test('manager without clubs', async ({ page }) => {
+  await serveJson(page, '/me/managed-clubs', { items: [] });
+  await launchForScreenshots(page, {
+    path: '/profile',
+    account: await signInToDemoAccount('manager'),
+  });
+  await pressButton(page, /^Manager console/);
+  await expect(page.getByText('No clubs to manage yet')).toBeVisible();
+  await captureScreen(page, 'manager-console-empty');
+});
+
+test('managed club with a long name', async ({ page }) => {
+  const [club, account] = await Promise.all([
+    findDemoClub('Die Gesellschaft'),
+    signInToDemoAccount('manager'),
+  ]);
+  await serveJson(page, '/me', { ...account.user, managedClubIds: [club.id] });
+  await serveJson(page, '/me/managed-clubs', { items: [club] });
+  await launchForScreenshots(page, { path: '/profile', account });
+  await pressButton(page, /^Manager console/);
+  await expect(page.getByText(club.name)).toBeVisible();
+  await captureScreen(page, 'manager-console-long-name');
+
+  await pressButton(page, `Manage ${club.name}`);
+  await expect(page.getByRole('button', { name: 'New party' })).toBeVisible();
+  await captureScreen(page, 'managed-club-long-name');
+});

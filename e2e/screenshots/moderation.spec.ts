@@ -87,3 +87,19 @@ test('queue without items', async ({ page, context }) => {
   await expect(page.getByRole('heading', { name: 'This is for moderators' })).toBeVisible();
   await captureScreen(page, 'moderation-refused');
 });
+
+test('pending club with a long name', async ({ page }) => {
+  const [{ name }, account] = await Promise.all([
+    findDemoClub('Die Gesellschaft'),
+    signInToDemoAccount('moderator'),
+  ]);
+  const { items } = await account.api.moderation.listPendingClubs();
+  await serveJson(page, '/moderation/clubs', { items: [{ ...items[0], name }] });
+  await launchForScreenshots(page, { path: '/profile', account });
+  await openQueue(page, 'Clubs');
+  await expect(page.getByLabel('Map showing the club’s position')).toBeVisible();
+  await captureScreen(page, 'moderation-clubs-long-name');
+
+  await pressButton(page, 'Reject club');
+  await captureScreen(page, 'moderation-reject-long-name');
+});

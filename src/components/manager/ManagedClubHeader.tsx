@@ -69,5 +69,5 @@ export function ManagedClubHeader({ club, children }: ManagedClubHeaderProps) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingVertical: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -18,29 +18,26 @@ export function ManagedClubList() {
   const query = useManagedClubs();
   const refreshControl = usePullToRefresh(query.refetch);
   const clubs = query.data?.items;
+  const claimAction = {
+    label: t('claims:title'),
+    onPress: () => navigation.navigate('FindClubToClaim'),
+  };
 
   return (
     <ScrollContent refreshControl={refreshControl}>
-      {clubs?.map((club) => (
-        <ManagedClubCard key={club.id} club={club} />
-      ))}
+      {!clubs && <QueryFallback query={query} skeleton={<ManagedClubSkeleton />} />}
       {clubs?.length === 0 && (
         <EmptyState
           icon={BuildingStorefrontIcon}
           title={t('empty.title')}
           message={t('empty.message')}
+          action={claimAction}
         />
       )}
-      {clubs ? (
-        <Button
-          variant="secondary"
-          icon={KeyIcon}
-          label={t('claims:title')}
-          onPress={() => navigation.navigate('FindClubToClaim')}
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={<ManagedClubSkeleton />} />
-      )}
+      {clubs?.map((club) => (
+        <ManagedClubCard key={club.id} club={club} />
+      ))}
+      {clubs && clubs.length > 0 && <Button variant="secondary" icon={KeyIcon} {...claimAction} />}
     </ScrollContent>
   );
 }

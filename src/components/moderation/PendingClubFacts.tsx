@@ -63,7 +63,7 @@ function Fact({ icon, text }: { icon: IconComponent; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: spacing.sm },
+  facts: { flex: 1, gap: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -62,9 +62,12 @@ export function ReasonForm({
       }
     >
       <Field hint={hint}>
-        <Text variant="title" role="heading" numberOfLines={3}>
+        <Text variant="heading" role="heading">
           {question}
         </Text>
+      </Field>
+      <Field label={t('reason.common')}>
+        <ReasonList reasons={commonReasons} value={commonReason} onChange={selectReason} />
       </Field>
       <FormTextField
         multiline
@@ -74,9 +77,6 @@ export function ReasonForm({
         label={t('reason.label')}
         placeholder={t('reason.placeholder')}
       />
-      <Field label={t('reason.common')}>
-        <ReasonList reasons={commonReasons} value={commonReason} onChange={selectReason} />
-      </Field>
     </FormScreen>
   );
 }
