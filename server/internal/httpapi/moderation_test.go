@@ -150,6 +150,16 @@ func TestRejectedClubIsNotAnnounced(t *testing.T) {
 	assert.Empty(t, server.Updates.List())
 }
 
+func TestClosingAClubAnnouncesItsEvents(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	clubID := server.CreateClub(dbtest.Club{})
+
+	postDecision(server.SignInAsModerator(), "clubs", clubID, "close").RequireSuccess()
+
+	assert.Contains(t, server.Updates.List(), api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: clubID})
+}
+
 func TestBlankRejectionReasonIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -33,6 +33,17 @@ func TestSavedPictureIsServedToGuests(t *testing.T) {
 	assert.Equal(t, image.Pt(48, 48), mediatest.DecodeJPEG(t, response.Body).Bounds().Size())
 }
 
+func TestSuspendedUsersPictureIsNotServed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInAsMember()
+	pictureURL := addPicture(member)
+
+	server.SignInAsModerator().Post("/moderation/users/"+member.UserID.String()+"/suspend", api.ReasonInput{Reason: "Abuse"}).RequireSuccess()
+
+	assert.Equal(t, http.StatusNotFound, getImageAsGuest(server, pictureURL).Status)
+}
+
 func TestReplacingAPictureDeletesThePreviousOne(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

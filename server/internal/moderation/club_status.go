@@ -83,6 +83,8 @@ func (s *Service) decideClub(ctx context.Context, moderator access.Actor, action
 	}
 	if clubs.IsPublic(transition.to) {
 		s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicClub, ClubID: clubID})
+		// Closing and reopening also change which events the followers' feeds list.
+		s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: clubID})
 	}
 	return nil
 }

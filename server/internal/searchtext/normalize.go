@@ -2,6 +2,7 @@
 package searchtext
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -17,12 +18,20 @@ var letterReplacer = strings.NewReplacer(
 // apostropheRemover makes "Ben's" one word.
 var apostropheRemover = strings.NewReplacer("'", "", "’", "", "‘", "", "ʼ", "", "`", "", "´", "")
 
+// abbreviationPattern matches single letters that full stops separate, such as "m.i.a".
+var abbreviationPattern = regexp.MustCompile(`\b[a-z](?:\.[a-z]\b)+`)
+
 // Normalize returns the words of text in lower case, without accents or punctuation, separated by
 // single spaces.
 func Normalize(text string) string {
 	decomposed := strings.ToLower(norm.NFKD.String(apostropheRemover.Replace(text)))
 	unaccented := letterReplacer.Replace(strings.Map(dropAccent, decomposed))
-	return norm.NFC.String(strings.Join(strings.FieldsFunc(unaccented, isSeparator), " "))
+	joined := abbreviationPattern.ReplaceAllStringFunc(unaccented, removeFullStops)
+	return norm.NFC.String(strings.Join(strings.FieldsFunc(joined, isSeparator), " "))
+}
+
+func removeFullStops(text string) string {
+	return strings.ReplaceAll(text, ".", "")
 }
 
 // dropAccent removes the block Combining Diacritical Marks. The marks of Thai, Japanese and other

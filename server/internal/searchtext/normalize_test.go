@@ -17,6 +17,7 @@ func TestNormalizeReducesTextToComparableWords(t *testing.T) {
 		"apostrophes":            {"Ben's Ben’s Ben´s", "bens bens bens"},
 		"punctuation and spaces": {" ://about\u00a0 blank! ", "about blank"},
 		"undecomposable letters": {"Łódź Straße Ørsted", "lodz strasse orsted"},
+		"abbreviation":           {"M.I.A. St.Pauli", "mia st pauli"},
 		"Turkish i":              {"İstanbul Kadıköy", "istanbul kadikoy"},
 		"Greek final sigma":      {"Μύκονος ΜΥΚΟΝΟΣ", "μυκονοσ μυκονοσ"},
 		"full-width letters":     {"ＷＯＭＢ", "womb"},

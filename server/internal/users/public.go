@@ -20,14 +20,14 @@ const defaultDisplayName = "New member"
 // ErrNotFound answers a request about another user who does not exist.
 var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that member.")
 
-// NewPublicUser returns what other users can see of user.
+// NewPublicUser returns what other users can see of user. A suspension hides the picture.
 func NewPublicUser(ctx context.Context, user db.User) api.PublicUser {
 	publicUser := api.PublicUser{
 		ID:          user.ID,
 		DisplayName: lo.FromPtrOr(user.DisplayName, defaultDisplayName),
 		Level:       levels.ComputeStanding(user.Points).Level,
 	}
-	if user.PictureID != nil {
+	if user.PictureID != nil && user.SuspendedAt == nil {
 		publicUser.PhotoURL = new(media.BuildPictureURL(ctx, *user.PictureID))
 	}
 	return publicUser
