@@ -34,4 +34,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  // Each screen test loads the whole app, and a worker slows down as those copies accumulate.
+  workerIdleMemoryLimit: '800MB',
 };
