@@ -10,6 +10,7 @@ import { joinDetails } from '@/lib/utils/text';
 import { ClubCover } from './ClubCover';
 
 const COVER_SIZES = { card: 52, screen: 72 };
+const MAX_TITLE_LENGTH = 24;
 
 interface ClubHeadingProps {
   club: ClubSummary;
@@ -22,15 +23,12 @@ interface ClubHeadingProps {
 export function ClubHeading({ club, variant = 'card', onPress }: ClubHeadingProps) {
   const coverSize = COVER_SIZES[variant];
   const address = formatAddress(club);
+  const isTitle = variant === 'screen' && club.name.length <= MAX_TITLE_LENGTH;
   const content = (
     <View style={styles.row}>
       <ClubCover club={club} height={coverSize} style={[styles.cover, { width: coverSize }]} />
       <View style={styles.lines}>
-        <Text
-          variant={variant === 'card' ? 'name' : 'title'}
-          role={onPress ? undefined : 'heading'}
-          numberOfLines={variant === 'card' ? undefined : 2}
-        >
+        <Text variant={isTitle ? 'title' : 'name'} role={onPress ? undefined : 'heading'}>
           {club.name}
         </Text>
         <Text variant="detail" color="textMuted">

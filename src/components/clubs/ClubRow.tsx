@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
+import SparklesIcon from 'react-native-heroicons/solid/SparklesIcon';
 import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,12 +24,13 @@ import { ClubCover } from './ClubCover';
 import { OpenStatus } from './OpenStatus';
 
 const COVER_SIZE = 64;
+const SMALL_PHONE_COVER_SIZE = 52;
 
 interface ClubRowProps {
   club: ClubSummary;
   /** Starts the second line: a distance, or by default the city. */
   locationLabel?: string;
-  /** Follows the open status, such as a walking time. */
+  /** Follows the open status, such as a walking time. A small phone has no room to show it. */
   note?: string;
   /** A line of its own on why the club is listed. */
   reason?: string;
@@ -41,6 +44,8 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation('clubs');
+  const isSmallPhone = useIsSmallPhone();
+  const coverSize = isSmallPhone ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
   const details = joinDetails([
     locationLabel ?? club.city,
     formatGenres(club.genres) || club.address,
@@ -65,7 +70,7 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
         style={[styles.row, styles.fill]}
       >
         <View>
-          <ClubCover club={club} height={COVER_SIZE} style={styles.cover} />
+          <ClubCover club={club} height={coverSize} style={[styles.cover, { width: coverSize }]} />
           {club.hasPromotion && (
             <View style={[styles.promotion, { backgroundColor: colors.accent }]}>
               <Icon icon={TicketIcon} size={12} color="onAccent" />
@@ -92,12 +97,15 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
           </View>
           <Text variant="detail" color="textMuted" numberOfLines={1}>
             <OpenStatus club={club} />
-            {note !== undefined && ` · ${note}`}
+            {note !== undefined && !isSmallPhone && ` · ${note}`}
           </Text>
           {reason !== undefined && (
-            <Text variant="captionStrong" color="accentText" numberOfLines={1}>
-              {reason}
-            </Text>
+            <View style={styles.reason}>
+              <Icon icon={SparklesIcon} size={12} color="accentText" />
+              <Text variant="caption" numberOfLines={1} style={styles.fill}>
+                {reason}
+              </Text>
+            </View>
           )}
         </View>
       </PressableSurface>
@@ -107,9 +115,11 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
 }
 
 export function ClubRowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+  const coverSize = useIsSmallPhone() ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
+
   return Array.from({ length: rowCount }, (_, index) => (
     <View key={index} style={styles.row}>
-      <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={radii.lg} />
+      <Skeleton width={coverSize} height={coverSize} radius={radii.lg} />
       <View style={styles.skeletonLines}>
         <Skeleton width="55%" height={16} />
         <Skeleton width="80%" height={11} />
@@ -123,7 +133,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   fill: { flex: 1 },
-  cover: { width: COVER_SIZE, borderRadius: radii.lg },
+  cover: { borderRadius: radii.lg },
   promotion: {
     position: 'absolute',
     right: -3,
@@ -133,5 +143,6 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 1 },
   favourites: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xxs },
   skeletonLines: { flex: 1, gap: spacing.sm },
 });

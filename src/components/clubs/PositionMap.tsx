@@ -48,6 +48,7 @@ export function PositionMap({
           width={DOT_SIZE}
           height={DOT_SIZE}
           anchor="center"
+          zIndex={2}
           accessibilityLabel={club.name}
         >
           <View

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import SpeakerXMarkIcon from 'react-native-heroicons/outline/SpeakerXMarkIcon';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface ErrorBoundaryProps {
@@ -38,6 +39,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <EmptyState
         icon={SpeakerXMarkIcon}
+        tone="warning"
         title={t('errors.crashTitle')}
         message={t('errors.crashMessage')}
         action={{ label: t('actions.retry'), onPress: onRetry }}
@@ -47,5 +49,5 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center' },
+  screen: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xxl },
 });

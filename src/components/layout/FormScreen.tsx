@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 
+import { FooterFade } from './FooterFade';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
@@ -34,6 +35,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
         {children}
       </ScrollContent>
       <View ref={footerRef} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        <FooterFade height={spacing.md} />
         {footer}
       </View>
     </Screen>
@@ -41,6 +43,6 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
+  content: { flexGrow: 1, paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });

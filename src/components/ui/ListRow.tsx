@@ -9,6 +9,9 @@ import { Icon, type IconComponent } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
+/** Keeps a long value from breaking a one-word label. */
+const MIN_LABEL_WIDTH = 72;
+
 interface ListRowProps {
   label: string;
   description?: string;
@@ -77,6 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
-  value: { maxWidth: '50%' },
+  labels: { flex: 1, minWidth: MIN_LABEL_WIDTH },
+  value: { flexShrink: 1, maxWidth: '50%' },
 });

@@ -31,6 +31,7 @@ export function QueryFallback({ query, skeleton, isCompact = false }: QueryFallb
     return (
       <EmptyState
         icon={isCompact ? undefined : SignalSlashIcon}
+        tone="warning"
         title={t('offline.emptyTitle')}
         message={t('offline.message')}
       />
@@ -40,6 +41,7 @@ export function QueryFallback({ query, skeleton, isCompact = false }: QueryFallb
     return (
       <EmptyState
         icon={isCompact ? undefined : ExclamationTriangleIcon}
+        tone="warning"
         title={t('errors.loadTitle')}
         message={getErrorMessage(query.error)}
         action={{ label: t('actions.retry'), onPress: () => query.refetch() }}

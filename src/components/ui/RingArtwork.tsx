@@ -18,16 +18,18 @@ interface RingArtworkProps {
   seed: string;
   /** In hundredths of the longer side. */
   ringWidth: number;
+  /** Defaults to the one that `seed` picks. */
+  gradient?: (typeof identityGradients)[number];
 }
 
 /** Fills its parent with a gradient and rings of sound. */
-export function RingArtwork({ seed, ringWidth }: RingArtworkProps) {
+export function RingArtwork({ seed, ringWidth, gradient }: RingArtworkProps) {
   const ringCentre = pickBySeed(RING_CENTRES, seed);
 
   return (
     <LinearGradient
       aria-hidden
-      colors={pickBySeed(identityGradients, seed)}
+      colors={gradient ?? pickBySeed(identityGradients, seed)}
       start={{ x: ringCentre.cx / 100, y: 0 }}
       end={{ x: 1 - ringCentre.cx / 100, y: 1 }}
       style={StyleSheet.absoluteFill}

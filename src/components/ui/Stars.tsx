@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import StarOutlineIcon from 'react-native-heroicons/outline/StarIcon';
 import StarIcon from 'react-native-heroicons/solid/StarIcon';
 import StarRating, { StarRatingDisplay, type StarIconProps } from 'react-native-star-rating-widget';
 
@@ -12,9 +13,13 @@ function StarGlyph({ size, color }: StarIconProps) {
   return <StarIcon size={size} color={color} />;
 }
 
-function useStarAppearance() {
-  const { colors } = useTheme();
-  return { color: colors.accentGraphic, emptyColor: colors.track, StarIconComponent: StarGlyph };
+/** An empty star is outlined, because a control needs more contrast than the `track` fill has. */
+function InputStarGlyph({ type, size, color }: StarIconProps) {
+  return type === 'empty' ? (
+    <StarOutlineIcon size={size} color={color} strokeWidth={1} />
+  ) : (
+    <StarIcon size={size} color={color} />
+  );
 }
 
 interface StarsProps {
@@ -25,7 +30,7 @@ interface StarsProps {
 
 export function Stars({ value, size = 16 }: StarsProps) {
   const { t } = useTranslation();
-  const appearance = useStarAppearance();
+  const { colors } = useTheme();
 
   return (
     <View accessible role="img" accessibilityLabel={t('stars', { count: value })}>
@@ -34,7 +39,9 @@ export function Stars({ value, size = 16 }: StarsProps) {
           rating={Math.round(value)}
           starSize={size}
           starStyle={styles.displayStar}
-          {...appearance}
+          color={colors.accentGraphic}
+          emptyColor={colors.track}
+          StarIconComponent={StarGlyph}
         />
       </View>
     </View>
@@ -51,7 +58,7 @@ interface StarInputProps {
 
 export function StarInput({ value, accessibilityLabel, size = 44, onChange }: StarInputProps) {
   const { t } = useTranslation();
-  const appearance = useStarAppearance();
+  const { colors } = useTheme();
 
   // A swipe past either end reports a value outside the scale.
   function selectStars(requestedStars: number) {
@@ -85,7 +92,9 @@ export function StarInput({ value, accessibilityLabel, size = 44, onChange }: St
           starSize={size}
           starStyle={styles.inputStar}
           onChange={selectStars}
-          {...appearance}
+          color={colors.accentGraphic}
+          emptyColor={colors.textMuted}
+          StarIconComponent={InputStarGlyph}
         />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
@@ -6,12 +6,14 @@ import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastKind } from '@/lib/utils/toast';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+
+const HEADER_BUTTON_CLEARANCE = SCREEN_MARGIN + MIN_TOUCH_TARGET + 6;
 
 const TOAST_ICONS: Record<ToastKind, IconComponent> = {
   success: CheckCircleIcon,
@@ -38,11 +40,13 @@ export function ToastHost() {
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
   const { colors } = useTheme();
+  // Covers all that lies between a header's buttons, such as a title or the photo counter.
+  const minWidth = useWindowDimensions().width - 2 * HEADER_BUTTON_CLEARANCE;
   const backgroundColor = kind === 'points' ? colors.accent : colors.text;
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
   return (
-    <View accessible role="alert" style={[styles.toast, { backgroundColor }]}>
+    <View accessible role="alert" style={[styles.toast, { minWidth, backgroundColor }]}>
       <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
       <Text variant="bodyStrong" color={contentColor} style={styles.message}>
         {message}
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     marginHorizontal: SCREEN_MARGIN,
     paddingHorizontal: spacing.lg,
