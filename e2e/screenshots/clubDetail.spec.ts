@@ -35,6 +35,8 @@ test('a full club', async ({ page, context }) => {
   await pressButton(page, 'Close');
   await scrollToCentre(getHeading(page, 'Getting there'));
   await captureScreen(page, 'club-parties');
+  await scrollToCentre(page.getByText('Website'));
+  await captureScreen(page, 'club-location');
   await scrollToCentre(getHeading(page, 'Ratings'));
   await captureScreen(page, 'club-hours');
   const ratingMenuButton = page.getByRole('button', { name: /’s rating$/ }).nth(1);
@@ -139,6 +141,13 @@ test('Rate, for the first time', async ({ page }) => {
   await stallRequests(page, CLUB_REQUEST);
   await pressButton(page, 'Rate');
   await captureWhenVisible(getHeading(page, 'How was'), 'rate-loading');
+});
+
+test('a toast over the photo counter', async ({ page, context }) => {
+  await openDemoClub(page, 'Kesselraum', await signInToDemoAccount('member'));
+  await context.setOffline(true);
+  await pressButton(page, 'Following');
+  await captureWhenVisible(page.getByRole('alert'), 'club-toast');
 });
 
 test('Rate, for editing', async ({ page }) => {

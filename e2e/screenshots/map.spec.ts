@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
 import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
-import { findEmptyArea } from '../support/clubs';
+import { serveJson } from '../support/catalogue';
+import { BERLIN, findDemoClub, findEmptyArea } from '../support/clubs';
 import { getClubRow, getMap } from '../support/map';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 
@@ -38,6 +39,23 @@ test('hotspots', async ({ page }) => {
   }).toPass({ intervals: [100] });
   await expect(page.getByRole('button', { name: 'Hotspot: Ibiza' })).toBeAttached();
   await captureScreen(page, 'map-hotspots');
+});
+
+test('pins at one address, while the list loads', async ({ page }) => {
+  const clubs = await Promise.all(
+    ['Kesselraum', 'Nachtfalter', 'Die Gesellschaft'].map(findDemoClub),
+  );
+  const pins = clubs.map(({ id, name, averageRating }) => ({ id, name, averageRating, ...BERLIN }));
+  await stallRequests(page, /^\/clubs/);
+  await serveJson(page, '/clubs/pins', { items: pins });
+  await launchForScreenshots(page);
+  await pressButton(page, 'Group of 3 clubs');
+  await expect(page.getByText('Nachtfalter')).toBeInViewport();
+  await captureScreen(page, 'map-shared-address');
+
+  await pressButton(page, /^Kesselraum/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'club-pin-loading');
 });
 
 test('filters', async ({ page }) => {
@@ -93,4 +111,15 @@ test('a build without a map key', async ({ page }) => {
   await launchForScreenshots(page, { storage: { 'preview.map': 'off' } });
   await expect(getClubRow(page, 'Kesselraum')).toBeAttached();
   await captureScreen(page, 'map-unavailable');
+});
+
+test('a crash while rendering', async ({ page }) => {
+  const malformedClub = { ...(await findDemoClub('Kesselraum')), genres: null };
+  await page.route(/\/clubs\?.*openNow/, (route) =>
+    route.fulfill({ json: { items: [malformedClub] } }),
+  );
+  await launchForScreenshots(page);
+  await page.getByRole('checkbox', { name: 'Open now' }).click();
+  await expect(page.getByText('The music stopped')).toBeVisible();
+  await captureScreen(page, 'app-crash');
 });

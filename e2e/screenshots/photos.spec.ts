@@ -4,7 +4,8 @@ import type { PhotoList } from '@/lib/api/schema';
 
 import { signInToDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { pressButton, stallRequests } from '../support/app';
+import { failRequests, pressButton, stallRequests } from '../support/app';
+import { serveJson } from '../support/catalogue';
 import { findDemoClub } from '../support/clubs';
 import { choosePhoto } from '../support/photos';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
@@ -53,7 +54,7 @@ test('photo viewer', async ({ page }) => {
   await captureScreen(page, 'photo-viewer-default');
 
   await pressButton(page, 'Photo options');
-  await expect(page.getByRole('button', { name: 'Report photo' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Report this photo' })).toBeInViewport();
   await captureScreen(page, 'photo-viewer-options');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
@@ -74,9 +75,24 @@ test('photo viewer with a hidden photo', async ({ page }) => {
     });
   });
   await pressButton(page, /^Photo 1 of/);
-  await expect(page.getByText(/^Hidden after reports/)).toBeVisible();
+  await expect(page.getByText(/^Hidden from other members/)).toBeVisible();
   await captureScreen(page, 'photo-viewer-hidden');
 
   await pressButton(page, 'Delete photo');
   await captureScreen(page, 'photo-viewer-delete');
+});
+
+test('photo viewer with no photo to fall back on', async ({ page, context }) => {
+  await failRequests(page, /^\/clubs\/.+\/photos$/);
+  const { club, account } = await openDemoClub(page);
+  await pressButton(page, /^Photo 1 of/);
+  const clubWithoutPhotos = { ...(await account.api.clubs.getClub(club.id)), photos: [] };
+  await serveJson(page, `/clubs/${club.id}`, clubWithoutPhotos);
+
+  // Reconnecting fetches the club again.
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/).last()).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'photo-viewer-error');
 });

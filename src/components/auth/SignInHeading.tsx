@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { usePendingActionStore } from '@/lib/stores/pendingActionStore';
 
-const MIN_HERO_WINDOW_WIDTH = 360;
 const MAX_HERO_TITLE_LENGTH = 32;
 
 /** Names the action that brought the guest to Sign-in. */
 export function SignInHeading() {
   const { t } = useTranslation(['auth', 'common']);
-  const { width } = useWindowDimensions();
+  const isSmallPhone = useIsSmallPhone();
   const action = usePendingActionStore((state) => state.pending?.action);
   const title = t(`signIn.titles.${action?.type ?? 'default'}`, {
     name: action && 'club' in action ? action.club.name : '',
   });
-  const isHero = width >= MIN_HERO_WINDOW_WIDTH && title.length <= MAX_HERO_TITLE_LENGTH;
+  const isHero = !isSmallPhone && title.length <= MAX_HERO_TITLE_LENGTH;
 
   return (
     <View style={styles.container}>

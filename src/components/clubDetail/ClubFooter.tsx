@@ -1,13 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FavouriteButton } from '@/components/clubs/FavouriteButton';
+import { FooterFade } from '@/components/layout/FooterFade';
 import { Button, BUTTON_HEIGHT } from '@/components/ui/Button';
 import { NavigateIcon } from '@/components/ui/NavigateIcon';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { ClubPin, ClubSummary } from '@/lib/api/schema';
 import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 import { useDirections } from '@/lib/hooks/location/useDirections';
@@ -15,7 +14,6 @@ import { useDirections } from '@/lib/hooks/location/useDirections';
 export const FOOTER_FADE_HEIGHT = spacing.xl;
 
 export function ClubFooter({ club }: { club: ClubSummary | ClubPin }) {
-  const { colors } = useTheme();
   const { t } = useTranslation('clubDetail');
   const insets = useSafeAreaInsets();
   const openDirections = useDirections();
@@ -26,7 +24,7 @@ export function ClubFooter({ club }: { club: ClubSummary | ClubPin }) {
 
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+      <FooterFade height={FOOTER_FADE_HEIGHT} />
       <Button
         variant={isClosed ? 'secondary' : 'primary'}
         icon={NavigateIcon}
@@ -45,14 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
-  },
-  fade: {
-    position: 'absolute',
-    top: -FOOTER_FADE_HEIGHT,
-    left: 0,
-    right: 0,
-    height: FOOTER_FADE_HEIGHT,
-    pointerEvents: 'none',
   },
   navigate: { flex: 1 },
 });

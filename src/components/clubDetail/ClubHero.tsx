@@ -61,7 +61,7 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
             style={[styles.scrim, styles.bottomScrim]}
           />
         </Animated.View>
-        {hasPhotos && (
+        {hasPhotos && club.photoCount > 1 && (
           <View aria-hidden style={[styles.counter, { top: topInset }]}>
             <Tag
               variant="floating"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
 import { OpenStatus } from '@/components/clubs/OpenStatus';
 import { Tag } from '@/components/ui/Tag';
@@ -51,7 +52,7 @@ function GenreTags({ club }: { club: Club | ClubSummary }) {
         <Tag key={genre} variant="floating" label={t(`clubs:genres.${genre}`)} />
       ))}
       {'areGenresFromMembers' in club && club.areGenresFromMembers && (
-        <Text variant="caption">{t('fromMembers')}</Text>
+        <Tag variant="floating" color="textMuted" icon={UsersIcon} label={t('fromMembers')} />
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -42,7 +43,7 @@ export function FilterForm({ searchText, onClose }: FilterFormProps) {
   return (
     <View
       onAccessibilityEscape={onClose}
-      style={[styles.fill, { paddingBottom: insets.bottom + spacing.md }]}
+      style={[styles.fill, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       <View style={styles.header}>
         <Text variant="title" role="heading" style={styles.fill}>
@@ -61,6 +62,7 @@ export function FilterForm({ searchText, onClose }: FilterFormProps) {
           onChange={(changes) => setDraft((current) => mergeFilters(current, changes))}
         />
       </ScrollView>
+      <Divider />
       <Button
         label={count === undefined ? t('apply') : t(countLabelKey, { count })}
         onPress={applyDraft}
@@ -79,6 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.sm,
   },
-  fields: { gap: 20, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
-  apply: { marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm },
+  fields: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
+  apply: { marginHorizontal: SCREEN_MARGIN, marginTop: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
@@ -12,6 +13,7 @@ export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
   const { filters, setFilters } = useDiscovery();
   const formatDistance = useFormatDistance();
   const { t } = useTranslation('map');
+  const marginTop = useIsSmallPhone() ? 0 : spacing.md;
 
   if (countActiveFilters(filters) === 0) {
     return (
@@ -27,7 +29,7 @@ export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
       title={t('noMatch.title')}
       message={t('noMatch.message', { radius: formatDistance(filters.radius ?? MAX_RADIUS_KM) })}
     >
-      <View style={styles.actions}>
+      <View style={[styles.actions, { marginTop }]}>
         {filters.radius !== undefined && (
           <Button
             size="small"
@@ -53,6 +55,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginTop: spacing.md,
   },
 });

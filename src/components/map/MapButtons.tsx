@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
 
 import { IconButton } from '@/components/ui/IconButton';
+
+import { AddPinIcon } from './AddPinIcon';
 
 interface MapButtonsProps {
   isFollowingDevice: boolean;
@@ -17,7 +18,7 @@ export function MapButtons({ isFollowingDevice, onAddClub, onLocate }: MapButton
     <>
       <IconButton
         variant="floating"
-        icon={PlusIcon}
+        icon={AddPinIcon}
         accessibilityLabel={t('addClub')}
         onPress={onAddClub}
       />

@@ -36,7 +36,7 @@ export function PhotoDetails({ photo }: { photo: Photo | OwnPhoto }) {
             {photo.author.displayName}
           </Text>
           <Text variant="detail" color="textMuted" numberOfLines={1}>
-            {joinDetails([formatTimeAgo(photo.createdAt, nowMs), context])}
+            {joinDetails([context, formatTimeAgo(photo.createdAt, nowMs)])}
           </Text>
         </View>
       </View>

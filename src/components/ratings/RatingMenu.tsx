@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
+import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useSession } from '@/contexts/SessionContext';
@@ -69,7 +69,7 @@ function ReaderMenu({ rating, onClose }: RatingMenuProps) {
         { label: t('menu.report'), icon: FlagIcon, onPress: () => openReport('rating', rating.id) },
         {
           label: t('menu.reportUser', { name }),
-          icon: ExclamationTriangleIcon,
+          icon: UserIcon,
           onPress: () => openReport('user', rating.author.id),
         },
         isSignedIn && {

@@ -38,7 +38,11 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
   return (
     <>
       {!clubs && (
-        <QueryFallback isCompact query={query} skeleton={<ClubRowsSkeleton rowCount={3} />} />
+        <QueryFallback
+          isCompact={hasCities}
+          query={query}
+          skeleton={<ClubRowsSkeleton rowCount={3} />}
+        />
       )}
       {clubs && clubs.length > 0 && (
         <ClubResults
@@ -56,7 +60,9 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
         />
       )}
       {hasCities && <CityResults cities={cities} onChoose={onChoose} />}
-      {areCitiesUnavailable && <Notice icon={SignalSlashIcon} message={t('citiesUnavailable')} />}
+      {clubs && areCitiesUnavailable && (
+        <Notice icon={SignalSlashIcon} message={t('citiesUnavailable')} />
+      )}
       {hasNoResults && (
         <EmptyState
           icon={MagnifyingGlassIcon}

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RingArtwork } from '@/components/ui/RingArtwork';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { identityGradients } from '@/constants/palettes';
 import { radii, spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Hotspot } from '@/lib/api/schema';
@@ -57,8 +59,8 @@ export function SearchSuggestions({ onChoose }: ChoiceProps) {
         <SectionHeader title={t('hotspots')} />
         {hotspotsQuery.data ? (
           <View style={styles.grid}>
-            {hotspotsQuery.data.map((hotspot) => (
-              <HotspotTile key={hotspot.id} hotspot={hotspot} onChoose={onChoose} />
+            {hotspotsQuery.data.map((hotspot, index) => (
+              <HotspotTile key={hotspot.id} hotspot={hotspot} index={index} onChoose={onChoose} />
             ))}
           </View>
         ) : (
@@ -69,9 +71,16 @@ export function SearchSuggestions({ onChoose }: ChoiceProps) {
   );
 }
 
-function HotspotTile({ hotspot, onChoose }: ChoiceProps & { hotspot: Hotspot }) {
+interface HotspotTileProps extends ChoiceProps {
+  hotspot: Hotspot;
+  /** Selects the gradient, so that adjacent tiles never share one. */
+  index: number;
+}
+
+function HotspotTile({ hotspot, index, onChoose }: HotspotTileProps) {
   const { city, countryName, clubCount, lat, lng } = hotspot;
   const { t } = useTranslation('map');
+  const isSmallPhone = useIsSmallPhone();
   const detail = clubCount > 0 ? t('clubCount', { count: clubCount }) : countryName;
 
   return (
@@ -80,9 +89,15 @@ function HotspotTile({ hotspot, onChoose }: ChoiceProps & { hotspot: Hotspot }) 
       onPress={() => onChoose({ name: city, description: countryName, lat, lng })}
       style={styles.tile}
     >
-      <RingArtwork seed={city} ringWidth={0.6} />
+      <RingArtwork
+        seed={city}
+        ringWidth={0.6}
+        gradient={identityGradients[index % identityGradients.length]}
+      />
       <ThemeProvider scheme="dark">
-        <Text variant="heading">{city}</Text>
+        <Text variant={isSmallPhone ? 'name' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
+          {city}
+        </Text>
         <Text variant="detail">{detail}</Text>
       </ThemeProvider>
     </PressableSurface>

@@ -52,6 +52,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
       return (
         <EmptyState
           icon={ClockIcon}
+          tone="warning"
           title={t('link.expiredTitle')}
           message={t('link.expiredMessage')}
           action={{ label: t('link.requestNew'), onPress: requestNewLink }}
@@ -63,6 +64,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
       return (
         <EmptyState
           icon={ExclamationTriangleIcon}
+          tone="warning"
           title={t('link.failedTitle')}
           message={isOffline ? t('link.offlineMessage') : getErrorMessage(error)}
           action={{ label: t('common:actions.retry'), onPress: () => verifySignIn({ token }) }}

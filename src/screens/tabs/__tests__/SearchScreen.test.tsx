@@ -78,6 +78,19 @@ test('a search without results says so', async () => {
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
 
+test('a search that fails for clubs and cities shows one error', async () => {
+  const app = createTestApp();
+  const error = new ApiError('internal', 'Broken.');
+  jest.spyOn(app.services.api.clubs, 'searchClubs').mockRejectedValue(error);
+  jest.spyOn(app.services.api.geo, 'searchCities').mockRejectedValue(error);
+  await app.launch('search');
+
+  await fillField('Club or city', 'Ber');
+
+  expect(await screen.findByText('Broken.')).toBeOnTheScreen();
+  expect(screen.queryByText('City search needs a connection.')).toBeNull();
+});
+
 test('a failed city search is replaced by a note', async () => {
   const app = createTestApp();
   jest
