@@ -37,11 +37,11 @@ test('add club', async ({ page }) => {
   }
   await pressButton(page, 'Add different hours');
   await toggleOption(page, 'Sunday');
-  await toggleOption(page, 'Open end');
+  await toggleOption(page, 'Until late');
   await captureScreen(page, 'add-club-hours');
 
   await selectOption(page, 'Moderate');
-  await fillField(page, 'Website (optional)', 'kesselraum.example');
+  await fillField(page, 'Website', 'kesselraum.example');
   await captureScreen(page, 'add-club-details');
 
   await pressButton(page, 'Send for review');
@@ -120,4 +120,23 @@ test('submissions loading and error', async ({ page }) => {
   await selectOption(page, 'Claims');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'submissions-error');
+});
+
+test('claim of a club with a long name', async ({ page }) => {
+  const [club, account] = await Promise.all([
+    findDemoClub('Die Gesellschaft'),
+    signInToDemoAccount('member'),
+  ]);
+  await serveJson(page, '/claims', {});
+  await launchForScreenshots(page, { path: '/profile', account });
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Claim a club');
+  await fillField(page, 'Your club’s name', 'Die Gesellschaft');
+  await getClubRow(page, club.name).click();
+  await fillField(page, 'How are you connected?', 'I book the nights. Call our office to check.');
+  await captureScreen(page, 'claim-form-long-name');
+
+  await pressButton(page, 'Send claim');
+  await expect(page.getByText('Your claim is in')).toBeVisible();
+  await captureScreen(page, 'claim-sent-long-name');
 });

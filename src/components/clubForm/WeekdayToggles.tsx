@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getChipFill } from '@/components/ui/Chip';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -9,6 +9,9 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { toggleValue } from '@/lib/utils/filters';
 import { WEEKDAYS } from '@/lib/utils/openingHours';
 
+/** In a narrower window, seven toggles in one row would be below `MIN_TOUCH_TARGET`. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 370;
+
 interface WeekdayTogglesProps {
   value: number[];
   onChange: (weekdays: number[]) => void;
@@ -16,6 +19,7 @@ interface WeekdayTogglesProps {
 
 export function WeekdayToggles({ value, onChange }: WeekdayTogglesProps) {
   const { colors } = useTheme();
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
 
   function renderToggle(weekday: number) {
     const isSelected = value.includes(weekday);
@@ -29,7 +33,7 @@ export function WeekdayToggles({ value, onChange }: WeekdayTogglesProps) {
         aria-checked={isSelected}
         accessibilityLabel={moment.weekdays(weekday)}
         onPress={() => onChange(toggleValue(value, weekday))}
-        style={styles.target}
+        style={[styles.target, isSingleRow ? styles.singleRowTarget : styles.twoRowTarget]}
       >
         <View style={[styles.tile, fill]}>
           <Text
@@ -49,8 +53,15 @@ export function WeekdayToggles({ value, onChange }: WeekdayTogglesProps) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', marginHorizontal: -spacing.xxs },
-  target: { flex: 1, paddingHorizontal: spacing.xxs, borderRadius: radii.md },
+  week: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.xxs,
+  },
+  target: { paddingHorizontal: spacing.xxs, borderRadius: radii.md },
+  singleRowTarget: { flex: 1 },
+  twoRowTarget: { width: '25%' },
   tile: {
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubCover } from '@/components/clubs/ClubCover';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { SubmissionStatusTag } from '@/components/submissions/SubmissionStatusTag';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -10,10 +11,12 @@ import { radii, spacing } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/types';
 
 const COVER_SIZE = 140;
+const SMALL_PHONE_COVER_SIZE = 100;
 
 export function SubmissionSentScreen({ navigation, route }: ScreenProps<'SubmissionSent'>) {
   const { kind, club } = route.params;
   const { t } = useTranslation('claims');
+  const coverSize = useIsSmallPhone() ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
 
   return (
     <FormScreen
@@ -29,7 +32,7 @@ export function SubmissionSentScreen({ navigation, route }: ScreenProps<'Submiss
       }
     >
       <View style={styles.content}>
-        <ClubCover club={club} height={COVER_SIZE} style={styles.cover} />
+        <ClubCover club={club} height={coverSize} style={[styles.cover, { width: coverSize }]} />
         <SubmissionStatusTag status="pending" />
         <Text variant="title" role="heading" align="center">
           {t(`sent.${kind}.title`)}
@@ -44,10 +47,11 @@ export function SubmissionSentScreen({ navigation, route }: ScreenProps<'Submiss
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xxl,
   },
-  cover: { width: COVER_SIZE, marginBottom: spacing.md, borderRadius: radii.sheet },
+  cover: { marginBottom: spacing.md, borderRadius: radii.sheet },
 });

@@ -91,7 +91,7 @@ test('a further range can replace the first', async () => {
   await act(async () => fireEvent.press(removeFirstRange));
   await pressControl('Sunday', 'checkbox');
   await fillField('Opens', '14:00');
-  await pressControl('Open end', 'checkbox');
+  await pressControl('Until late', 'checkbox');
 
   expect((await submitClub(app))?.hours).toEqual([{ weekday: 0, open: '14:00', close: null }]);
 });
@@ -102,7 +102,7 @@ test('the optional details are saved', async () => {
   await pressControl('Techno', 'checkbox');
   await pressControl('Casual', 'radio');
   await pressControl('Pricey', 'radio');
-  await fillField('Website (optional)', ' tresor.example ');
+  await fillField('Website', ' tresor.example ');
 
   expect(await submitClub(app)).toMatchObject({
     genres: ['techno'],

@@ -35,7 +35,7 @@ test('an edit leaves the other details unchanged', async () => {
   };
   const club = await openForm(details);
 
-  await fillField('Website (optional)', 'tresor.example');
+  await fillField('Website', 'tresor.example');
   await saveChanges();
 
   expect(club).toMatchObject({ ...details, website: 'tresor.example' });
