@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
 import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
+import { serveJson } from '../support/catalogue';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 
@@ -95,6 +96,25 @@ test('build without a map', async ({ page }) => {
   await launchDemoProfile(page, { 'preview.map': 'off' });
 
   await captureSubscreen(page, /^Open your night map/, 'Bernstein', 'night-map-list');
+});
+
+test('favourite with a long name', async ({ page }) => {
+  const [club, { api }] = await Promise.all([
+    findDemoClub('Die Gesellschaft'),
+    signInToDemoAccount('member'),
+  ]);
+  const [favourites, activity] = await Promise.all([
+    api.favourites.listClubs(),
+    api.users.getActivity(),
+  ]);
+  await serveJson(page, '/favourites', { items: [club, ...favourites.items] });
+  await serveJson(page, '/me/activity', { ...activity, clubs: [club, ...activity.clubs] });
+  await launchDemoProfile(page);
+  await scrollToHeading(page, 'Favourites');
+  await captureScreen(page, 'profile-long-name');
+
+  await captureSubscreen(page, /^Favourites: See all/, /^Ibiza · House/, 'favourites-long-name');
+  await captureSubscreen(page, /^Open your night map/, 'Yours to rate', 'night-map-long-name');
 });
 
 test('new member', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
 
 import { Icon } from '@/components/ui/Icon';
@@ -30,16 +30,31 @@ export function NightMapRow({ club }: { club: NightMapClub }) {
       onPress={() => navigation.navigate('ClubDetail', { clubId: club.id, pin: club })}
       style={styles.row}
     >
-      <Text variant="name" numberOfLines={1} style={styles.name}>
-        {club.name}
-      </Text>
-      {isFavourite && <Icon icon={HeartIcon} size={16} color="favourite" />}
-      {club.ownStars !== undefined && <Stars value={club.ownStars} />}
+      <View style={styles.heading}>
+        <Text variant="name" numberOfLines={2} style={styles.name}>
+          {club.name}
+        </Text>
+        {isFavourite && <Icon icon={HeartIcon} size={16} color="favourite" />}
+      </View>
+      {club.ownStars === undefined ? (
+        <Text variant="detail" color="textMuted">
+          {t('nightMap.unrated')}
+        </Text>
+      ) : (
+        <Stars value={club.ownStars} />
+      )}
     </PressableSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
 });

@@ -47,5 +47,5 @@ export function OwnRatingCard({ rating }: { rating: OwnRating }) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.xs },
 });

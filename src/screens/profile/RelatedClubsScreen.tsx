@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import MinusIcon from 'react-native-heroicons/outline/MinusIcon';
+import { StyleSheet, View } from 'react-native';
+import MinusCircleIcon from 'react-native-heroicons/outline/MinusCircleIcon';
 
 import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyCollection } from '@/components/profile/EmptyCollection';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
+import { spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useRelatedClubs, type ClubRelation } from '@/lib/hooks/clubs/useClubRelation';
@@ -53,10 +55,19 @@ function RemoveButton({ club, relation }: { club: ClubSummary; relation: ClubRel
   }
 
   return (
-    <IconButton
-      icon={MinusIcon}
-      accessibilityLabel={t(`${relation}.remove`, { name: club.name })}
-      onPress={removeClub}
-    />
+    <View style={styles.remove}>
+      <IconButton
+        variant="plain"
+        color="textMuted"
+        icon={MinusCircleIcon}
+        accessibilityLabel={t(`${relation}.remove`, { name: club.name })}
+        onPress={removeClub}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Gives the blank part of the touch target to the club's name.
+  remove: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+});
