@@ -43,7 +43,7 @@ func startServerWithTracer(t *testing.T, tracer pgx.QueryTracer) *apitest.Server
 // addRowToEveryList uses a new club and a new user, so that no list can reuse one that it has loaded.
 func addRowToEveryList(t *testing.T, server *apitest.Server, moderator *apitest.Client, viewedClubID uuid.UUID) {
 	t.Helper()
-	clubID := server.CreateClub(dbtest.Club{Address: "Main Street " + uuid.NewString()})
+	clubID := server.CreateClub(dbtest.Club{Name: "Lichthof", Address: "Main Street " + uuid.NewString()})
 	addFavourite(moderator, clubID).RequireSuccess()
 	addFollow(moderator, clubID).RequireSuccess()
 	createClaim(moderator, clubID)
@@ -70,8 +70,8 @@ func TestRoundTripsOfAListDoNotDependOnItsRowCount(t *testing.T) {
 	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{})
 	clubPath := "/clubs/" + clubID.String()
 	paths := []string{
-		"/clubs?" + berlinQuery, "/clubs/pins?" + berlinQuery, "/clubs/search?q=test", "/recommended?" + berlinQuery,
-		"/clubs/duplicates?name=Test+Club&" + berlinQuery, "/geo/address?q=main&" + berlinQuery,
+		"/clubs?" + berlinQuery, "/clubs/pins?" + berlinQuery, "/clubs/search?q=licht", "/recommended?" + berlinQuery,
+		"/clubs/duplicates?name=Lichthof&" + berlinQuery, "/geo/address?q=main&" + berlinQuery,
 		clubPath, clubPath + "/ratings", clubPath + "/photos", clubPath + "/events",
 		"/feed", "/favourites", "/follows", "/blocks",
 		"/me", "/me/activity", "/me/points", "/me/ratings", "/me/photos", "/me/clubs", "/me/claims", "/me/managed-clubs", "/me/export",
