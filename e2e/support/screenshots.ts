@@ -3,9 +3,12 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { MIN_TOUCH_TARGET } from '@/constants/theme';
+
 import { launchApp, type LaunchOptions } from './app';
 
 const SMALL_PHONE_WIDTH = 320;
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
 const MAX_CAPTURE_ATTEMPTS = 8;
 
 /** Launches the app with the system theme, which `captureScreen` switches. */
@@ -21,7 +24,10 @@ export async function launchForScreenshots(page: Page, options: LaunchOptions = 
   });
 }
 
-/** Writes screenshots/WIDTH-THEME/NAME.png for both themes, and fails on a serious axe violation. */
+/**
+ * Writes screenshots/WIDTH-THEME/NAME.png for both themes. It fails on a serious axe violation and
+ * on a control that is too small for a thumb.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const width = page.viewportSize()?.width;
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -33,6 +39,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       expect.soft(await listSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
     }
   }
+  expect.soft(await listSmallTargets(page), `touch targets on ${name}`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'dark' });
 }
 
@@ -46,6 +53,18 @@ async function captureWhenStable(page: Page): Promise<Buffer> {
     }
   }
   return image;
+}
+
+function listSmallTargets(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_ROLES.map((role) => `[role=${role}]:visible`).join())
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((control) => `${control.ariaLabel}: ${control.offsetWidth}×${control.offsetHeight}`),
+      MIN_TOUCH_TARGET,
+    );
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
