@@ -96,7 +96,6 @@ export function FilterFields({ filters, onChange }: FilterFieldsProps) {
       >
         <View style={styles.stars}>
           <StarInput
-            size={40}
             value={minRating}
             accessibilityLabel={t('minRating')}
             onChange={(stars) => onChange({ minRating: stars })}
@@ -135,11 +134,6 @@ export function FilterFields({ filters, onChange }: FilterFieldsProps) {
 
 const styles = StyleSheet.create({
   checkboxes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stars: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  stars: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   slider: { height: MIN_TOUCH_TARGET },
 });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 
 import { Tag } from '@/components/ui/Tag';
+import { MIN_TOUCH_TARGET } from '@/constants/theme';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -26,6 +27,7 @@ export function PhotoCounter({ index, total, onStep }: PhotoCounterProps) {
       aria-valuemax={total}
       aria-valuenow={position}
       aria-valuetext={t('viewer.position', { position, total })}
+      style={styles.target}
       accessibilityActions={STEP_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         onStep(nativeEvent.actionName === 'increment' ? 'next' : 'prev')
@@ -35,3 +37,7 @@ export function PhotoCounter({ index, total, onStep }: PhotoCounterProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+});

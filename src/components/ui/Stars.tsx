@@ -4,6 +4,7 @@ import StarOutlineIcon from 'react-native-heroicons/outline/StarIcon';
 import StarIcon from 'react-native-heroicons/solid/StarIcon';
 import StarRating, { StarRatingDisplay, type StarIconProps } from 'react-native-star-rating-widget';
 
+import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { playHaptic } from '@/lib/utils/haptics';
 
@@ -52,11 +53,10 @@ interface StarInputProps {
   /** 0 until the user has chosen. */
   value: number;
   accessibilityLabel: string;
-  size?: number;
   onChange: (stars: number) => void;
 }
 
-export function StarInput({ value, accessibilityLabel, size = 44, onChange }: StarInputProps) {
+export function StarInput({ value, accessibilityLabel, onChange }: StarInputProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -89,7 +89,7 @@ export function StarInput({ value, accessibilityLabel, size = 44, onChange }: St
         <StarRating
           rating={value}
           step="full"
-          starSize={size}
+          starSize={MIN_TOUCH_TARGET}
           starStyle={styles.inputStar}
           onChange={selectStars}
           color={colors.accentGraphic}
@@ -103,5 +103,5 @@ export function StarInput({ value, accessibilityLabel, size = 44, onChange }: St
 
 const styles = StyleSheet.create({
   displayStar: { marginHorizontal: 0.5 },
-  inputStar: { marginHorizontal: 3 },
+  inputStar: { marginHorizontal: 2 },
 });
