@@ -1,3 +1,4 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EventRow, EventRowsSkeleton } from '@/components/events/EventRow';
 import { EventSheet } from '@/components/events/EventSheet';
 import { PromotionCard } from '@/components/events/PromotionCard';
+import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -29,6 +31,7 @@ interface FeedListProps {
 export function FeedList({ kind, header }: FeedListProps) {
   const query = useFeed(kind);
   const nowMs = useNow();
+  const scrollProps = useTabScroll<FlashListRef<FeedRow>>();
   const [openEventId, setOpenEventId] = useState<string | null>(null);
   const events = dropEndedEvents(query.data ?? [], nowMs);
   const openEvent = events.find((event) => event.id === openEventId);
@@ -61,6 +64,7 @@ export function FeedList({ kind, header }: FeedListProps) {
   return (
     <>
       <PagedList
+        {...scrollProps}
         query={query}
         data={rows}
         renderItem={renderRow}

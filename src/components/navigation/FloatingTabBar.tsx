@@ -1,9 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Platform, StyleSheet, type LayoutRectangle } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/layout/useBottomClearance';
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { FloatingBackground } from '@/components/ui/FloatingBackground';
 import { springs } from '@/constants/motion';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
@@ -12,12 +18,32 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { TabButton } from './TabButton';
 import type { TabItem } from './tabItems';
 
+const SHRUNK_HEIGHT = 52;
+/** How much wider the highlight is while it has at least its own width left to move. */
+const HIGHLIGHT_STRETCH = 1.25;
+
+interface FloatingTabBarProps {
+  items: TabItem[];
+  isShrunk: boolean;
+}
+
 /** The iOS tab bar: a glass capsule whose highlight springs to the selected tab. */
-export function FloatingTabBar({ items }: { items: TabItem[] }) {
+export function FloatingTabBar({ items, isShrunk }: FloatingTabBarProps) {
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
   const [framesByIndex, setFramesByIndex] = useState<Record<number, LayoutRectangle>>({});
   const selectedFrame = framesByIndex[items.findIndex((item) => item.isSelected)];
+  // On a small phone, shrunk tabs would be narrower than `MIN_TOUCH_TARGET`.
+  const canShrink = !useIsSmallPhone();
+  const shrinkProgress = useDerivedValue<number>(() =>
+    withSpring(isShrunk && canShrink ? 1 : 0, springs.sheet),
+  );
+  // Glass flickers when its layout changes, so the bar is scaled instead.
+  const shrinkStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scale: interpolate(shrinkProgress.get(), [0, 1], [1, SHRUNK_HEIGHT / TAB_BAR_HEIGHT]) },
+    ],
+  }));
 
   return (
     <>
@@ -26,9 +52,9 @@ export function FloatingTabBar({ items }: { items: TabItem[] }) {
         locations={[0, 0.8]}
         style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
       />
-      <View
+      <Animated.View
         accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
-        style={[styles.bar, { bottom }]}
+        style={[styles.bar, { bottom }, shrinkStyle]}
       >
         <FloatingBackground />
         {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
@@ -36,21 +62,34 @@ export function FloatingTabBar({ items }: { items: TabItem[] }) {
           <TabButton
             key={item.label}
             item={item}
+            shrinkProgress={shrinkProgress}
             onLayout={({ nativeEvent: { layout } }) =>
               setFramesByIndex((frames) => ({ ...frames, [index]: layout }))
             }
           />
         ))}
-      </View>
+      </Animated.View>
     </>
   );
 }
 
 function Highlight({ x, width }: { x: number; width: number }) {
   const { colors } = useTheme();
+  const currentX = useDerivedValue(() => withSpring(x, springs.movement));
+  const currentWidth = useDerivedValue(() => withSpring(width, springs.movement));
   const frameStyle = useAnimatedStyle(() => ({
-    width: withSpring(width, springs.movement),
-    transform: [{ translateX: withSpring(x, springs.movement) }],
+    width: currentWidth.get(),
+    transform: [
+      { translateX: currentX.get() },
+      {
+        scaleX: interpolate(
+          Math.abs(x - currentX.get()),
+          [0, width],
+          [1, HIGHLIGHT_STRETCH],
+          'clamp',
+        ),
+      },
+    ],
   }));
 
   return (
@@ -70,6 +109,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.capsule,
     boxShadow: shadows.floating,
+    transformOrigin: 'bottom',
   },
   highlight: {
     position: 'absolute',

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { Spinner } from './Spinner';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedListProps<Row> extends Omit<FlashListProps<Row>, 'keyExtractor'> {
+  ref?: Ref<FlashListRef<Row>>;
   /** Supplies the loading, error and paging state. `data` holds its items, or rows made of them. */
   query: PagedQuery<unknown>;
   skeleton: ReactNode;

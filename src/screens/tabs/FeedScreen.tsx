@@ -8,6 +8,7 @@ import { FollowSuggestions } from '@/components/feed/FollowSuggestions';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabTitle } from '@/components/layout/TabTitle';
+import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { BlockedRemindersNotice } from '@/components/reminders/BlockedRemindersNotice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { spacing } from '@/constants/theme';
@@ -57,9 +58,10 @@ function MemberFeed() {
 
 function GuestFeed() {
   const { t } = useTranslation('feed');
+  const scrollProps = useTabScroll();
 
   return (
-    <ScrollContent contentContainerStyle={styles.guestContent}>
+    <ScrollContent {...scrollProps} contentContainerStyle={styles.guestContent}>
       <TabTitle title={t('title')} subtitle={t('subtitle', { count: 0 })} />
       <GuestPrompt title={t('guest.title')} message={t('guest.message')} />
       <FollowSuggestions />

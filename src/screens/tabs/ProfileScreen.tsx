@@ -6,6 +6,7 @@ import { BadgeShowcase } from '@/components/badges/BadgeShowcase';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabTitle } from '@/components/layout/TabTitle';
+import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { EarningRules } from '@/components/points/EarningRules';
 import { LevelList } from '@/components/points/LevelList';
 import { MemberIdentity } from '@/components/profile/MemberIdentity';
@@ -32,10 +33,15 @@ function MemberProfile() {
   const { t } = useTranslation('profile');
   const query = useCurrentUserQuery();
   const refreshControl = usePullToRefresh(useRefreshProfile());
+  const scrollProps = useTabScroll();
   const user = query.data;
 
   return (
-    <ScrollContent refreshControl={refreshControl} contentContainerStyle={styles.content}>
+    <ScrollContent
+      {...scrollProps}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    >
       <ProfileHeader>
         {user ? (
           <MemberIdentity user={user} />
@@ -54,9 +60,10 @@ function MemberProfile() {
 
 function GuestProfile() {
   const { t } = useTranslation('profile');
+  const scrollProps = useTabScroll();
 
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
+    <ScrollContent {...scrollProps} contentContainerStyle={styles.content}>
       <ProfileHeader>
         <TabTitle title={t('title')} subtitle={t('subtitle')} />
       </ProfileHeader>

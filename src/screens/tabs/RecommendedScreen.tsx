@@ -8,6 +8,7 @@ import SparklesIcon from 'react-native-heroicons/outline/SparklesIcon';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabTitle } from '@/components/layout/TabTitle';
+import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { CityNotice } from '@/components/recommended/CityNotice';
 import {
   RecommendationList,
@@ -36,6 +37,7 @@ export function RecommendedScreen() {
   const [filter, setFilter] = useState<RecommendationFilter>('all');
   const { query, recommendations, isPersonalised = false, cityName } = useRecommendations(filter);
   const refreshControl = usePullToRefresh(query.refetch);
+  const scrollProps = useTabScroll();
   const subtitle = t(isPersonalised ? 'subtitle.personalised' : 'subtitle.general', {
     radius: formatDistance(RECOMMENDATION_RADIUS_KM),
     origin: cityName ?? t('subtitle.device'),
@@ -43,7 +45,11 @@ export function RecommendedScreen() {
 
   return (
     <Screen>
-      <ScrollContent refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollContent
+        {...scrollProps}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         <View>
           <TabTitle title={t('title')} subtitle={subtitle} />
           <RadioChips

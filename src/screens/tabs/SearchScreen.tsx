@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { FilterButton } from '@/components/filters/FilterButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { SearchResults } from '@/components/search/SearchResults';
 import { SearchSuggestions } from '@/components/search/SearchSuggestions';
 import { SearchField } from '@/components/ui/SearchField';
@@ -20,6 +21,7 @@ export function SearchScreen({
 }: BottomTabScreenProps<TabRoutes & RootRoutes, 'Search'>) {
   const { chooseCity } = useDiscovery();
   const { t } = useTranslation('search');
+  const { ref: scrollRef, ...scrollProps } = useTabScroll();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const searchText = text.trim();
@@ -32,6 +34,10 @@ export function SearchScreen({
       navigation.setParams({ shouldFocus: undefined });
     }
   }, [navigation, shouldFocus]);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, searchText]);
 
   function openChoice(choice: SearchChoice) {
     Keyboard.dismiss();
@@ -58,9 +64,9 @@ export function SearchScreen({
         </View>
         <FilterButton variant="filled" searchText={searchText} />
       </View>
-      {/* The key returns to the top when results replace the suggestions. */}
       <ScrollContent
-        key={String(searchText === '')}
+        ref={scrollRef}
+        {...scrollProps}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
