@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -23,7 +23,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} linking={linking}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {renderClubScreens()}
@@ -32,7 +32,7 @@ export function RootNavigator() {
           {renderCatalogueScreens()}
         </Stack.Navigator>
         <AppEffects />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

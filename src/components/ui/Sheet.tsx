@@ -17,6 +17,7 @@ import { useBackPress } from '@/lib/hooks/useBackPress';
 
 import { IconButton } from './IconButton';
 import { SHEET_APPEARANCE } from './SheetChrome';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
 const MAX_HEIGHT_FRACTION = 0.85;
@@ -60,7 +61,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       ref={sheetRef}
       {...SHEET_APPEARANCE}
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
       onDismiss={handleDismiss}
     >
@@ -89,15 +90,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   );
 }
 
-/** Keeps VoiceOver away from the screen behind the sheet. */
-function ModalContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -116,7 +108,6 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   content: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
