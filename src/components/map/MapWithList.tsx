@@ -13,6 +13,7 @@ import { SHEET_APPEARANCE } from '@/components/ui/SheetChrome';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useBackPress } from '@/lib/hooks/useBackPress';
+import { playHaptic } from '@/lib/utils/haptics';
 
 import { LegendButton } from './Legend';
 import { QuickFilters } from './QuickFilters';
@@ -94,6 +95,7 @@ export function MapWithList({
         activeOffsetY={[-6, 6]}
         animatedIndex={animatedIndex}
         onChange={setSnapIndex}
+        onAnimate={playSnapHaptic}
       >
         <View style={styles.header}>
           {listHeader}
@@ -117,6 +119,13 @@ export function MapWithList({
       </BottomSheet>
     </>
   );
+}
+
+/** `fromIndex` is -1 when the list takes its first position. */
+function playSnapHaptic(fromIndex: number) {
+  if (fromIndex >= COLLAPSED_INDEX) {
+    playHaptic('press');
+  }
 }
 
 const styles = StyleSheet.create({
