@@ -28,5 +28,8 @@ export const photoScrim = [
   'rgba(10, 10, 15, 0.94)',
 ] as const;
 
+/** Fades the lower edge of a photo into the dark background. */
+export const photoFade = [...photoScrim, 'rgb(10, 10, 15)'] as const;
+
 /** Inside the search radius on the map. */
 export const radiusFill = 'rgba(212, 255, 63, 0.08)';

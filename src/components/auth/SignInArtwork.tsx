@@ -2,10 +2,8 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { photoScrim } from '@/constants/palettes';
-import { themeColors } from '@/constants/theme';
+import { photoFade } from '@/constants/palettes';
 
-const FADE_COLORS = [...photoScrim, themeColors.dark.background] as const;
 const FADE_LOCATIONS = [0.5, 0.78, 0.93, 1] as const;
 
 /** A dance floor whose lower edge fades into the dark background. */
@@ -18,7 +16,7 @@ export function SignInArtwork({ style }: { style: StyleProp<ViewStyle> }) {
         style={styles.image}
       />
       <LinearGradient
-        colors={FADE_COLORS}
+        colors={photoFade}
         locations={FADE_LOCATIONS}
         style={StyleSheet.absoluteFill}
       />

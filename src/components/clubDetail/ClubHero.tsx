@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { Tag } from '@/components/ui/Tag';
-import { photoScrim } from '@/constants/palettes';
+import { photoFade, photoScrim } from '@/constants/palettes';
 import { MIN_TOUCH_TARGET, SCREEN_MARGIN, spacing, themeColors } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Club, ClubPin } from '@/lib/api/schema';
@@ -56,7 +56,7 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
           </Animated.View>
           <LinearGradient colors={[SHADED, CLEAR]} style={[styles.scrim, styles.topScrim]} />
           <LinearGradient
-            colors={[...photoScrim, themeColors.dark.background]}
+            colors={photoFade}
             locations={[0, 0.4, 0.75, 1]}
             style={[styles.scrim, styles.bottomScrim]}
           />

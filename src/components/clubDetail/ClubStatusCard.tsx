@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import XCircleIcon from 'react-native-heroicons/outline/XCircleIcon';
@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Field } from '@/components/ui/Field';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
@@ -28,15 +29,13 @@ export function ClubStatusCard({ status, rejectionReason }: ClubStatusCardProps)
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconCircle {...STATUS_ICONS[status]} />
-        <View style={styles.text}>
-          <Text variant="name">{t(`status.${status}.title`)}</Text>
-          <Text variant="detail" color="textMuted">
-            {t(`status.${status}.message`)}
-          </Text>
-        </View>
-      </View>
+      <SummaryRow
+        isStandalone
+        picture={<IconCircle {...STATUS_ICONS[status]} />}
+        title={t(`status.${status}.title`)}
+        titleVariant="name"
+        detail={t(`status.${status}.message`)}
+      />
       {rejectionReason !== undefined && (
         <>
           <Divider />
@@ -51,6 +50,4 @@ export function ClubStatusCard({ status, rejectionReason }: ClubStatusCardProps)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
 });

@@ -9,7 +9,7 @@ import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
 import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -117,16 +117,14 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
 export function ClubRowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   const coverSize = useIsSmallPhone() ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
 
-  return Array.from({ length: rowCount }, (_, index) => (
-    <View key={index} style={styles.row}>
-      <Skeleton width={coverSize} height={coverSize} radius={radii.lg} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="55%" height={16} />
-        <Skeleton width="80%" height={11} />
-        <Skeleton width="40%" height={11} />
-      </View>
-    </View>
-  ));
+  return (
+    <SummaryRowsSkeleton
+      rowCount={rowCount}
+      pictureSize={coverSize}
+      pictureRadius={radii.lg}
+      detailLineCount={2}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -144,5 +142,4 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 1 },
   favourites: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xxs },
-  skeletonLines: { flex: 1, gap: spacing.sm },
 });

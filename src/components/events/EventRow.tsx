@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { Card } from '@/components/ui/Card';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
@@ -75,12 +75,8 @@ export function EventRow({ event, club, isInFeed = false, accessory, onPress }: 
 
 export function EventRowsSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return Array.from({ length: rowCount }, (_, index) => (
-    <Card key={index} style={[styles.row, styles.skeletonRow]}>
-      <Skeleton width={DATE_TILE_WIDTH} height={52} radius={radii.md} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="50%" height={16} />
-        <Skeleton width="70%" height={11} />
-      </View>
+    <Card key={index} style={styles.skeletonCard}>
+      <SummaryRowsSkeleton isStandalone pictureSize={DATE_TILE_WIDTH} pictureRadius={radii.md} />
     </Card>
   ));
 }
@@ -97,6 +93,5 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   lines: { flex: 1, gap: spacing.xxs },
-  skeletonRow: { marginBottom: spacing.sm },
-  skeletonLines: { flex: 1, gap: spacing.sm },
+  skeletonCard: { padding: spacing.md, marginBottom: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { UserRow, UserRowSkeleton } from '@/components/profile/UserRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -10,8 +11,6 @@ import { spacing } from '@/constants/theme';
 import type { ClubSummary, PublicUser } from '@/lib/api/schema';
 import { useClubManagers, useRemoveClubManager } from '@/lib/hooks/moderation/useModeration';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
-
-import { UserRow, UserRowSkeleton } from './UserRow';
 
 export function ClubManagers({ club }: { club: ClubSummary }) {
   const { t } = useTranslation('moderation');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubHeading } from '@/components/clubs/ClubHeading';
+import { UserRow } from '@/components/profile/UserRow';
 import { Text } from '@/components/ui/Text';
 import type { Claim } from '@/lib/api/schema';
 import { useNow } from '@/lib/hooks/useNow';
@@ -10,7 +11,6 @@ import { formatTimeAgo } from '@/lib/utils/timeAgo';
 
 import { DecisionCard } from './DecisionCard';
 import { Quote } from './Quote';
-import { UserRow } from './UserRow';
 import { useSubmissionChoices } from './useSubmissionChoices';
 
 export function OpenClaimCard({ item: claim }: { item: Claim }) {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ClubHeading } from '@/components/clubs/ClubHeading';
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { UserRow } from '@/components/profile/UserRow';
 import { Button } from '@/components/ui/Button';
 import { Stars } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { radii } from '@/constants/theme';
 import type { PublicUser, ReportedItem } from '@/lib/api/schema';
 
 import { Quote } from './Quote';
-import { UserRow } from './UserRow';
 
 export function ReportedContent({ item }: { item: ReportedItem }) {
   const { targetType, club, user, rating, photo } = item;

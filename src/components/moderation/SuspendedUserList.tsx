@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
+import { UserRow, UserRowSkeleton } from '@/components/profile/UserRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,7 +12,6 @@ import { useReinstateUser, useSuspendedUsers } from '@/lib/hooks/moderation/useM
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
 
 import { QueueList } from './QueueList';
-import { UserRow, UserRowSkeleton } from './UserRow';
 
 export function SuspendedUserList() {
   const { t } = useTranslation('moderation');

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 
 import { useBottomClearance } from '@/components/layout/useBottomClearance';
-import { Avatar } from '@/components/ui/Avatar';
+import { UserRow } from '@/components/profile/UserRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { photoScrim } from '@/constants/palettes';
@@ -29,17 +29,10 @@ export function PhotoDetails({ photo }: { photo: Photo | OwnPhoto }) {
       {photo.hidden && (
         <Notice icon={EyeSlashIcon} iconColor="warning" message={t('viewer.hidden')} />
       )}
-      <View style={styles.author}>
-        <Avatar user={photo.author} />
-        <View style={styles.byline}>
-          <Text variant="name" numberOfLines={1}>
-            {photo.author.displayName}
-          </Text>
-          <Text variant="detail" color="textMuted" numberOfLines={1}>
-            {joinDetails([context, formatTimeAgo(photo.createdAt, nowMs)])}
-          </Text>
-        </View>
-      </View>
+      <UserRow
+        user={photo.author}
+        detail={joinDetails([context, formatTimeAgo(photo.createdAt, nowMs)])}
+      />
       {photo.caption !== '' && <Text numberOfLines={MAX_CAPTION_LINES}>{photo.caption}</Text>}
     </LinearGradient>
   );
@@ -56,6 +49,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'none',
   },
-  author: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  byline: { flex: 1 },
 });

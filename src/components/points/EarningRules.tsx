@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SummaryRow, SummaryRowsSkeleton } from '@/components/profile/SummaryRow';
 import { Card } from '@/components/ui/Card';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SummaryRow, SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { usePointRules } from '@/lib/hooks/account/usePointRules';
 

@@ -4,10 +4,10 @@ import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import SparklesIcon from 'react-native-heroicons/solid/SparklesIcon';
 import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
 
-import { SummaryRow } from '@/components/profile/SummaryRow';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/theme';
 import type { LevelRule } from '@/lib/api/schema';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { SummaryRow } from '@/components/profile/SummaryRow';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import type { PointEntry } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/utils/text';
 

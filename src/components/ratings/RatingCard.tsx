@@ -6,22 +6,23 @@ import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
 import MusicalNoteIcon from 'react-native-heroicons/solid/MusicalNoteIcon';
 
 import { ClubCover } from '@/components/clubs/ClubCover';
-import { Avatar } from '@/components/ui/Avatar';
+import { UserRow, UserRowSkeleton } from '@/components/profile/UserRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Stars } from '@/components/ui/Stars';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
-import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import type { ClubSummary, DressCode, Rating } from '@/lib/api/schema';
 import { useNow } from '@/lib/hooks/useNow';
 import { formatGenres } from '@/lib/utils/clubText';
 import { joinDetails } from '@/lib/utils/text';
 import { formatTimeAgo } from '@/lib/utils/timeAgo';
 
-const PICTURE_SIZE = 40;
+const COVER_SIZE = 40;
 
 interface RatingCardProps {
   rating: Rating;
@@ -35,22 +36,21 @@ interface RatingCardProps {
 export function RatingCard({ rating, club, accessory, style }: RatingCardProps) {
   const { t } = useTranslation(['ratings', 'common']);
   const { author, createdAt, dressCodeSeen, genresHeard } = rating;
+  const age = formatTimeAgo(createdAt, useNow());
 
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.header}>
-        {club ? (
-          <ClubLink club={club} createdAt={createdAt} />
-        ) : (
-          <>
-            <Avatar user={author} size={PICTURE_SIZE} />
-            <Byline
-              name={author.displayName}
-              detail={t(`common:levels.${author.level}`)}
-              createdAt={createdAt}
+        <View style={styles.fill}>
+          {club ? (
+            <ClubLink club={club} detail={joinDetails([club.city, age])} />
+          ) : (
+            <UserRow
+              user={author}
+              detail={joinDetails([t(`common:levels.${author.level}`), age])}
             />
-          </>
-        )}
+          )}
+        </View>
         {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
       <View style={styles.stars}>
@@ -74,17 +74,14 @@ export function RatingCard({ rating, club, accessory, style }: RatingCardProps) 
 export function RatingCardsSkeleton({ cardCount = 3 }: { cardCount?: number }) {
   return Array.from({ length: cardCount }, (_, index) => (
     <Card key={index} style={styles.skeletonCard}>
-      <View style={styles.header}>
-        <Skeleton width={PICTURE_SIZE} height={PICTURE_SIZE} radius={radii.capsule} />
-        <Skeleton width="45%" height={14} />
-      </View>
+      <UserRowSkeleton />
       <Skeleton height={11} />
       <Skeleton width="70%" height={11} />
     </Card>
   ));
 }
 
-function ClubLink({ club, createdAt }: { club: ClubSummary; createdAt: string }) {
+function ClubLink({ club, detail }: { club: ClubSummary; detail: string }) {
   const navigation = useNavigation();
 
   return (
@@ -92,26 +89,15 @@ function ClubLink({ club, createdAt }: { club: ClubSummary; createdAt: string })
       shape="row"
       accessibilityLabel={club.name}
       onPress={() => navigation.navigate('ClubDetail', { clubId: club.id })}
-      style={[styles.header, styles.fill]}
     >
-      <ClubCover club={club} height={PICTURE_SIZE} style={styles.cover} />
-      <Byline name={club.name} detail={club.city} createdAt={createdAt} />
+      <SummaryRow
+        isStandalone
+        picture={<ClubCover club={club} height={COVER_SIZE} style={styles.cover} />}
+        title={club.name}
+        maxTitleLines={2}
+        detail={detail}
+      />
     </PressableSurface>
-  );
-}
-
-function Byline({ name, detail, createdAt }: { name: string; detail: string; createdAt: string }) {
-  const nowMs = useNow();
-
-  return (
-    <View style={styles.fill}>
-      <Text variant="bodyStrong" numberOfLines={1}>
-        {name}
-      </Text>
-      <Text variant="detail" color="textMuted">
-        {joinDetails([detail, formatTimeAgo(createdAt, nowMs)])}
-      </Text>
-    </View>
   );
 }
 
@@ -129,13 +115,8 @@ function DressCodeSeen({ dressCode }: { dressCode: DressCode }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
   skeletonCard: { gap: spacing.md, marginBottom: spacing.md },
-  header: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  cover: { width: PICTURE_SIZE, borderRadius: radii.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cover: { width: COVER_SIZE, borderRadius: radii.md },
   accessory: { marginHorizontal: -spacing.sm },
   stars: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   genres: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

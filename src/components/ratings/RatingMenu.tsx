@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
-import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
-import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
+import { useReaderActions } from '@/components/reports/useReaderActions';
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { useSession } from '@/contexts/SessionContext';
-import type { ClubSummary, Rating, ReportTargetType } from '@/lib/api/schema';
-import { useBlockUser } from '@/lib/hooks/account/useBlocks';
+import type { ClubSummary, Rating } from '@/lib/api/schema';
 import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useDeleteRating } from '@/lib/hooks/clubs/useRatings';
@@ -52,33 +48,13 @@ function AuthorMenu({ club, onClose }: RatingMenuProps) {
 
 function ReaderMenu({ rating, onClose }: RatingMenuProps) {
   const { t } = useTranslation('ratings');
-  const { isSignedIn } = useSession();
-  const { performAction } = useMemberActions();
-  const blockUser = useBlockUser();
-  const name = rating.author.displayName;
-
-  function openReport(targetType: ReportTargetType, targetId: string) {
-    performAction({ type: 'report', target: { targetType, targetId, name } });
-  }
+  const actions = useReaderActions('rating', rating);
 
   return (
     <ActionSheet
-      title={t('menu.title', { name })}
+      title={t('menu.title', { name: rating.author.displayName })}
+      actions={actions}
       onClose={onClose}
-      actions={[
-        { label: t('menu.report'), icon: FlagIcon, onPress: () => openReport('rating', rating.id) },
-        {
-          label: t('menu.reportUser', { name }),
-          icon: UserIcon,
-          onPress: () => openReport('user', rating.author.id),
-        },
-        isSignedIn && {
-          label: t('menu.blockUser', { name }),
-          icon: NoSymbolIcon,
-          isDestructive: true,
-          onPress: () => blockUser(rating.author),
-        },
-      ]}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { radii, spacing } from '@/constants/theme';
 import type { Recommendation } from '@/lib/hooks/discovery/useRecommendations';
 
@@ -26,14 +26,14 @@ export function RecommendationList({ recommendations, isPersonalised }: Recommen
   return (
     <View style={styles.sections}>
       {!isPersonalised && (
-        <Card style={styles.invitation}>
-          <IconCircle icon={SparklesIcon} color="onAccent" background="accent" />
-          <View style={styles.invitationText}>
-            <Text variant="name">{t('invitation.title')}</Text>
-            <Text variant="detail" color="textMuted">
-              {t('invitation.message')}
-            </Text>
-          </View>
+        <Card>
+          <SummaryRow
+            isStandalone
+            picture={<IconCircle icon={SparklesIcon} color="onAccent" background="accent" />}
+            title={t('invitation.title')}
+            titleVariant="name"
+            detail={t('invitation.message')}
+          />
         </Card>
       )}
       {topPick && <TopPickCard {...topPick} />}
@@ -63,7 +63,5 @@ export function RecommendationListSkeleton() {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
-  invitation: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  invitationText: { flex: 1, gap: spacing.xxs },
   skeletonHeading: { paddingTop: spacing.xl, paddingBottom: spacing.md },
 });

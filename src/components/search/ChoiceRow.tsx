@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
 import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
-import { spacing, type ColorName } from '@/constants/theme';
+import { type ColorName } from '@/constants/theme';
 import type { SearchChoice } from '@/lib/stores/recentSearchesStore';
 import { joinDetails } from '@/lib/utils/text';
 
@@ -24,28 +24,24 @@ export function ChoiceRow({ choice, icon, iconColor, detail, onChoose }: ChoiceR
       shape="row"
       accessibilityLabel={joinDetails([choice.name, choice.description, detail], ', ')}
       onPress={() => onChoose(choice)}
-      style={styles.row}
     >
-      <IconCircle icon={icon} color={iconColor} />
-      <View style={styles.labels}>
-        <Text variant="name" numberOfLines={1}>
-          {choice.name}
-        </Text>
-        <Text variant="detail" color="textMuted" numberOfLines={1}>
-          {choice.description}
-        </Text>
-      </View>
-      {detail !== undefined && (
-        <Text variant="detail" color="textMuted">
-          {detail}
-        </Text>
-      )}
-      <Icon icon={ChevronRightIcon} size={16} color="textMuted" />
+      <SummaryRow
+        picture={<IconCircle icon={icon} color={iconColor} />}
+        title={choice.name}
+        titleVariant="name"
+        maxTitleLines={2}
+        detail={choice.description}
+        trailing={
+          <>
+            {detail !== undefined && (
+              <Text variant="detail" color="textMuted">
+                {detail}
+              </Text>
+            )}
+            <Icon icon={ChevronRightIcon} size={16} color="textMuted" />
+          </>
+        }
+      />
     </PressableSurface>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  labels: { flex: 1 },
-});

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
 import { Screen } from '@/components/layout/Screen';
-import {
-  SUMMARY_PICTURE_SIZE,
-  SummaryRow,
-  SummaryRowsSkeleton,
-} from '@/components/profile/SummaryRow';
-import { Avatar } from '@/components/ui/Avatar';
+import { UserRow } from '@/components/profile/UserRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
+import { spacing } from '@/constants/theme';
 import type { PublicUser } from '@/lib/api/schema';
 import { useBlockedUsers, useUnblockUser } from '@/lib/hooks/account/useBlocks';
 
@@ -38,25 +36,29 @@ export function BlockedUsersScreen() {
 }
 
 function BlockedUserRow({ user }: { user: PublicUser }) {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { mutate: unblockUser, isPending, variables: unblockedUser } = useUnblockUser();
 
   return (
-    <SummaryRow
-      picture={<Avatar user={user} size={SUMMARY_PICTURE_SIZE} />}
-      title={user.displayName}
-      detail={t(`common:levels.${user.level}`)}
-      trailing={
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('blocked.unblock')}
-          accessibilityLabel={t('blocked.unblockUser', { name: user.displayName })}
-          // The list recycles this row, with its mutation, for other users.
-          isLoading={isPending && unblockedUser.id === user.id}
-          onPress={() => unblockUser(user)}
-        />
-      }
-    />
+    <View style={styles.row}>
+      <UserRow
+        user={user}
+        accessory={
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('blocked.unblock')}
+            accessibilityLabel={t('blocked.unblockUser', { name: user.displayName })}
+            // The list recycles this row, with its mutation, for other users.
+            isLoading={isPending && unblockedUser.id === user.id}
+            onPress={() => unblockUser(user)}
+          />
+        }
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm },
+});

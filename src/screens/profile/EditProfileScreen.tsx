@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ProfileForm } from '@/components/profile/ProfileForm';
-import { SummaryRowsSkeleton } from '@/components/profile/SummaryRow';
 import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
 export function EditProfileScreen() {
