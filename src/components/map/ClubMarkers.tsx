@@ -82,7 +82,8 @@ const ClusterMarker = memo(function ClusterMarker({
       lat={lat}
       lng={lng}
       {...CLUSTER_SIZE}
-      anchor="center"
+      // Like a pin, so that the distance between two markers is the one that was clustered.
+      anchor="bottom"
       accessibilityLabel={t('cluster', { count: clubCount })}
       onPress={() => onPress(clusterId)}
     >

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
-export const CLUSTER_SIZE = { width: 46, height: 46 };
+export const CLUSTER_SIZE = { width: 44, height: 44 };
 
 const MAX_SHOWN_COUNT = 999;
 
@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
   cluster: { ...CLUSTER_SIZE, alignItems: 'center', justifyContent: 'center' },
   disc: { position: 'absolute', borderRadius: radii.capsule },
   halo: { inset: 0, opacity: 0.2 },
-  core: { inset: 5 },
+  core: { inset: 4 },
 });

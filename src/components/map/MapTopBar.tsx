@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import FireIcon from 'react-native-heroicons/solid/FireIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/filters/FilterButton';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FloatingBackground } from '@/components/ui/FloatingBackground';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
@@ -14,15 +11,10 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_MARGIN, spacing } from '@/constants/theme';
-import { useDiscovery } from '@/contexts/DiscoveryContext';
 import type { Coordinates } from '@/lib/api/schema';
-import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
-import { computeDistanceKm } from '@/lib/utils/distance';
 
+import { HotspotChips } from './HotspotChips';
 import { LocationBanner } from './LocationBanner';
-
-/** A hotspot's chip is selected while the area's centre is this close to it. */
-const HOTSPOT_RADIUS_KM = 25;
 
 interface MapTopBarProps {
   centre: Coordinates | undefined;
@@ -33,8 +25,6 @@ interface MapTopBarProps {
 export function MapTopBar({ centre, onLocate, onLayout }: MapTopBarProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { chooseCity } = useDiscovery();
-  const { data: hotspots = [] } = useHotspots();
   const { t } = useTranslation('search');
 
   return (
@@ -55,25 +45,7 @@ export function MapTopBar({ centre, onLocate, onLayout }: MapTopBarProps) {
         </PressableSurface>
         <FilterButton variant="floating" />
       </View>
-      <View style={styles.chips}>
-        <ChipGroup layout="scroll">
-          {hotspots.map((hotspot) => {
-            const isSelected =
-              centre !== undefined && computeDistanceKm(centre, hotspot) < HOTSPOT_RADIUS_KM;
-            return (
-              <Chip
-                key={hotspot.id}
-                role="radio"
-                isFloating
-                label={hotspot.city}
-                icon={isSelected ? FireIcon : undefined}
-                isSelected={isSelected}
-                onPress={() => chooseCity({ ...hotspot, name: hotspot.city })}
-              />
-            );
-          })}
-        </ChipGroup>
-      </View>
+      <HotspotChips centre={centre} />
       <LocationBanner onLocate={onLocate} />
       <OfflineNotice />
     </View>
@@ -92,5 +64,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.capsule,
   },
-  chips: { minHeight: 44 },
 });

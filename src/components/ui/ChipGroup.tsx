@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -7,15 +7,17 @@ import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 interface ChipGroupProps {
   /** `scroll` is one line that reaches past the screen margin to both edges. */
   layout?: 'wrap' | 'scroll';
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipGroup({ layout = 'wrap', children }: ChipGroupProps) {
+export function ChipGroup({ layout = 'wrap', scrollRef, children }: ChipGroupProps) {
   if (layout === 'wrap') {
     return <View style={styles.wrap}>{children}</View>;
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
