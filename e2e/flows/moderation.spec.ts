@@ -65,6 +65,35 @@ test('three reports hide a rating, and dismissing them restores it', async ({ pa
   await expect(page.getByText(text)).toBeVisible();
 });
 
+test('resetting a reported profile makes its owner choose a new name', async ({
+  page,
+  browser,
+}) => {
+  const name = createUniqueName('Troll');
+  const [moderator, owner, reporter] = await Promise.all([
+    signInToDemoAccount('moderator'),
+    createMember(name),
+    createMember(),
+  ]);
+  await reporter.api.reports.createReport({
+    targetType: 'user',
+    targetId: owner.user.id,
+    reason: 'Offensive name or picture',
+  });
+  await launchApp(page, { path: '/profile', account: moderator });
+  await openQueue(page, 'Reports');
+  const card = await findQueueCard(page, `Member, ${name}`);
+
+  await card.getByRole('button', { name: 'Reset profile' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Reset profile' }).click();
+  await expect(page.getByText('Name and picture removed')).toBeVisible();
+
+  const ownerPage = await browser.newPage();
+  await launchApp(ownerPage, { path: '/profile', account: owner });
+  await expect(ownerPage.getByRole('heading', { name: 'What should we call you?' })).toBeVisible();
+  await ownerPage.close();
+});
+
 test('a queue of 200 items keeps its scroll position through decisions', async ({ page }) => {
   test.slow();
   const moderator = await signInToDemoAccount('moderator');

@@ -23,18 +23,19 @@ export function ReportedItemCard({ item }: { item: ReportedItem }) {
   const nowMs = useNow();
   const { mutate: upholdReport, isPending: isUpholding } = useUpholdReport();
   const { mutate: dismissReport, isPending: isDismissing } = useDismissReport();
-  // Upholding removes a rating or a photo. For a club or a user it only closes the reports.
-  const isRemovable = targetType === 'rating' || targetType === 'photo';
+  const canBeHidden = targetType === 'rating' || targetType === 'photo';
+  // Upholding the reports of a club only closes them.
+  const isDestructive = targetType !== 'club';
   const title = t(`reports.${targetType}.title`);
   const upholdLabel = t(`reports.${targetType}.uphold`);
   const dismissal =
-    isRemovable && item.hidden
+    canBeHidden && item.hidden
       ? { label: t(`reports.${targetType}.restore`), message: t(`reports.${targetType}.restored`) }
       : { label: t(`reports.${targetType}.dismiss`), message: t('reports.dismissed') };
 
   async function confirmUpholding() {
     const isConfirmed =
-      !isRemovable ||
+      !isDestructive ||
       (await confirmWrite({
         title: t(`reports.${targetType}.confirmTitle`),
         message: t(`reports.${targetType}.confirmMessage`),
@@ -51,7 +52,7 @@ export function ReportedItemCard({ item }: { item: ReportedItem }) {
       choices={[
         {
           label: upholdLabel,
-          variant: isRemovable ? 'destructive' : 'secondary',
+          variant: isDestructive ? 'destructive' : 'secondary',
           isLoading: isUpholding,
           onPress: confirmUpholding,
         },
@@ -75,7 +76,7 @@ export function ReportedItemCard({ item }: { item: ReportedItem }) {
             ])}
           </Text>
         </View>
-        {isRemovable && <VisibilityTag isHidden={item.hidden} />}
+        {canBeHidden && <VisibilityTag isHidden={item.hidden} />}
       </View>
       <ReportedContent item={item} />
       <View style={styles.reasons}>
