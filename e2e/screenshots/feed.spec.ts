@@ -104,6 +104,17 @@ test('events of a club', async ({ page }) => {
   await captureScreen(page, 'event-sheet-notifications-off');
 });
 
+test('events of a club that cannot load', async ({ page, context }) => {
+  const club = await findDemoClub('Kesselraum');
+  await stallRequests(page, /\/events$/);
+  await launchForScreenshots(page, { path: `/clubs/${club.id}` });
+  await pressButton(page, 'Upcoming parties: See all');
+  await captureScreen(page, 'club-events-loading');
+
+  await context.setOffline(true);
+  await captureScreen(page, 'club-events-offline');
+});
+
 test('long names without a photo', async ({ page }) => {
   const club = await createApprovedClub({
     name: 'The Society for the Advancement of Dancing Through the Long Northern Polar Night',
