@@ -40,9 +40,9 @@ export function createFakeAuth(context: FakeContext): FakeResource<'auth'> {
       }
       return { token: insertSession(database, user), user };
     },
-    signOut() {
-      context.requireUser();
-      database.userIdsByToken.delete(context.getToken());
+    signOut(token = context.getToken()) {
+      context.requireUser(token);
+      database.userIdsByToken.delete(token);
     },
   };
 }

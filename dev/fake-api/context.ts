@@ -25,18 +25,18 @@ export class FakeContext {
   }
 
   getToken(): string {
-    return this.connection.getAuthHeaders().Authorization?.replace('Bearer ', '') ?? '';
+    return this.connection.getToken() ?? '';
   }
 
-  findUser(): StoredUser | undefined {
-    const userId = this.database.userIdsByToken.get(this.getToken());
+  findUser(token = this.getToken()): StoredUser | undefined {
+    const userId = this.database.userIdsByToken.get(token);
     return this.database.users.find((user) => user.id === userId && !user.isSuspended);
   }
 
-  requireUser(): StoredUser {
-    const user = this.findUser();
+  requireUser(token = this.getToken()): StoredUser {
+    const user = this.findUser(token);
     if (!user) {
-      if (this.getToken()) {
+      if (token === this.connection.getToken()) {
         this.connection.emit('sessionRejected');
       }
       throw new ApiError('unauthenticated', 'Sign in to continue.');

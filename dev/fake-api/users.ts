@@ -5,8 +5,8 @@ export function createFakeUsers(context: FakeContext): FakeResource<'users'> {
 
   return {
     getUser: () => context.requireUser(),
-    updateUser(input) {
-      const user = context.requireUser();
+    updateUser(input, token) {
+      const user = context.requireUser(token);
       return Object.assign(user, input, {
         needsDisplayName: user.needsDisplayName && !input.displayName,
       });

@@ -5,6 +5,7 @@ import type { MapMarkerProps, MapViewProps } from '@/lib/services/mapTypes';
 import type {
   DateTimePickerProps,
   DevicePosition,
+  PendingRevocation,
   PermissionStatus,
   Reminder,
   Services,
@@ -15,6 +16,7 @@ import { BERLIN, type FakeDatabase } from '@dev/fake-api/database';
 /** The state of a phone, which outlives a launch of the app. Tests read and change it. */
 export class TestDevice {
   token: string | null = null;
+  pendingRevocations: PendingRevocation[] = [];
   locationPermission: PermissionStatus = 'granted';
   position: DevicePosition | null = { ...BERLIN, isApproximate: false };
   isConnected = true;
@@ -50,6 +52,8 @@ export function createTestServices(database: FakeDatabase, device: TestDevice): 
       readToken: async () => device.token,
       saveToken: async (token) => void (device.token = token),
       deleteToken: async () => void (device.token = null),
+      readPendingRevocations: async () => device.pendingRevocations,
+      savePendingRevocations: async (revocations) => void (device.pendingRevocations = revocations),
     },
     location: {
       getPermission: async () => device.locationPermission,

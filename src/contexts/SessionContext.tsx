@@ -2,8 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 
 import type { Session, User } from '@/lib/api/schema';
+import { useIsInForeground, useIsOnline } from '@/lib/hooks/useConnectivity';
 import { userKeys } from '@/lib/query/keys';
 import { eraseAccountData, setDataOwner } from '@/lib/session/accountData';
+import { sendPendingRevocations } from '@/lib/session/revocation';
 
 import { useServices } from './ServicesContext';
 
@@ -11,7 +13,7 @@ interface SessionState {
   isSignedIn: boolean;
   /** `isAccountSwitch` is true when another account was signed in earlier in this launch. */
   startSession: (session: Session) => Promise<{ isAccountSwitch: boolean }>;
-  /** Forgets the token and the account's data on this device. It sends no request. */
+  /** Forgets the token and the account's data on this device. */
   endSession: () => Promise<void>;
 }
 
@@ -27,6 +29,8 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
   const queryClient = useQueryClient();
   const [status, setStatus] = useState({ isSignedIn: isInitiallySignedIn, hasChanged: false });
   const lastUserId = useRef<string>(undefined);
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
 
   // Responses depend on who asks. This runs after members' queries have been enabled or disabled.
   useEffect(() => {
@@ -34,6 +38,13 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
       void queryClient.invalidateQueries();
     }
   }, [queryClient, status]);
+
+  // A change of `status` can follow a newly queued revocation.
+  useEffect(() => {
+    if (isOnline && isInForeground) {
+      sendPendingRevocations(services).catch(services.crashReporter.reportError);
+    }
+  }, [services, status, isOnline, isInForeground]);
 
   function getLastUserId() {
     return queryClient.getQueryData<User>(userKeys.profile)?.id ?? lastUserId.current;

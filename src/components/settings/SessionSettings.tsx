@@ -6,7 +6,7 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useSignOut } from '@/lib/hooks/account/useAuth';
+import { useSignOut } from '@/lib/hooks/account/useSignOut';
 
 export function SessionSettings() {
   const navigation = useNavigation();

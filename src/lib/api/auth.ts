@@ -6,6 +6,6 @@ export function createAuthApi({ request }: HttpClient) {
     requestSignInMail: (email: string) => request('post', '/auth/magic', { body: { email } }),
     verifySignIn: (body: VerifyInput) => request('post', '/auth/verify', { body }),
     signInWithPassword: (body: PasswordInput) => request('post', '/auth/password', { body }),
-    signOut: () => request('delete', '/auth/session'),
+    signOut: (token?: string) => request('delete', '/auth/session', { token }),
   };
 }

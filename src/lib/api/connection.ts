@@ -16,8 +16,11 @@ export function createConnection(baseUrl: string) {
     setToken(token: string | null): void {
       sessionToken = token;
     },
-    getAuthHeaders(): Record<string, string> {
-      return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
+    getToken(): string | null {
+      return sessionToken;
+    },
+    getAuthHeaders(token = sessionToken): Record<string, string> {
+      return token ? { Authorization: `Bearer ${token}` } : {};
     },
     subscribe(event: ConnectionEvent, listener: () => void): () => void {
       listeners[event].add(listener);

@@ -1,9 +1,9 @@
 import { create as createAxios, type AxiosRequestConfig } from 'axios';
 
+import type { Connection } from './connection';
 import { convertRequestError, createOfflineError, hasErrorCode } from './errors';
 import type { paths } from './schema';
 import type { Method, PathFor, RequestOptions, ResponseOf, UploadOptions } from './types';
-import type { Connection } from './connection';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -17,22 +17,19 @@ export function createHttpClient(connection: Connection) {
     paramsSerializer: { indexes: null },
   });
 
-  async function send<Result>(config: AxiosRequestConfig): Promise<Result> {
-    const authHeaders = connection.getAuthHeaders();
+  async function send<Result>(
+    config: AxiosRequestConfig,
+    token = connection.getToken(),
+  ): Promise<Result> {
     try {
-      const headers = { ...config.headers, ...authHeaders };
+      const headers = { ...config.headers, ...connection.getAuthHeaders(token) };
       return (await axios.request<Result>({ ...config, headers })).data;
     } catch (cause) {
       const error = convertRequestError(cause);
-      const isCurrentSession =
-        authHeaders.Authorization === connection.getAuthHeaders().Authorization;
+      const isCurrentSession = token !== null && token === connection.getToken();
       if (hasErrorCode(error, 'offline')) {
         connection.emit('unreachable');
-      } else if (
-        hasErrorCode(error, 'unauthenticated') &&
-        authHeaders.Authorization &&
-        isCurrentSession
-      ) {
+      } else if (hasErrorCode(error, 'unauthenticated') && isCurrentSession) {
         connection.emit('sessionRejected');
       }
       throw error;
@@ -42,13 +39,13 @@ export function createHttpClient(connection: Connection) {
   function request<M extends Method, Path extends PathFor<M>>(
     method: M,
     pathTemplate: Path,
-    { path, query, body, signal }: RequestOptions<paths[Path][M]> = {},
+    { path, query, body, signal, token }: RequestOptions<paths[Path][M]> = {},
   ): Promise<ResponseOf<paths[Path][M]>> {
     const url = Object.entries(path ?? {}).reduce<string>(
       (result, [name, value]) => result.replace(`{${name}}`, encodeURIComponent(String(value))),
       pathTemplate,
     );
-    return send({ method, url, params: query, data: body, signal });
+    return send({ method, url, params: query, data: body, signal }, token);
   }
 
   /** Times out when progress stops, because a whole upload can take longer on a poor signal. */

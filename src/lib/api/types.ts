@@ -20,6 +20,8 @@ export interface RequestOptions<Operation> {
   query?: Operation extends { parameters: { query?: infer Query } } ? Query : never;
   body?: Operation extends { requestBody: infer Body } ? JsonOf<Body> : never;
   signal?: AbortSignal;
+  /** Sent instead of the current session's token. */
+  token?: string;
 }
 
 /** The query parameters of an operation. */

@@ -5,7 +5,7 @@ import type { UserInput } from './schema';
 export function createUsersApi({ request, upload }: HttpClient) {
   return {
     getUser: () => request('get', '/me'),
-    updateUser: (body: UserInput) => request('patch', '/me', { body }),
+    updateUser: (body: UserInput, token?: string) => request('patch', '/me', { body, token }),
     deleteUser: () => request('delete', '/me'),
     savePicture: (file: UploadFile) => upload('put', '/me/picture', createForm({ file })),
     deletePicture: () => request('delete', '/me/picture'),

@@ -12,11 +12,19 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked'
 
 export type Unsubscribe = () => void;
 
+/** A session that has ended on this device, and that the server still accepts. */
+export interface PendingRevocation {
+  token: string;
+  hadBackgroundLocation: boolean;
+}
+
 export interface TokenStorage {
   /** Rejects when the keychain is unreadable, which is not the same as signed out. */
   readToken(): Promise<string | null>;
   saveToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  readPendingRevocations(): Promise<PendingRevocation[]>;
+  savePendingRevocations(revocations: PendingRevocation[]): Promise<void>;
 }
 
 export interface DevicePosition extends Coordinates {

@@ -63,6 +63,14 @@ test('a 401 for a replaced token leaves the new session alone', async () => {
   expect(handleRejection).not.toHaveBeenCalled();
 });
 
+test('an explicit token is sent instead of the current one', () => {
+  const { api, requests } = createTestApi();
+
+  void api.auth.signOut('older');
+
+  expect(requests[0]?.headers.Authorization).toBe('Bearer older');
+});
+
 test('an upload fails after 15 s without progress', async () => {
   const upload = createTestApi().api.photos.uploadPhoto(photoFields);
 

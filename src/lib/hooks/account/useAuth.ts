@@ -1,15 +1,13 @@
-import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import type { Api } from '@/lib/api';
-import type { PasswordInput, Session, User } from '@/lib/api/schema';
-import { useConfirm } from '@/lib/hooks/useConfirm';
+import type { PasswordInput, Session } from '@/lib/api/schema';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { usePhotoDraftStore } from '@/lib/photos/drafts';
 import { setCachedUser } from '@/lib/query/cachedUser';
 import { AUTHOR_DEPENDENT_KEYS } from '@/lib/query/keys';
+import { queueRevocation } from '@/lib/session/revocation';
 import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
 import { showToast } from '@/lib/utils/toast';
 
@@ -83,61 +81,17 @@ export function useChooseDisplayName() {
   });
 }
 
-/** `signOut` asks for confirmation, and ends the session on this device even when offline. */
-export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: boolean } {
-  const { api, crashReporter } = useServices();
-  const { t } = useTranslation('auth');
-  const { endSession } = useSession();
-  const user = useCurrentUser();
-  const confirm = useConfirm();
-
-  // Not `useWrite`, which refuses to run offline.
-  const { mutate, isPending } = useMutation({
-    mutationFn: async () => {
-      await revokeSession(api, user);
-      await endSession();
-    },
-    onError: (error) => crashReporter.reportError(error),
-  });
-
-  async function signOut() {
-    const draftCount = usePhotoDraftStore.getState().drafts.length;
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
-      message:
-        draftCount > 0 ? t('signOut.draftMessage', { count: draftCount }) : t('signOut.message'),
-      confirmLabel: t('signOut.confirm'),
-    });
-    if (isConfirmed) {
-      mutate();
-    }
-  }
-
-  return { signOut, isSigningOut: isPending };
-}
-
-/** Returns a function that starts `session`, after revoking the session of any other account. */
+/** Returns a function that starts `session`, and revokes the session of any other account. */
 function useReplaceSession() {
-  const { api } = useServices();
+  const { tokenStorage } = useServices();
   const { startSession } = useSession();
   const currentUser = useCurrentUser();
 
   return async (session: Session) => {
     if (currentUser && currentUser.id !== session.user.id) {
-      await revokeSession(api, currentUser);
+      await queueRevocation(tokenStorage, currentUser);
     }
     const { isAccountSwitch } = await startSession(session);
     return { user: session.user, isAccountSwitch };
   };
-}
-
-/** Ends the current session on the server, if it can be reached. It never rejects. */
-async function revokeSession(api: Api, user: User | undefined): Promise<void> {
-  // Turning `bgLocation` off erases the stored position, and needs the session.
-  if (user?.bgLocation && onlineManager.isOnline()) {
-    await api.users.updateUser({ bgLocation: false }).catch(() => undefined);
-  }
-  if (onlineManager.isOnline()) {
-    await api.auth.signOut().catch(() => undefined);
-  }
 }

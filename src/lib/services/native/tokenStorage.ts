@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { TokenStorage } from '../types';
 
 const TOKEN_KEY = 'nightpin.sessionToken';
+const REVOCATIONS_KEY = 'nightpin.pendingRevocations';
 const INSTALLATION_MARKER_KEY = 'nightpin.installed';
 
 // The background location task reads the token while the phone is locked.
@@ -33,4 +34,12 @@ export const tokenStorage: TokenStorage = {
   },
 
   deleteToken,
+
+  async readPendingRevocations() {
+    return JSON.parse((await SecureStore.getItemAsync(REVOCATIONS_KEY, keychainOptions)) ?? '[]');
+  },
+
+  savePendingRevocations(revocations) {
+    return SecureStore.setItemAsync(REVOCATIONS_KEY, JSON.stringify(revocations), keychainOptions);
+  },
 };

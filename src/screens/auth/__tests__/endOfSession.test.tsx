@@ -8,6 +8,7 @@ import { stallRequest } from '@dev/testing/requests';
 import {
   createTestApp,
   fillField,
+  findButton,
   findHeading,
   pressControl,
   readPersistedCache,
@@ -67,6 +68,54 @@ test('signing out turns background location off', async () => {
 
   await waitFor(() => expect(device.token).toBeNull());
   expect(user.bgLocation).toBe(false);
+});
+
+test('signing out does not wait for a slow server', async () => {
+  const { services } = await launchAsMember();
+  jest.spyOn(services.api.auth, 'signOut').mockImplementation(stallRequest);
+
+  await signOut();
+
+  expect(await findButton('Sign in')).toBeOnTheScreen();
+});
+
+describe('after signing out offline', () => {
+  async function signOutOffline(fields: Partial<StoredUser> = {}) {
+    const app = await launchAsMember(fields);
+    await app.setConnected(false);
+    await signOut();
+    await waitFor(() => expect(app.device.token).toBeNull());
+    expect(app.database.userIdsByToken.size).toBe(1);
+    return app;
+  }
+
+  test('reconnecting ends the session on the server and deletes its token', async () => {
+    const { database, device, setConnected } = await signOutOffline();
+
+    await setConnected(true);
+
+    await waitFor(() => expect(database.userIdsByToken.size).toBe(0));
+    expect(device.pendingRevocations).toEqual([]);
+  });
+
+  test('reconnecting turns background location off', async () => {
+    const { user, setConnected } = await signOutOffline({ bgLocation: true });
+
+    await setConnected(true);
+
+    await waitFor(() => expect(user.bgLocation).toBe(false));
+  });
+
+  test('the next launch ends the session on the server, as a guest', async () => {
+    const { database, launch, setConnected } = await signOutOffline();
+    await screen.unmountAsync();
+    await setConnected(true);
+
+    await launch('profile');
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+    await waitFor(() => expect(database.userIdsByToken.size).toBe(0));
+  });
 });
 
 test('a member who declines the confirmation stays signed in', async () => {

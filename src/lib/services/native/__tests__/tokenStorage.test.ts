@@ -45,3 +45,25 @@ test('rejects when the keychain is unreadable', async () => {
 
   await expect(tokenStorage.readToken()).rejects.toThrow('keychain is locked');
 });
+
+describe('pending revocations', () => {
+  const revocations = [{ token: 'ended-token', hadBackgroundLocation: false }];
+
+  test('are empty until some are saved', async () => {
+    expect(await tokenStorage.readPendingRevocations()).toEqual([]);
+  });
+
+  test('are kept in the keychain, and so survive a reinstallation', async () => {
+    await tokenStorage.savePendingRevocations(revocations);
+    await AsyncStorage.clear();
+
+    expect(await tokenStorage.readPendingRevocations()).toEqual(revocations);
+  });
+
+  test('are never read as the session token', async () => {
+    await tokenStorage.deleteToken();
+    await tokenStorage.savePendingRevocations(revocations);
+
+    expect(await tokenStorage.readToken()).toBeNull();
+  });
+});

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useConfirm } from '@/lib/hooks/useConfirm';
+import { usePhotoDraftStore } from '@/lib/photos/drafts';
+import { queueRevocation } from '@/lib/session/revocation';
+
+import { useCurrentUser } from './useCurrentUser';
+
+/** `signOut` asks for confirmation, and ends the session on this device even when offline. */
+export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: boolean } {
+  const { tokenStorage, crashReporter } = useServices();
+  const { t } = useTranslation('auth');
+  const { endSession } = useSession();
+  const user = useCurrentUser();
+  const confirm = useConfirm();
+
+  // Not `useWrite`, which refuses to run offline.
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      await queueRevocation(tokenStorage, user).catch(crashReporter.reportError);
+      await endSession();
+    },
+    onError: (error) => crashReporter.reportError(error),
+  });
+
+  async function signOut() {
+    const draftCount = usePhotoDraftStore.getState().drafts.length;
+    const isConfirmed = await confirm({
+      title: t('signOut.title'),
+      message:
+        draftCount > 0 ? t('signOut.draftMessage', { count: draftCount }) : t('signOut.message'),
+      confirmLabel: t('signOut.confirm'),
+    });
+    if (isConfirmed) {
+      mutate();
+    }
+  }
+
+  return { signOut, isSigningOut: isPending };
+}
