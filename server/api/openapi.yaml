@@ -649,6 +649,7 @@ paths:
       operationId: createReport
       tags: [reports]
       summary: One report per user and item. Three open reports hide a rating or photo.
+      description: A user can be reported again once the caller's earlier report of them is decided.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
@@ -801,7 +802,8 @@ paths:
     post:
       operationId: upholdReport
       tags: [moderation]
-      summary: Upholds every open report of the item. A rating or photo stays hidden and loses its points.
+      summary: Upholds every open report of the item.
+      description: A rating or photo stays hidden and loses its points. A user loses their display name and picture.
       parameters: *idParameter
       responses: *decisionResponses
   /moderation/reports/{id}/reject:
@@ -1456,7 +1458,9 @@ components:
               type: number
               format: double
             nextLevel: { $ref: '#/components/schemas/LevelRule' }
-            needsDisplayName: { type: boolean, description: True until the user has chosen a name. }
+            needsDisplayName:
+              description: True until the user has chosen a name, and again after a moderator has cleared it.
+              type: boolean
             hasPassword: { type: boolean }
             bgLocation: { type: boolean }
             lastLocation: { $ref: '#/components/schemas/Coordinates' }

@@ -49,7 +49,7 @@ func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Se
 		Pictures:   pictures.NewService(store, bucket, logger),
 		Points:     points.NewService(store, now),
 		Ratings:    ratings.NewService(store, publisher, now),
-		Reports:    reports.NewService(store, publisher, now),
+		Reports:    reports.NewService(store, bucket, publisher, logger, now),
 		Users:      users.NewService(store),
 	}
 }

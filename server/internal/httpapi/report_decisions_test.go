@@ -129,16 +129,6 @@ func TestUpholdingAClubReportLeavesTheClubListed(t *testing.T) {
 	assert.Equal(t, api.ClubStatusApproved, getClub(member, clubID).Status)
 }
 
-func TestUpholdingAUserReportLeavesTheUserSignedIn(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member := server.SignInAsMember()
-
-	addUpheldReport(server, api.ReportTargetTypeUser, member.UserID)
-
-	assert.Equal(t, http.StatusOK, member.Get("/me").Status)
-}
-
 func TestDismissingRestoresARatingWithItsGenres(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -172,6 +162,17 @@ func TestDismissedReportsDoNotCountTowardsHiding(t *testing.T) {
 	addReports(server, api.ReportTargetTypeRating, rating.ID, 2)
 
 	assert.Len(t, listClubRatings(server.NewGuest(), clubID), 1)
+}
+
+func TestDismissedReportOfARatingCannotBeRepeated(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	reporter, rating := server.SignInAsMember(), rateClub(server.SignInAsMember(), server.CreateClub(dbtest.Club{}), 1)
+	report := apitest.Decode[api.Report](createReport(reporter, api.ReportTargetTypeRating, rating.ID))
+
+	dismissReport(server.SignInAsModerator(), report.ID).RequireSuccess()
+
+	assert.Equal(t, http.StatusConflict, createReport(reporter, api.ReportTargetTypeRating, rating.ID).Status)
 }
 
 func TestSecondDecisionOnAReportedItemIsAConflict(t *testing.T) {

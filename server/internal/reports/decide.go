@@ -10,10 +10,13 @@ import (
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/decisions"
+	"nightpin.app/server/internal/media"
+	"nightpin.app/server/internal/users"
 )
 
-// UpholdReport upholds every open report of the item. A rating or photo stays hidden for good and
-// loses its stars and points. A club or user is not changed: closing and suspending are separate.
+// UpholdReport upholds every open report of the item. A rating or photo stays hidden permanently and
+// loses its stars and points. A user loses their display name and picture. Closing a club and
+// suspending a user are separate decisions.
 func (s *Service) UpholdReport(ctx context.Context, moderator access.Actor, reportID uuid.UUID) error {
 	return s.decideReport(ctx, moderator, reportID, api.ReportStatusUpheld, decisions.UpholdReport)
 }
@@ -25,6 +28,7 @@ func (s *Service) DismissReport(ctx context.Context, moderator access.Actor, rep
 
 func (s *Service) decideReport(ctx context.Context, moderator access.Actor, reportID uuid.UUID, status api.ReportStatus, action decisions.Action) error {
 	var report db.Report
+	var unusedFileKeys []string
 	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) (err error) {
 		if report, err = lockOpenReport(ctx, queries, moderator, reportID); err != nil {
 			return err
@@ -37,6 +41,10 @@ func (s *Service) decideReport(ctx context.Context, moderator access.Actor, repo
 		if err := decisions.Record(ctx, queries, decision); err != nil {
 			return err
 		}
+		if report.TargetType == api.ReportTargetTypeUser && status == api.ReportStatusUpheld {
+			unusedFileKeys, err = users.ClearNameAndPicture(ctx, queries, report.TargetID)
+			return err
+		}
 		_, err = refreshVisibility(ctx, queries, report)
 		return err
 	})
@@ -44,6 +52,7 @@ func (s *Service) decideReport(ctx context.Context, moderator access.Actor, repo
 		return fmt.Errorf("apply %s to report %s: %w", action, reportID, err)
 	}
 	s.publishVisibility(report)
+	media.DiscardFiles(ctx, s.bucket, s.logger, unusedFileKeys...)
 	return nil
 }
 

@@ -2,7 +2,10 @@
 package reports
 
 import (
+	"log/slog"
 	"time"
+
+	"gocloud.dev/blob"
 
 	"nightpin.app/server/internal/db"
 	"nightpin.app/server/internal/live"
@@ -11,11 +14,13 @@ import (
 // Service holds the dependencies of the package's operations.
 type Service struct {
 	store     *db.Store
+	bucket    *blob.Bucket
 	publisher live.Publisher
+	logger    *slog.Logger
 	now       func() time.Time
 }
 
 // NewService returns a Service.
-func NewService(store *db.Store, publisher live.Publisher, now func() time.Time) *Service {
-	return &Service{store: store, publisher: publisher, now: now}
+func NewService(store *db.Store, bucket *blob.Bucket, publisher live.Publisher, logger *slog.Logger, now func() time.Time) *Service {
+	return &Service{store: store, bucket: bucket, publisher: publisher, logger: logger, now: now}
 }

@@ -14,7 +14,7 @@ import (
 	"nightpin.app/server/internal/media"
 )
 
-// defaultDisplayName is shown until the user has chosen a name.
+// defaultDisplayName is shown for a user who has not chosen a name, or whose name a moderator cleared.
 const defaultDisplayName = "New member"
 
 // ErrNotFound answers a request about another user who does not exist.

@@ -6,12 +6,14 @@ import (
 	"math"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
 	"nightpin.app/server/internal/apperror"
 	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/media"
 	"nightpin.app/server/internal/usertext"
 )
 
@@ -35,6 +37,22 @@ func (s *Service) UpdateUser(ctx context.Context, actor access.Actor, input api.
 		return api.User{}, fmt.Errorf("update user %s: %w", actor.UserID, err)
 	}
 	return s.GetUser(ctx, actor)
+}
+
+// ClearNameAndPicture removes the user's display name and picture. The caller discards
+// unusedFileKeys after the commit.
+func ClearNameAndPicture(ctx context.Context, queries *db.Queries, userID uuid.UUID) (unusedFileKeys []string, err error) {
+	user, err := queries.LockUser(ctx, userID)
+	if err != nil {
+		return nil, fmt.Errorf("lock user %s: %w", userID, err)
+	}
+	if err := queries.ClearNameAndPicture(ctx, userID); err != nil {
+		return nil, fmt.Errorf("clear name and picture of user %s: %w", userID, err)
+	}
+	if user.PictureID == nil {
+		return nil, nil
+	}
+	return []string{media.BuildPictureKey(*user.PictureID)}, nil
 }
 
 func mergeProfile(user db.User, input api.UserInput) (db.UpdateUserProfileParams, error) {

@@ -6,13 +6,16 @@ SELECT photos.user_id, photos.club_id FROM photos
 WHERE sqlc.arg(target_type)::text = 'photo' AND photos.id = sqlc.arg(target_id) AND NOT is_content_removed(photos.id);
 
 -- name: InsertReport :one
--- Returns no row when the reporter has reported the item before.
+-- Returns no row when the reporter has reported the item before. Only a decided report of a user is
+-- replaced, because that user can choose another name or picture afterwards.
 INSERT INTO reports (target_type, target_id, author_id, club_id, reporter_id, reason, created_at)
 VALUES (
     sqlc.arg(target_type), sqlc.arg(target_id), sqlc.narg(author_id), sqlc.narg(club_id),
     sqlc.arg(reporter_id), sqlc.arg(reason), sqlc.arg(created_at)
 )
-ON CONFLICT DO NOTHING
+ON CONFLICT (target_id, reporter_id) DO UPDATE
+SET id = excluded.id, reason = excluded.reason, status = excluded.status, created_at = excluded.created_at
+WHERE reports.target_type = 'user' AND reports.status <> 'open'
 RETURNING *;
 
 -- name: GetReport :one

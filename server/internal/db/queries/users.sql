@@ -21,6 +21,9 @@ SET display_name = sqlc.narg(display_name), bg_location = sqlc.arg(bg_location),
     last_lat = sqlc.narg(last_lat), last_lng = sqlc.narg(last_lng)
 WHERE id = sqlc.arg(id);
 
+-- name: ClearNameAndPicture :exec
+UPDATE users SET display_name = NULL, picture_id = NULL WHERE id = sqlc.arg(id);
+
 -- name: ListUsersByID :many
 SELECT * FROM users WHERE id = ANY (sqlc.arg(ids)::uuid[]);
 
