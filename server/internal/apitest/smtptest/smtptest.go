@@ -3,6 +3,7 @@ package smtptest
 
 import (
 	"bytes"
+	"crypto/tls"
 	"io"
 	"net"
 	"net/url"
@@ -29,7 +30,7 @@ const GreylistedRecipient = "greylisted@example.com"
 
 const messageCapacity = 100
 
-// Server is an SMTP server on loopback, without TLS.
+// Server is an SMTP server on loopback that requires authentication.
 type Server struct {
 	Address string
 
@@ -37,17 +38,37 @@ type Server struct {
 	t        testing.TB
 }
 
-// NewServer starts a server that runs until the test ends.
+// NewServer starts a server without TLS, which runs until the test ends.
 func NewServer(t testing.TB) *Server {
+	t.Helper()
+	return startServer(t, listenOnLoopback(t), nil)
+}
+
+// NewSTARTTLSServer is NewServer for a server that accepts credentials only after STARTTLS.
+func NewSTARTTLSServer(t testing.TB, tlsConfig *tls.Config) *Server {
+	t.Helper()
+	return startServer(t, listenOnLoopback(t), tlsConfig)
+}
+
+// NewImplicitTLSServer is NewServer for a server whose connections begin with the TLS handshake.
+func NewImplicitTLSServer(t testing.TB, tlsConfig *tls.Config) *Server {
+	t.Helper()
+	return startServer(t, tls.NewListener(listenOnLoopback(t), tlsConfig), tlsConfig)
+}
+
+func listenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	server := &Server{Address: listener.Addr().String(), messages: make(chan []byte, messageCapacity), t: t}
+	return listener
+}
 
+func startServer(t testing.TB, listener net.Listener, tlsConfig *tls.Config) *Server {
+	server := &Server{Address: listener.Addr().String(), messages: make(chan []byte, messageCapacity), t: t}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{messages: server.messages}, nil
 	}))
-	smtpServer.AllowInsecureAuth = true
+	smtpServer.TLSConfig, smtpServer.AllowInsecureAuth = tlsConfig, tlsConfig == nil
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = smtpServer.Close() })
 	return server
