@@ -11,6 +11,7 @@ import (
 	"github.com/samber/lo"
 
 	"nightpin.app/server/internal/searchtext"
+	"nightpin.app/server/internal/usertext"
 )
 
 // maxTitleRowCount bounds the search for the header, which runs once for each delimiter.
@@ -18,7 +19,6 @@ const maxTitleRowCount = 100
 
 var (
 	delimiters        = []rune{',', ';', '\t'}
-	lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	keysByCompactName = lo.KeyBy(allKeys, compactName)
 
 	errNoHeader = errors.New(
@@ -34,7 +34,7 @@ type tableReader struct {
 }
 
 func readTable(text string) ([]record, error) {
-	text = lineBreakReplacer.Replace(text)
+	text = usertext.NormalizeLineBreaks(text)
 	for _, delimiter := range delimiters {
 		table := newTableReader(text, delimiter)
 		if keys := table.findHeader(); keys != nil {

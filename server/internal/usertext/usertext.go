@@ -2,36 +2,18 @@
 package usertext
 
 import (
-	_ "embed" // for the go:embed directive
-	"encoding/json"
-	"fmt"
 	"regexp"
-	"slices"
 	"strings"
-	"sync"
 	"unicode"
-
-	"golang.org/x/text/unicode/norm"
 
 	"nightpin.app/server/internal/apperror"
 )
 
-// The app imports the same file.
-//
-//go:embed blocked_words.json
-var blockedWordsJSON []byte
-
-var loadBlockedWords = sync.OnceValue(func() []string {
-	var words []string
-	if err := json.Unmarshal(blockedWordsJSON, &words); err != nil {
-		panic(fmt.Sprintf("parse blocked_words.json: %v", err))
-	}
-	return words
-})
-
 // invisibleMarkPattern matches the soft hyphen, zero-width spaces and direction marks. It leaves out
 // the zero-width joiners, which emoji and Persian need.
 var invisibleMarkPattern = regexp.MustCompile("[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e\u2066-\u2069]")
+
+var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // CleanLine trims text, replaces each run of white space or control characters with one space, and
 // removes the invisible marks that pasted text carries.
@@ -40,9 +22,14 @@ func CleanLine(text string) string {
 	return strings.Join(strings.FieldsFunc(invisibleMarkPattern.ReplaceAllString(text, ""), isSeparator), " ")
 }
 
-// CleanParagraphs trims text and writes each line break as "\n".
+// CleanParagraphs trims text and normalizes its line breaks.
 func CleanParagraphs(text string) string {
-	return strings.TrimSpace(strings.ReplaceAll(text, "\r\n", "\n"))
+	return strings.TrimSpace(NormalizeLineBreaks(text))
+}
+
+// NormalizeLineBreaks writes each line break of text as "\n".
+func NormalizeLineBreaks(text string) string {
+	return lineBreakReplacer.Replace(text)
 }
 
 // CheckNotBlank returns a validation error for field if text has no visible character.
@@ -57,15 +44,4 @@ func CheckNotBlank(field, text string) error {
 func isVisible(character rune) bool {
 	return unicode.IsGraphic(character) &&
 		!unicode.In(character, unicode.White_Space, unicode.Mark, unicode.Other_Default_Ignorable_Code_Point)
-}
-
-// CheckLanguage returns a validation error for field if a whole word of text is a blocked word.
-func CheckLanguage(field, text string) error {
-	isSeparator := func(character rune) bool { return !unicode.In(character, unicode.Letter, unicode.Number) }
-	for word := range strings.FieldsFuncSeq(norm.NFC.String(strings.ToLower(text)), isSeparator) {
-		if slices.Contains(loadBlockedWords(), word) {
-			return apperror.NewInvalidField(field, fmt.Sprintf("Keep it friendly: please leave out “%s”.", word))
-		}
-	}
-	return nil
 }
