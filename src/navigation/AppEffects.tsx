@@ -3,7 +3,7 @@ import { useRejectedSessionRedirect } from '@/lib/hooks/account/useRejectedSessi
 import { useDisplayNamePrompt } from '@/lib/hooks/account/useSignInFlow';
 import { useReminderSync } from '@/lib/hooks/events/useReminderSync';
 import { useBackgroundLocationSync } from '@/lib/hooks/location/useBackgroundLocation';
-import { useInterruptedPickRecovery } from '@/lib/hooks/photos/useClubImagePick';
+import { useInterruptedPickRecovery } from '@/lib/hooks/photos/useInterruptedPickRecovery';
 import { useLiveSocket } from '@/lib/hooks/useLiveUpdates';
 import { useSystemAppearance } from '@/lib/hooks/useSystemAppearance';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +20,7 @@ import { useSaveProfile } from '@/lib/hooks/account/useAccount';
 import { usePickImage } from '@/lib/hooks/photos/usePickImage';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import type { ImageOrigin } from '@/lib/services/types';
+import { findInterruptedProfilePick } from '@/lib/stores/openPickStore';
 import { applyFieldErrors } from '@/lib/utils/formErrors';
 import { showErrorToast } from '@/lib/utils/toast';
 
@@ -35,8 +37,12 @@ interface ProfileValues {
 export function ProfileForm({ user }: { user: User }) {
   const navigation = useNavigation();
   const { t } = useTranslation(['profile', 'auth', 'common']);
+  const [interruptedPick] = useState(findInterruptedProfilePick);
   const form = useForm<ProfileValues>({
-    defaultValues: { displayName: user.displayName, pictureUri: user.photoUrl ?? null },
+    defaultValues: {
+      displayName: interruptedPick?.displayName ?? user.displayName,
+      pictureUri: user.photoUrl ?? null,
+    },
   });
   const { control } = form;
   const displayName = useWatch({ control, name: 'displayName' });
@@ -46,14 +52,15 @@ export function ProfileForm({ user }: { user: User }) {
   }).field;
   const { isDirty, defaultValues } = useFormState({ control });
   const { allowLeaving } = useDiscardGuard(isDirty);
-  const { pickImage, isPreparing } = usePickImage();
+  const { pickImage, isPreparing } = usePickImage({
+    cropToSquare: true,
+    recoveredUri: interruptedPick?.recoveredUri,
+    onPicked: setPictureUri,
+  });
   const { mutate: saveProfile, isPending } = useSaveProfile(user);
 
-  async function pickPicture(origin: ImageOrigin) {
-    const uri = await pickImage(origin, { cropToSquare: true });
-    if (uri !== null) {
-      setPictureUri(uri);
-    }
+  function pickPicture(origin: ImageOrigin) {
+    void pickImage(origin, { displayName });
   }
 
   function showFailure(error: Error) {

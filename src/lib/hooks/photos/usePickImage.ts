@@ -1,48 +1,55 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useOfferSettings } from '@/lib/hooks/useConfirm';
 import { compressImage } from '@/lib/photos/compression';
 import type { ImageOrigin } from '@/lib/services/types';
+import { openPickStore, type PickForm } from '@/lib/stores/openPickStore';
 import { showToast } from '@/lib/utils/toast';
 
-interface PickOptions {
+interface PickImageOptions {
   cropToSquare: boolean;
+  /** The result of this form's interrupted pick, which is treated as just picked. */
+  recoveredUri: string | undefined;
+  /** Receives the URI of an upright JPEG within the upload limits. */
+  onPicked: (uri: string) => void;
 }
 
-/**
- * Both functions resolve to the URI of an upright JPEG within the upload limits, or to null when
- * the user cancels or has been shown the failure. Upload it with `files.createUploadFile`.
- */
-export function usePickImage() {
+/** `pickImage` opens the camera or the library, compresses the result and shows any failure. */
+export function usePickImage({ cropToSquare, recoveredUri, onPicked }: PickImageOptions) {
   const { imagePicker, files } = useServices();
   const { t } = useTranslation('photos');
   const offerSettings = useOfferSettings();
-  const [isPreparing, setIsPreparing] = useState(false);
+  const { mutate: prepareImage, isPending: isPreparing } = useMutation({
+    mutationFn: (sourceUri: string) => compressImage(sourceUri, files, { cropToSquare }),
+    onSuccess: (uri) => onPicked(uri),
+    onError: () => showToast('error', t('picker.unreadable')),
+  });
 
-  async function prepareImage(sourceUri: string, options?: PickOptions): Promise<string | null> {
-    setIsPreparing(true);
-    const uri = await compressImage(sourceUri, files, options).catch(() => null);
-    setIsPreparing(false);
-    if (uri === null) {
-      showToast('error', t('picker.unreadable'));
+  useEffect(() => {
+    if (recoveredUri) {
+      openPickStore.setState({ pick: null });
+      prepareImage(recoveredUri);
     }
-    return uri;
-  }
+  }, [recoveredUri, prepareImage]);
 
-  async function pickImage(origin: ImageOrigin, options?: PickOptions): Promise<string | null> {
-    const result = await imagePicker.pickImage(origin, options).catch(() => null);
+  async function pickImage(origin: ImageOrigin, form: PickForm): Promise<void> {
+    await openPickStore.setState({ pick: form });
+    const result = await imagePicker.pickImage(origin, { cropToSquare }).catch(() => null);
+    openPickStore.setState({ pick: null });
     if (result === null) {
       showToast('error', t(origin === 'camera' ? 'picker.noCamera' : 'picker.unreadable'));
+    } else if (result.status === 'picked') {
+      prepareImage(result.uri);
     } else if (result.status === 'permissionDenied') {
       await offerSettings({
         title: t('picker.refused.title'),
         message: t('picker.refused.message'),
       });
     }
-    return result?.status === 'picked' ? prepareImage(result.uri, options) : null;
   }
 
-  return { pickImage, prepareImage, isPreparing };
+  return { pickImage, isPreparing };
 }

@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import { createInvalidFieldError } from '@dev/fake-api/context';
 import type { StoredUser } from '@dev/fake-api/database';
 import { mockImageManipulator } from '@dev/testing/imageManipulator';
+import { stallRequest } from '@dev/testing/requests';
 import { fillField, findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 import { createProfileApp } from './profileTestApp';
@@ -117,4 +118,20 @@ test('closing with unsaved changes asks first', async () => {
     expect.objectContaining({ title: 'Discard your changes?' }),
   );
   expect(await findButton('Remove picture')).toBeOnTheScreen();
+});
+
+test('the form reopens with its picture and name after Android destroyed the activity', async () => {
+  const { user, services, launch } = await openForm();
+  await fillField('Display name', 'Mara K.');
+  jest.mocked(services.imagePicker.pickImage).mockImplementation(stallRequest);
+  await pressControl('Take a photo');
+  await screen.unmountAsync();
+  jest.spyOn(services.imagePicker, 'getPendingImageUri').mockResolvedValue('file:///camera.jpg');
+
+  await launch();
+  await findButton('Remove picture');
+  await saveForm();
+
+  expect(await findHeading('Mara K.')).toBeOnTheScreen();
+  expect(user.photoUrl).toBeDefined();
 });
