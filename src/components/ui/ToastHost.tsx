@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
@@ -6,14 +6,16 @@ import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { MIN_TOUCH_TARGET, radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
+import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
+import { radii, SCREEN_MARGIN, shadows, spacing, themeColors } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastKind } from '@/lib/utils/toast';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-const HEADER_BUTTON_CLEARANCE = SCREEN_MARGIN + MIN_TOUCH_TARGET + 6;
+/** Covers the offline notice, which has the same position. */
+const MIN_WIDTH = 260;
 
 const TOAST_ICONS: Record<ToastKind, IconComponent> = {
   success: CheckCircleIcon,
@@ -31,22 +33,20 @@ const toastConfig: ToastConfig = Object.fromEntries(
   Object.keys(TOAST_ICONS).map((kind) => [kind, renderToast]),
 );
 
-/** Draws what `showToast` is given. A native `Modal` needs a host of its own. */
+/** Draws what `showToast` is given, clear of the header's buttons. A native `Modal` needs a host of its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + SCREEN_HEADER_HEIGHT} />;
 }
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
   const { colors } = useTheme();
-  // Covers all that lies between a header's buttons, such as a title or the photo counter.
-  const minWidth = useWindowDimensions().width - 2 * HEADER_BUTTON_CLEARANCE;
   const backgroundColor = kind === 'points' ? colors.accent : colors.text;
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
   return (
-    <View accessible role="alert" style={[styles.toast, { minWidth, backgroundColor }]}>
+    <View accessible role="alert" style={[styles.toast, { backgroundColor }]}>
       <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
       <Text variant="bodyStrong" color={contentColor} style={styles.message}>
         {message}
@@ -57,6 +57,7 @@ function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) 
 
 const styles = StyleSheet.create({
   toast: {
+    minWidth: MIN_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -64,6 +65,9 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    // The light theme's toast is dark, like the photo viewer behind it.
+    borderWidth: 1,
+    borderColor: themeColors.dark.border,
     borderRadius: radii.card + 2,
     boxShadow: shadows.floating,
   },
