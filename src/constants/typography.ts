@@ -43,3 +43,16 @@ export const textVariants = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** How far text follows the system's font size. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for text in a bar, in a grid cell or over the map, which has little room to grow. */
+export const COMPACT_FONT_SCALE = 1.3;
+/** Headings grow less, so that they stay larger than body text without breaking within words. */
+export const maxHeadingScales: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  screenTitle: 1.3,
+  title: 1.35,
+  heading: 1.55,
+  name: 1.8,
+};

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
+import { CellLabel, Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { Badge, BadgeId } from '@/lib/api/schema';
 import { getBadgeFraction } from '@/lib/utils/badges';
@@ -87,15 +87,14 @@ function BadgeCell({ badge, columnCount, onPress }: BadgeCellProps) {
       style={[styles.cell, { width }]}
     >
       <BadgeArtwork badgeId={badge.id} size={artworkSize} fraction={getBadgeFraction(badge)} />
-      <Text
+      <CellLabel
         variant={nameVariant}
         color={badge.isEarned ? 'text' : 'textMuted'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={styles.name}
       >
         {name}
-      </Text>
+      </CellLabel>
       {!badge.isEarned && (
         <Text variant="caption" color="textMuted">
           {progressLabel}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
+import { CellLabel } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { BadgeId } from '@/lib/api/schema';
 
@@ -22,9 +22,7 @@ export function BadgeShowcase() {
         {SHOWCASED_BADGE_IDS.map((badgeId) => (
           <View key={badgeId} style={styles.cell}>
             <BadgeArtwork badgeId={badgeId} size={ARTWORK_SIZE} />
-            <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`names.${badgeId}`)}
-            </Text>
+            <CellLabel variant="captionStrong">{t(`names.${badgeId}`)}</CellLabel>
           </View>
         ))}
       </View>

@@ -11,7 +11,7 @@ import SolidStarIcon from 'react-native-heroicons/solid/StarIcon';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
-import { Text } from '@/components/ui/Text';
+import { CellLabel } from '@/components/ui/Text';
 import { IS_MATERIAL } from '@/constants/platform';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
@@ -74,9 +74,7 @@ function ActionButton({ label, icon, isActive = false, onPress }: ActionButtonPr
       style={styles.button}
     >
       <IconCircle icon={icon} size={CIRCLE_SIZE} color={isActive ? 'accentText' : 'text'} />
-      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
+      <CellLabel variant="captionStrong">{label}</CellLabel>
     </PressableSurface>
   );
 }

@@ -7,6 +7,7 @@ import SparklesIcon from 'react-native-heroicons/solid/SparklesIcon';
 import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
 
 import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
@@ -24,13 +25,13 @@ import { ClubCover } from './ClubCover';
 import { OpenStatus } from './OpenStatus';
 
 const COVER_SIZE = 64;
-const SMALL_PHONE_COVER_SIZE = 52;
+const SMALL_COVER_SIZE = 52;
 
 interface ClubRowProps {
   club: ClubSummary;
   /** Starts the second line: a distance, or by default the city. */
   locationLabel?: string;
-  /** Follows the open status, such as a walking time. A small phone has no room to show it. */
+  /** Follows the open status, such as a walking time. A narrow row has no room to show it. */
   note?: string;
   /** A line of its own on why the club is listed. */
   reason?: string;
@@ -44,8 +45,10 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation('clubs');
-  const isSmallPhone = useIsSmallPhone();
-  const coverSize = isSmallPhone ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
+  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsSmallPhone() || isTextLarge;
+  const coverSize = isNarrow ? SMALL_COVER_SIZE : COVER_SIZE;
+  const lineCount = isTextLarge ? 2 : 1;
   const details = joinDetails([
     locationLabel ?? club.city,
     formatGenres(club.genres) || club.address,
@@ -79,30 +82,31 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
         </View>
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text variant="name" numberOfLines={1} style={styles.fill}>
+            <Text variant="name" numberOfLines={lineCount} style={styles.fill}>
               {club.name}
             </Text>
-            <AverageRating value={club.averageRating} />
+            {!isTextLarge && <AverageRating value={club.averageRating} />}
           </View>
           <View style={styles.line}>
-            <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.fill}>
+            <Text variant="detail" color="textMuted" numberOfLines={lineCount} style={styles.fill}>
               {details}
             </Text>
-            <View style={styles.favourites}>
-              <Icon icon={HeartIcon} size={13} color={club.favCount > 0 ? 'favourite' : 'track'} />
-              <Text variant="detail" color="textMuted">
-                {formatNumber(club.favCount)}
-              </Text>
-            </View>
+            {!isTextLarge && <FavouriteCount count={club.favCount} />}
           </View>
-          <Text variant="detail" color="textMuted" numberOfLines={1}>
+          <Text variant="detail" color="textMuted" numberOfLines={lineCount}>
             <OpenStatus club={club} />
-            {note !== undefined && !isSmallPhone && ` · ${note}`}
+            {note !== undefined && !isNarrow && ` · ${note}`}
           </Text>
+          {isTextLarge && (
+            <View style={styles.line}>
+              <AverageRating value={club.averageRating} />
+              <FavouriteCount count={club.favCount} />
+            </View>
+          )}
           {reason !== undefined && (
             <View style={styles.reason}>
               <Icon icon={SparklesIcon} size={12} color="accentText" />
-              <Text variant="caption" numberOfLines={1} style={styles.fill}>
+              <Text variant="caption" numberOfLines={lineCount} style={styles.fill}>
                 {reason}
               </Text>
             </View>
@@ -114,8 +118,19 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
   );
 }
 
+function FavouriteCount({ count }: { count: number }) {
+  return (
+    <View style={styles.favourites}>
+      <Icon icon={HeartIcon} size={13} color={count > 0 ? 'favourite' : 'track'} />
+      <Text variant="detail" color="textMuted">
+        {formatNumber(count)}
+      </Text>
+    </View>
+  );
+}
+
 export function ClubRowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
-  const coverSize = useIsSmallPhone() ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
+  const coverSize = useIsSmallPhone() ? SMALL_COVER_SIZE : COVER_SIZE;
 
   return (
     <SummaryRowsSkeleton

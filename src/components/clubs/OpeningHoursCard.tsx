@@ -77,6 +77,6 @@ function HoursRow({ group, isCurrent }: { group: HoursGroup; isCurrent: boolean 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  times: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  times: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export const DATE_TILE_WIDTH = 48;
@@ -14,7 +15,7 @@ export function DateTile({ timestamp }: { timestamp: string }) {
 
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.controlBackground }]}>
-      <Text variant="overline" color="accentText" maxFontSizeMultiplier={1.3}>
+      <Text variant="overline" color="accentText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {date.format('ddd')}
       </Text>
       <Text variant="heading">{date.date()}</Text>

@@ -6,6 +6,7 @@ import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassI
 import { AverageRating } from '@/components/clubs/AverageRating';
 import { ClubCover } from '@/components/clubs/ClubCover';
 import { FollowButton } from '@/components/clubs/FollowButton';
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FloatingBackground } from '@/components/ui/FloatingBackground';
@@ -29,6 +30,7 @@ export function FollowSuggestions() {
   const { t } = useTranslation('feed');
   const openTab = useOpenTab();
   const { clubs, cityName, isLoading } = useFollowSuggestions();
+  const cellStyle = [styles.cell, useIsTextLarge() && styles.fullWidth];
   const title = cityName
     ? t('suggestions.inCity', { city: cityName })
     : t('suggestions.nearDevice');
@@ -39,12 +41,12 @@ export function FollowSuggestions() {
       <View style={styles.grid}>
         {isLoading &&
           Array.from({ length: SUGGESTION_COUNT }, (_, index) => (
-            <View key={index} style={styles.cell}>
+            <View key={index} style={cellStyle}>
               <Skeleton height={SKELETON_HEIGHT} radius={radii.card} />
             </View>
           ))}
         {clubs.map((club) => (
-          <View key={club.id} style={styles.cell}>
+          <View key={club.id} style={cellStyle}>
             <SuggestionCard club={club} />
           </View>
         ))}
@@ -107,6 +109,7 @@ const styles = StyleSheet.create({
   section: { paddingTop: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
+  fullWidth: { width: '100%' },
   search: { alignSelf: 'center', marginTop: spacing.md },
   card: { padding: 0, overflow: 'hidden' },
   labels: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },

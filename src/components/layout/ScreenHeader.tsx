@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { IS_MATERIAL } from '@/constants/platform';
 import { MIN_TOUCH_TARGET, SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 
 export const SCREEN_HEADER_HEIGHT = 60;
 
@@ -47,6 +48,7 @@ export function ScreenHeader({
           role="heading"
           align={IS_MATERIAL ? undefined : 'center'}
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.title}
         >
           {title}

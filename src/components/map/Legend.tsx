@@ -6,7 +6,7 @@ import InformationCircleIcon from 'react-native-heroicons/outline/InformationCir
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { CellLabel, Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { getRatingTier } from '@/lib/utils/ratingTier';
 
@@ -35,9 +35,9 @@ export function LegendButton() {
             {SAMPLE_AVERAGES.map((average) => (
               <View key={average} style={styles.tier}>
                 <RatingPin averageRating={average} />
-                <Text variant="caption" color="textMuted" align="center">
+                <CellLabel variant="caption" color="textMuted">
                   {t(`legend.tiers.${getRatingTier(average)}`)}
-                </Text>
+                </CellLabel>
               </View>
             ))}
           </Card>
@@ -71,7 +71,7 @@ function LegendRow({ label, children }: { label: string; children: ReactNode }) 
 
 const styles = StyleSheet.create({
   tiers: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
-  tier: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 6 },
+  tier: { flex: 1, alignItems: 'center', gap: spacing.xs },
   marks: { gap: spacing.sm, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   sample: { width: PIN_SIZE.width, alignItems: 'center' },

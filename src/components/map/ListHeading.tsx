@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 
 interface ListHeadingProps {
   title: string;
@@ -13,11 +14,21 @@ export function ListHeading({ title, summary, isUpdating = false }: ListHeadingP
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          numberOfLines={1}
+        >
           {title}
         </Text>
         {summary !== undefined && (
-          <Text variant="detail" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="detail"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {summary}
           </Text>
         )}

@@ -72,8 +72,14 @@ const styles = StyleSheet.create({
   },
   // Nested text inherits the letter spacing, and its own line height would apply to the whole line.
   unit: { letterSpacing: 0, lineHeight: textVariants.screenTitle.lineHeight },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  remaining: { flex: 1, paddingVertical: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  remaining: { maxWidth: '100%', paddingVertical: spacing.sm },
   link: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
 
 import { ClubCover } from '@/components/clubs/ClubCover';
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -17,6 +18,7 @@ import { joinDetails } from '@/lib/utils/text';
 import { InvitationCard } from './InvitationCard';
 
 const COVER_WIDTH = 136;
+const LARGE_TEXT_COVER_WIDTH = 210;
 const COVER_HEIGHT = 104;
 const MAX_CLUB_COUNT = 10;
 
@@ -67,6 +69,7 @@ function FavouriteTiles() {
 function FavouriteTile({ club }: { club: ClubSummary }) {
   const navigation = useNavigation();
   const { t } = useTranslation('clubs');
+  const width = useIsTextLarge() ? LARGE_TEXT_COVER_WIDTH : COVER_WIDTH;
   const isClosed = club.status === 'closed';
   const detail = isClosed ? t('status.closed') : club.city;
 
@@ -74,7 +77,7 @@ function FavouriteTile({ club }: { club: ClubSummary }) {
     <PressableSurface
       accessibilityLabel={joinDetails([club.name, detail], ', ')}
       onPress={() => navigation.navigate('ClubDetail', { clubId: club.id })}
-      style={styles.tile}
+      style={{ width }}
     >
       <ClubCover club={club} height={COVER_HEIGHT} style={styles.cover} />
       <Text variant="name" numberOfLines={1}>
@@ -91,7 +94,7 @@ export function FavouriteTilesSkeleton() {
   return (
     <View style={[styles.fullWidth, styles.tiles, styles.clipped]}>
       {Array.from({ length: 3 }, (_, index) => (
-        <View key={index} style={[styles.tile, styles.skeletonTile]}>
+        <View key={index} style={styles.skeletonTile}>
           <Skeleton height={COVER_HEIGHT} radius={radii.lg} />
           <Skeleton width="70%" height={16} />
           <Skeleton width="40%" height={12} />
@@ -105,7 +108,6 @@ const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -SCREEN_MARGIN },
   clipped: { overflow: 'hidden' },
   tiles: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN },
-  tile: { width: COVER_WIDTH },
-  skeletonTile: { gap: spacing.sm },
+  skeletonTile: { width: COVER_WIDTH, gap: spacing.sm },
   cover: { marginBottom: 6, borderRadius: radii.lg },
 });

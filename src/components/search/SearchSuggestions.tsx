@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RingArtwork } from '@/components/ui/RingArtwork';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
+import { CellLabel, Text } from '@/components/ui/Text';
 import { identityGradients } from '@/constants/palettes';
 import { radii, spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -95,9 +95,7 @@ function HotspotTile({ hotspot, index, onChoose }: HotspotTileProps) {
         gradient={identityGradients[index % identityGradients.length]}
       />
       <ThemeProvider scheme="dark">
-        <Text variant={isSmallPhone ? 'name' : 'heading'} numberOfLines={1} adjustsFontSizeToFit>
-          {city}
-        </Text>
+        <CellLabel variant={isSmallPhone ? 'name' : 'heading'}>{city}</CellLabel>
         <Text variant="detail">{detail}</Text>
       </ThemeProvider>
     </PressableSurface>

@@ -7,6 +7,7 @@ import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
 import StarIcon from 'react-native-heroicons/solid/StarIcon';
 import TrophyIcon from 'react-native-heroicons/solid/TrophyIcon';
 
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -23,6 +24,7 @@ const SKELETON_HEIGHT = 126;
 export function AccountLosses({ user }: { user: User }) {
   const { t } = useTranslation('settings');
   const query = useActivity();
+  const width = useIsTextLarge() ? '100%' : '50%';
 
   if (!query.data) {
     return <QueryFallback isCompact query={query} skeleton={<AccountLossesSkeleton />} />;
@@ -39,7 +41,7 @@ export function AccountLosses({ user }: { user: User }) {
   return (
     <Card style={styles.grid}>
       {losses.map(({ name, icon, count }) => (
-        <View key={name} style={styles.cell}>
+        <View key={name} style={[styles.cell, { width }]}>
           <Icon icon={icon} size={18} color="textMuted" />
           <Text variant="bodyStrong" style={styles.label}>
             {t(`deletion.losses.${name}`, { count })}
@@ -56,6 +58,6 @@ export function AccountLossesSkeleton() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  cell: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
 });

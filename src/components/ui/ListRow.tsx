@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChevronRightIcon from 'react-native-heroicons/outline/ChevronRightIcon';
 
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/utils/text';
 
@@ -34,6 +35,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const color = isDestructive ? 'danger' : 'text';
   const hasChevron = trailing === undefined && onPress !== undefined && !isDestructive;
   const content = (
@@ -46,8 +48,13 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {value !== undefined && isTextLarge && (
+          <Text variant="detail" color="textMuted">
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isTextLarge && (
         <Text color="textMuted" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

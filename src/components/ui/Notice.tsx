@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
 import { MIN_TOUCH_TARGET, radii, spacing, type ColorName } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { FloatingBackground } from './FloatingBackground';
@@ -25,15 +27,23 @@ export function Notice({
   isFloating = false,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={[styles.notice, !isFloating && { backgroundColor: colors.controlBackground }]}>
       {isFloating && <FloatingBackground radius={radii.lg} />}
       <Icon icon={icon} size={18} color={iconColor} />
-      <Text variant="detail" aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} />}
+      <View style={[styles.content, !isTextLarge && styles.sideBySide]}>
+        <Text
+          variant="detail"
+          aria-live="polite"
+          maxFontSizeMultiplier={isFloating ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && <TextButton {...action} />}
+      </View>
     </View>
   );
 }
@@ -47,5 +57,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.lg,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: { flex: 1, alignItems: 'flex-start' },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 10,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { Icon, type IconComponent } from './Icon';
 import { PressableSurface } from './PressableSurface';
-import { Text } from './Text';
+import { CellLabel, Text } from './Text';
 
 interface Stat {
   value: string;
@@ -46,9 +46,9 @@ function StatCell({ value, label, icon, iconColor, accessibilityLabel, onPress }
         {icon && <Icon icon={icon} size={17} color={iconColor} />}
         <Text variant="heading">{value}</Text>
       </View>
-      <Text variant="detail" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+      <CellLabel variant="detail" color="textMuted">
         {label}
-      </Text>
+      </CellLabel>
     </>
   );
 

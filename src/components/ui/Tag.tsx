@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type ColorName } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { FloatingBackground } from './FloatingBackground';
@@ -31,7 +32,13 @@ export function Tag({
     <View style={[styles.tag, { backgroundColor: fills[variant] }]}>
       {variant === 'floating' && <FloatingBackground />}
       {icon && <Icon icon={icon} size={14} color={iconColor ?? color} />}
-      <Text variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="detailStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,10 +1,14 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { textVariants, type TextVariant } from '@/constants/typography';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  maxHeadingScales,
+  textVariants,
+  type TextVariant,
+} from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
-
-const LARGE_FONT_SIZE = 21;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,13 +18,23 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
-  const variantStyle = textVariants[variant];
 
   return (
     <NativeText
-      // Headings are large already, and would otherwise break within words.
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={maxHeadingScales[variant] ?? MAX_FONT_SCALE}
+      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+/** The label of a grid cell. It stays on one line, and shrinks where that line would not fit. */
+export function CellLabel(props: TextProps) {
+  return (
+    <Text
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       {...props}
     />
   );

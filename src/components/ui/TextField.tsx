@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
-import { textVariants } from '@/constants/typography';
+import { MAX_FONT_SCALE, textVariants } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { countCharacters } from '@/lib/utils/text';
 
@@ -62,7 +62,7 @@ export function TextField({
             placeholderTextColor={colors.textMuted}
             cursorColor={colors.accentText}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
