@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
-import { launchApp, pressButton } from '../support/app';
+import { launchApp, pressButton, selectStars } from '../support/app';
 import { createApprovedClub, findDemoClub } from '../support/clubs';
 
 test('a second browser sees the favourite count change live', async ({ page, browser }) => {
@@ -73,4 +73,17 @@ test('the header shows the name once the photo has scrolled away', async ({ page
   await page.getByRole('heading', { name: 'Ratings' }).scrollIntoViewIfNeeded();
 
   await expect(page.getByRole('heading', { name: 'Kesselraum' }).first()).toBeInViewport();
+});
+
+test('a field’s error is scrolled clear of the form’s footer', async ({ page }) => {
+  const [club, account] = await Promise.all([createApprovedClub(), createMember()]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, { path: `/clubs/${club.id}`, account });
+  await pressButton(page, 'Rate');
+  await selectStars(page, 'Your rating', 4);
+  await page.getByRole('textbox', { name: 'Your night' }).fill('a'.repeat(1001));
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

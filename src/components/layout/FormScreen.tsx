@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,9 @@ import { FooterFade } from './FooterFade';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
+import { RevealFieldContext } from './useFieldReveal';
+
+const FADE_HEIGHT = spacing.md;
 
 interface FormScreenProps {
   header?: ScreenHeaderProps;
@@ -20,22 +22,33 @@ interface FormScreenProps {
 
 export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
-  const { contentRef, footerRef, trackFocus, trackScroll } = useFocusedInputScroll();
+  const contentRef = useRef<ScrollView>(null);
+  const footerRef = useRef<View>(null);
+  const scrollOffset = useRef(0);
   useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
+
+  function revealField(field: View) {
+    const footerTop = footerRef.current?.getBoundingClientRect().top ?? Infinity;
+    const overlap = field.getBoundingClientRect().bottom + FADE_HEIGHT - footerTop;
+    if (overlap > 0) {
+      contentRef.current?.scrollTo({ y: scrollOffset.current + overlap });
+    }
+  }
 
   return (
     <Screen avoidsKeyboard header={{ dismissKind: 'close', ...header }}>
       <ScrollContent
         ref={contentRef}
-        onFocus={trackFocus}
-        onScroll={trackScroll}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.y;
+        }}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       >
-        {children}
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
       </ScrollContent>
       <View ref={footerRef} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-        <FooterFade height={spacing.md} />
+        <FooterFade height={FADE_HEIGHT} />
         {footer}
       </View>
     </Screen>

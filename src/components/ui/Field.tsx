@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode, type Ref } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import { Text } from './Text';
 
 interface FieldProps {
+  ref?: Ref<View>;
   label?: string;
   /** The current value in words, opposite the label. */
   valueLabel?: string;
@@ -15,12 +16,12 @@ interface FieldProps {
 }
 
 /** Puts a label above any input, and its hint or error below. */
-export function Field({ label, valueLabel, hint, error, children }: FieldProps) {
+export function Field({ ref, label, valueLabel, hint, error, children }: FieldProps) {
   const message = error ?? hint;
   useErrorAnnouncement(error);
 
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       {label !== undefined && (
         <View style={styles.labels}>
           <Text variant="overline" color="textMuted" style={styles.label}>

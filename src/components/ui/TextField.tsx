@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useFieldReveal } from '@/components/layout/useFieldReveal';
 import { radii, spacing } from '@/constants/theme';
 import { MAX_FONT_SCALE, textVariants } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -41,11 +42,12 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldReveal(isFocused, error);
   const length = countCharacters(props.value ?? '');
   const validBorderColor = isFocused ? colors.accentText : colors.border;
 
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
         style={[
           styles[shape],
