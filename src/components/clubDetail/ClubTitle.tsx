@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
 import { OpenStatus } from '@/components/clubs/OpenStatus';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -11,7 +12,6 @@ import type { Club, ClubPin, ClubSummary } from '@/lib/api/schema';
 import { useDistanceFromDevice } from '@/lib/hooks/location/useDistance';
 import { formatDressCode, formatPriceLevel } from '@/lib/utils/clubFacts';
 import { describeAverage } from '@/lib/utils/clubText';
-import { joinDetails } from '@/lib/utils/text';
 
 const SHORT_NAME_LENGTH = 14;
 const MEDIUM_NAME_LENGTH = 40;
@@ -19,11 +19,6 @@ const MEDIUM_NAME_LENGTH = 40;
 /** Shows as much as is known: a pin has the least, a list's summary more, the loaded club all. */
 export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
   const distance = useDistanceFromDevice(club);
-  const facts = joinDetails(
-    'currencySymbol' in club
-      ? [distance, formatPriceLevel(club), formatDressCode(club)]
-      : [distance],
-  );
 
   return (
     <View style={styles.title}>
@@ -31,14 +26,15 @@ export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
       <Text variant={getNameVariant(club.name)} role="heading">
         {club.name}
       </Text>
-      <Text variant="detail" color="textMuted">
+      <DetailLine>
         {'status' in club ? (
           <OpenStatus club={club} />
         ) : (
           <Text variant="detailStrong">{describeAverage(club.averageRating)}</Text>
         )}
-        {facts !== '' && ` · ${facts}`}
-      </Text>
+        {distance}
+        {'currencySymbol' in club && [formatPriceLevel(club), formatDressCode(club)]}
+      </DetailLine>
     </View>
   );
 }

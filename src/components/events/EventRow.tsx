@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { Card } from '@/components/ui/Card';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
@@ -36,20 +37,20 @@ export function EventRow({ event, club, isInFeed = false, accessory, onPress }: 
   const nowMs = useNow();
   const start = moment.parseZone(event.startsAt);
   const isActive = getEventPhase(event, nowMs) === 'active';
-  const details = joinDetails([
+  const details = [
     event.kind === 'promotion' && t('kinds.promotion'),
     isInFeed
       ? formatEventClub(event, club)
       : !start.isSame(nowMs, 'month') && start.format('D MMM'),
     formatEventTimes(event),
-  ]);
+  ];
   const spokenDate = isActive ? t('onNow') : start.format(LONG_DATE_FORMAT);
 
   return (
     <Card style={styles.card}>
       <PressableSurface
         shape="row"
-        accessibilityLabel={joinDetails([event.title, spokenDate, details], ', ')}
+        accessibilityLabel={joinDetails([event.title, spokenDate, ...details], ', ')}
         onPress={onPress}
         style={[styles.row, styles.fill]}
       >
@@ -58,14 +59,14 @@ export function EventRow({ event, club, isInFeed = false, accessory, onPress }: 
           <Text variant="name" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="detail" color="textMuted">
+          <DetailLine>
             {isActive && (
               <Text variant="detailStrong" color="success">
                 {t('onNow')}
               </Text>
             )}
-            {isActive ? ` · ${details}` : details}
-          </Text>
+            {details}
+          </DetailLine>
         </View>
       </PressableSurface>
       {accessory === undefined ? <ReminderBell event={event} club={club} /> : accessory}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
 
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
@@ -40,14 +41,14 @@ export function PromotionCard({ event, club, isInFeed = false, onPress }: Promot
   const prefix = isActive
     ? t('kinds.promotion')
     : moment.parseZone(event.startsAt).format(SHORT_DATE_FORMAT);
-  const details = joinDetails([
+  const details = [
     isInFeed ? formatEventClub(event, club) : prefix,
     isActive ? formatEventEnd(event, nowMs) : formatEventTimes(event),
-  ]);
+  ];
 
   return (
     <PressableSurface
-      accessibilityLabel={joinDetails([event.title, details], ', ')}
+      accessibilityLabel={joinDetails([event.title, ...details], ', ')}
       onPress={onPress}
       style={[
         styles.card,
@@ -61,9 +62,7 @@ export function PromotionCard({ event, club, isInFeed = false, onPress }: Promot
         <Text variant="bodyStrong" numberOfLines={2}>
           {event.title}
         </Text>
-        <Text variant="detail" color="textMuted">
-          {details}
-        </Text>
+        <DetailLine>{details}</DetailLine>
       </View>
     </PressableSurface>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubPhotoCard } from '@/components/clubs/ClubPhotoCard';
 import { OnNowTag } from '@/components/events/OnNowTag';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Text } from '@/components/ui/Text';
 import type { FeedEvent } from '@/lib/api/schema';
 import { formatEventClub, formatEventTimes } from '@/lib/utils/eventTime';
@@ -16,20 +17,20 @@ interface ActivePartyCardProps {
 
 export function ActivePartyCard({ event, onPress }: ActivePartyCardProps) {
   const { t } = useTranslation('events');
-  const details = joinDetails([formatEventClub(event, event.club), formatEventTimes(event)]);
+  const details = [formatEventClub(event, event.club), formatEventTimes(event)];
 
   return (
     <ClubPhotoCard
       club={event.club}
       minHeight={PARTY_CARD_HEIGHT}
       tag={<OnNowTag />}
-      accessibilityLabel={joinDetails([event.title, t('onNow'), details], ', ')}
+      accessibilityLabel={joinDetails([event.title, t('onNow'), ...details], ', ')}
       onPress={onPress}
     >
       <Text variant="title" numberOfLines={2}>
         {event.title}
       </Text>
-      <Text variant="detail">{details}</Text>
+      <DetailLine color="text">{details}</DetailLine>
     </ClubPhotoCard>
   );
 }

@@ -6,6 +6,7 @@ import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 import { ClubCounts } from '@/components/clubDetail/ClubCounts';
 import { ClubPhotoCard } from '@/components/clubs/ClubPhotoCard';
 import { OpenStatus } from '@/components/clubs/OpenStatus';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -31,10 +32,10 @@ export function ManagedClubCard({ club }: { club: ClubSummary }) {
         <Text variant="title" numberOfLines={2}>
           {club.name}
         </Text>
-        <Text variant="detail">
-          {`${club.city} · `}
+        <DetailLine color="text">
+          {club.city}
           <OpenStatus club={club} />
-        </Text>
+        </DetailLine>
       </ClubPhotoCard>
       <ClubCounts club={club} />
     </View>

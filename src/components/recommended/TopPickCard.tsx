@@ -6,6 +6,7 @@ import { AverageRating } from '@/components/clubs/AverageRating';
 import { ClubPhotoCard } from '@/components/clubs/ClubPhotoCard';
 import { FavouriteButton } from '@/components/clubs/FavouriteButton';
 import { OpenStatus } from '@/components/clubs/OpenStatus';
+import { DetailLine } from '@/components/ui/DetailLine';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -44,10 +45,10 @@ export function TopPickCard({ club, distanceLabel, reason }: Recommendation) {
         </Text>
         <AverageRating value={club.averageRating} />
       </View>
-      <Text variant="detail">
-        {`${details} · `}
+      <DetailLine color="text">
+        {details}
         <OpenStatus club={club} />
-      </Text>
+      </DetailLine>
     </ClubPhotoCard>
   );
 }

@@ -24,7 +24,9 @@ async function openClubEvents() {
 test('a party in a later month shows its date', async () => {
   await openClubEvents();
 
-  expect(screen.getByText('14 Feb · 23:00 – 06:00')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Gold Rush/ })).toHaveTextContent(
+    /14 Feb·23:00 – 06:00$/,
+  );
 });
 
 test('a promotion that has not started is listed', async () => {
