@@ -11,29 +11,38 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
+import type { Genre } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useCitySearch, useClubSearch } from '@/lib/hooks/discovery/useSearch';
 import type { SearchChoice } from '@/lib/stores/recentSearchesStore';
 import { countActiveFilters } from '@/lib/utils/filters';
+import { findGenres } from '@/lib/utils/genreSearch';
 
+import { GenreResults } from './GenreResults';
 import { CityResults, ClubResults } from './ResultGroups';
 
 interface SearchResultsProps {
   text: string;
   onChoose: (choice: SearchChoice) => void;
+  onChooseGenre: (genre: Genre) => void;
 }
 
-export function SearchResults({ text, onChoose }: SearchResultsProps) {
+export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsProps) {
   const { filters, setFilters } = useDiscovery();
   const { performAction } = useMemberActions();
-  const { t } = useTranslation(['search', 'filters']);
+  const { t } = useTranslation('search');
   const { query, clubs, isFromCache } = useClubSearch(text, filters);
   const { cities, isUnavailable: areCitiesUnavailable } = useCitySearch(text);
 
   const hasCities = cities !== undefined && cities.length > 0;
   const hasNoClubs = clubs?.length === 0;
-  const hasNoResults = hasNoClubs && (areCitiesUnavailable || cities?.length === 0);
-  const emptyTextKey = isFromCache ? 'noSavedResults' : 'noResults';
+  const genres = findGenres(text);
+  const isFilteredOut = hasNoClubs && !isFromCache && countActiveFilters(filters) > 0;
+  const hasNoResults =
+    hasNoClubs && genres.length === 0 && (areCitiesUnavailable || cities?.length === 0);
+  const unfilteredTextKey = isFromCache ? 'noSavedResults' : 'noResults';
+  const emptyTextKey = isFilteredOut ? 'noFilteredResults' : unfilteredTextKey;
+  const resetAction = { label: t('resetFilters'), onPress: () => setFilters({}) };
 
   return (
     <>
@@ -52,25 +61,27 @@ export function SearchResults({ text, onChoose }: SearchResultsProps) {
           onChoose={onChoose}
         />
       )}
-      {hasNoClubs && !isFromCache && countActiveFilters(filters) > 0 && (
+      {isFilteredOut && !hasNoResults && (
         <Notice
           icon={AdjustmentsHorizontalIcon}
           message={t('filtersActive')}
-          action={{ label: t('filters:reset'), onPress: () => setFilters({}) }}
+          action={resetAction}
         />
       )}
       {hasCities && <CityResults cities={cities} onChoose={onChoose} />}
       {clubs && areCitiesUnavailable && (
         <Notice icon={SignalSlashIcon} message={t('citiesUnavailable')} />
       )}
+      {genres.length > 0 && <GenreResults genres={genres} onChoose={onChooseGenre} />}
       {hasNoResults && (
         <EmptyState
           icon={MagnifyingGlassIcon}
           title={t(`${emptyTextKey}.title`)}
           message={t(`${emptyTextKey}.message`, { text })}
+          action={isFilteredOut ? resetAction : undefined}
         />
       )}
-      {clubs && !isFromCache && (
+      {clubs && !isFromCache && !isFilteredOut && (
         <ListGroup>
           <ListRow
             icon={PlusCircleIcon}

@@ -12,14 +12,16 @@ import { SearchSuggestions } from '@/components/search/SearchSuggestions';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
+import type { Genre } from '@/lib/api/schema';
 import { addRecentSearch, type SearchChoice } from '@/lib/stores/recentSearchesStore';
+import { mergeFilters } from '@/lib/utils/filters';
 import type { RootRoutes, TabRoutes } from '@/navigation/types';
 
 export function SearchScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabRoutes & RootRoutes, 'Search'>) {
-  const { chooseCity } = useDiscovery();
+  const { chooseCity, filters, setFilters } = useDiscovery();
   const { t } = useTranslation('search');
   const { ref: scrollRef, ...scrollProps } = useTabScroll();
   const inputRef = useRef<TextInput>(null);
@@ -51,6 +53,13 @@ export function SearchScreen({
     }
   }
 
+  function showGenre(genre: Genre) {
+    Keyboard.dismiss();
+    setText('');
+    setFilters(mergeFilters(filters, { genres: [genre] }));
+    navigation.navigate('Map');
+  }
+
   return (
     <Screen avoidsKeyboard>
       <View style={styles.searchRow}>
@@ -71,7 +80,7 @@ export function SearchScreen({
         contentContainerStyle={styles.content}
       >
         {searchText ? (
-          <SearchResults text={searchText} onChoose={openChoice} />
+          <SearchResults text={searchText} onChoose={openChoice} onChooseGenre={showGenre} />
         ) : (
           <SearchSuggestions onChoose={openChoice} />
         )}

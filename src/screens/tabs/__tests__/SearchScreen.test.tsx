@@ -41,6 +41,35 @@ test('picking a city shows its clubs on the map', async () => {
   expect(await findButton(/^Pin: Sol Negro/)).toBeOnTheScreen();
 });
 
+describe('after picking a genre', () => {
+  async function pickTechno() {
+    const app = createTestApp();
+    insertClub(app.database, { name: 'Kesselraum', genres: ['techno'] });
+    insertClub(app.database, { name: 'Goldfisch', genres: ['pop'] });
+    await app.launch('search');
+    await fillField('Club or city', 'techno');
+    await pressControl('Techno clubs');
+  }
+
+  test('the map lists only clubs of that genre', async () => {
+    await pickTechno();
+
+    expect(await findButton(/^Kesselraum, /)).toBeOnTheScreen();
+    expect(screen.queryByText('Goldfisch')).toBeNull();
+  });
+
+  test('"Reset filters" reveals a searched club of another genre', async () => {
+    await pickTechno();
+    await pressControl('Search', 'tab');
+    await fillField('Club or city', 'Goldfisch');
+    await findHeading('Nothing fits your filters');
+
+    await pressControl('Reset filters');
+
+    expect(await findButton(/^Goldfisch, /)).toBeOnTheScreen();
+  });
+});
+
 test('a picked result becomes a recent search', async () => {
   await createTestApp().launch('search');
   await pressControl('Ibiza, Spain');
