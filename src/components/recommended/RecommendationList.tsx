@@ -22,6 +22,9 @@ interface RecommendationListProps {
 export function RecommendationList({ recommendations, isPersonalised }: RecommendationListProps) {
   const { t } = useTranslation('recommended');
   const [topPick, ...otherPicks] = recommendations;
+  const generalTitle = t(
+    otherPicks.some(({ club }) => club.ratingCount > 0) ? 'more.rated' : 'more.unrated',
+  );
 
   return (
     <View style={styles.sections}>
@@ -39,7 +42,7 @@ export function RecommendationList({ recommendations, isPersonalised }: Recommen
       {topPick && <TopPickCard {...topPick} />}
       {otherPicks.length > 0 && (
         <View>
-          <SectionHeader title={t(isPersonalised ? 'more.personalised' : 'more.general')} />
+          <SectionHeader title={isPersonalised ? t('more.personalised') : generalTitle} />
           {otherPicks.map(({ club, distanceLabel, reason }) => (
             <ClubRow key={club.id} club={club} locationLabel={distanceLabel} reason={reason} />
           ))}

@@ -51,6 +51,16 @@ test('a guest sees the invitation above the top-rated clubs', async () => {
   expect(screen.getByText('Goldfisch')).toBeOnTheScreen();
 });
 
+test('clubs without ratings are not called top rated', async () => {
+  const { database, launch } = createTestApp();
+  insertClub(database);
+  insertClub(database);
+
+  await launch('recommended');
+
+  expect(await screen.findByRole('heading', { name: 'More nearby' })).toBeOnTheScreen();
+});
+
 test('a first favourite ends the invitation', async () => {
   const { database, signInAsMember, launch } = createTestApp();
   insertClub(database, { genres: ['disco'] });
