@@ -3,7 +3,8 @@ import { createContext, type ReactNode, use, useEffect, useRef, useState } from 
 
 import type { Session, User } from '@/lib/api/schema';
 import { useIsInForeground, useIsOnline } from '@/lib/hooks/useConnectivity';
-import { userKeys } from '@/lib/query/keys';
+import { invalidateKeys } from '@/lib/query/invalidateKeys';
+import { ROOT_KEY, userKeys } from '@/lib/query/keys';
 import { eraseAccountData, setDataOwner } from '@/lib/session/accountData';
 import { sendPendingRevocations } from '@/lib/session/revocation';
 
@@ -35,7 +36,7 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
   // Responses depend on who asks. This runs after members' queries have been enabled or disabled.
   useEffect(() => {
     if (status.hasChanged) {
-      void queryClient.invalidateQueries();
+      void invalidateKeys(queryClient, [ROOT_KEY]);
     }
   }, [queryClient, status]);
 

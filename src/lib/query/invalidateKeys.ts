@@ -1,4 +1,4 @@
-import type { InvalidateQueryFilters, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InvalidateQueryFilters, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Invalidates the queries under each of `prefixes`, and resolves once they have been refetched. */
 export async function invalidateKeys(
@@ -6,7 +6,14 @@ export async function invalidateKeys(
   prefixes: QueryKey[],
   refetchType?: InvalidateQueryFilters['refetchType'],
 ): Promise<void> {
-  await Promise.all(
-    prefixes.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType })),
+  const invalidateQueries = (selection: Query[]) =>
+    queryClient.invalidateQueries({ predicate: (query) => selection.includes(query), refetchType });
+  const queries = prefixes.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
+  // react-query restarts a refetch, but lets a first load finish and treats its response as fresh.
+  const loadingQueries = queries.filter(
+    ({ state }) => state.fetchStatus === 'fetching' && state.data === undefined,
   );
+
+  await invalidateQueries(queries);
+  await invalidateQueries(loadingQueries);
 }

@@ -4,6 +4,9 @@ import type { QueryOf } from '@/lib/api/types';
 // Keys run from general to specific, so that a write invalidates by prefix. They share one module
 // because most writes affect several resources.
 
+/** The prefix of every key. */
+export const ROOT_KEY = [];
+
 export const clubKeys = {
   all: ['clubs'],
   lists: ['clubs', 'list'],
