@@ -36,7 +36,7 @@ export const files: FileStorage = {
     await cache.delete(getDraftPath(fileName));
   },
 
-  async deleteAllDraftFiles() {
+  async deleteAccountFiles() {
     await caches.delete(DRAFT_CACHE_NAME);
   },
 };

@@ -93,7 +93,7 @@ export function createTestServices(database: FakeDatabase, device: TestDevice): 
       getDraftFileUri: async (fileName) =>
         device.draftFileNames.has(fileName) ? `file:///drafts/${fileName}` : null,
       deleteDraftFile: async (fileName) => void device.draftFileNames.delete(fileName),
-      deleteAllDraftFiles: async () => device.draftFileNames.clear(),
+      deleteAccountFiles: async () => device.draftFileNames.clear(),
     },
     reminders: {
       getPermission: async () => 'granted',

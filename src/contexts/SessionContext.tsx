@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 
-import type { Session, User } from '@/lib/api/schema';
+import type { Session } from '@/lib/api/schema';
 import { useIsInForeground, useIsOnline } from '@/lib/hooks/useConnectivity';
+import { getCachedUser } from '@/lib/query/cachedUser';
 import { invalidateKeys } from '@/lib/query/invalidateKeys';
 import { ROOT_KEY, userKeys } from '@/lib/query/keys';
 import { eraseAccountData, setDataOwner } from '@/lib/session/accountData';
@@ -48,7 +49,7 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
   }, [services, status, isOnline, isInForeground]);
 
   function getLastUserId() {
-    return queryClient.getQueryData<User>(userKeys.profile)?.id ?? lastUserId.current;
+    return getCachedUser(queryClient)?.id ?? lastUserId.current;
   }
 
   async function startSession({ token, user }: Session) {

@@ -101,7 +101,8 @@ export interface FileStorage {
   /** Resolves to null when the file is missing. The URI can change between launches. */
   getDraftFileUri(fileName: string): Promise<string | null>;
   deleteDraftFile(fileName: string): Promise<void>;
-  deleteAllDraftFiles(): Promise<void>;
+  /** Deletes every draft, and every file that `shareJsonFile` wrote. */
+  deleteAccountFiles(): Promise<void>;
 }
 
 export interface Reminder {

@@ -21,7 +21,7 @@ export async function eraseAccountData(
     .getAll()
     .forEach((query) => query.reset());
   resetPersistedStores('account');
-  await files.deleteAllDraftFiles();
+  await files.deleteAccountFiles();
 }
 
 /** Records `userId`, or null for a guest, as the owner, and erases the data of any other account. */

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
-import type { ClubEvent, ClubSummary, User } from '@/lib/api/schema';
+import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
 import { useSetClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 import { useOfferSettings } from '@/lib/hooks/useConfirm';
-import { userKeys } from '@/lib/query/keys';
+import { getCachedUser } from '@/lib/query/cachedUser';
 import { getReminderTiming, REMINDER_LEAD_HOURS } from '@/lib/reminders/planner';
 import { setPartyReminder } from '@/lib/stores/reminderStore';
 import { joinDetails } from '@/lib/utils/text';
@@ -41,7 +41,7 @@ export function useEnableReminder(): (event: ClubEvent, club: ClubSummary) => Pr
       return;
     }
     // Read at the call: after Sign-in this function comes from a render that had no user.
-    const user = queryClient.getQueryData<User>(userKeys.profile);
+    const user = getCachedUser(queryClient);
     const needsFollow = !user?.followedClubIds.includes(club.id);
     if (needsFollow) {
       try {

@@ -7,6 +7,10 @@ function getDraftDirectory(): Directory {
   return new Directory(Paths.document, 'drafts');
 }
 
+export function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
 function getDraftFile(fileName: string): File {
   return new File(getDraftDirectory(), fileName);
 }
@@ -32,5 +36,9 @@ export const files: FileStorage = {
   },
 
   deleteDraftFile: async (fileName) => deleteIfPresent(getDraftFile(fileName)),
-  deleteAllDraftFiles: async () => deleteIfPresent(getDraftDirectory()),
+
+  async deleteAccountFiles() {
+    deleteIfPresent(getDraftDirectory());
+    deleteIfPresent(getExportDirectory());
+  },
 };

@@ -1,8 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharingService } from '../types';
+import { getExportDirectory } from './files';
 
 export const sharing: SharingService = {
   async shareText(message) {
@@ -12,8 +13,9 @@ export const sharing: SharingService = {
   },
 
   async shareJsonFile(fileName, content) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    // It stays until the session ends: on Android the receiver can read it after the sheet closes.
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },

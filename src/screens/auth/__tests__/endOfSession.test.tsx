@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import type { User } from '@/lib/api/schema';
 import { saveDraft } from '@/lib/photos/drafts';
 import { FAKE_SIGN_IN_CODE } from '@dev/fake-api/auth';
 import type { StoredUser } from '@dev/fake-api/database';
 import { insertClub, insertRating, insertUser } from '@dev/fake-api/factories';
-import { stallRequest } from '@dev/testing/requests';
+import { createDeferred, stallRequest } from '@dev/testing/requests';
 import {
   createTestApp,
   fillField,
@@ -17,6 +18,7 @@ import {
 
 import { EMAIL, requestSignInLink } from './signInSteps';
 
+const CACHE_WRITE_DELAY_MS = 2000;
 const draft = { id: 'draft', clubId: 'club', clubName: 'Goldfisch', caption: 'Private draft' };
 
 async function launchAsMember(fields: Partial<StoredUser> = {}) {
@@ -151,6 +153,23 @@ test('a 401 clears the token and the account’s cached data, and opens Sign-in'
   expect(await findHeading('Sign in and join the night')).toBeOnTheScreen();
   expect(device.token).toBeNull();
   await waitFor(async () => expect(await readPersistedCache()).not.toContain('Jonas'));
+});
+
+test('a profile that is saved after the sign-out is not cached', async () => {
+  const { services, user } = await launchAsMember();
+  await waitForPersistedCache('Jonas');
+  const response = createDeferred<User>();
+  jest.spyOn(services.api.users, 'updateUser').mockReturnValue(response.promise);
+  await pressControl('Edit profile');
+  await fillField('Display name', 'Jonas K.');
+  await pressControl('Save');
+  await pressControl('Close');
+  await signOut();
+
+  await act(async () => response.resolve(user));
+
+  await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+  expect(await readPersistedCache()).not.toContain('Jonas');
 });
 
 test('nothing of one account shows to the next, even while its own data loads', async () => {

@@ -6,7 +6,7 @@ import { files } from '../files';
 const sourceFile = new File(Paths.cache, 'compressed.jpg');
 
 beforeEach(async () => {
-  await files.deleteAllDraftFiles();
+  await files.deleteAccountFiles();
   sourceFile.create({ overwrite: true });
   sourceFile.write('jpeg bytes');
   await files.saveDraftFile('first.jpg', sourceFile.uri);
@@ -35,7 +35,7 @@ test('ignores the deletion of a missing draft', async () => {
 });
 
 test('deletes all drafts', async () => {
-  await files.deleteAllDraftFiles();
+  await files.deleteAccountFiles();
 
   expect(await files.getDraftFileUri('first.jpg')).toBeNull();
   expect(await files.getDraftFileUri('second.jpg')).toBeNull();

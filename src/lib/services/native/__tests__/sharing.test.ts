@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { files } from '../files';
 import { sharing } from '../sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -27,10 +28,18 @@ test('reports a dismissed share sheet', async () => {
 test('shares JSON as a file', async () => {
   await sharing.shareJsonFile('export.json', '{"points":10}');
 
-  const file = new File(Paths.cache, 'export.json');
+  const file = new File(Paths.cache, 'exports', 'export.json');
   expect(shareAsync).toHaveBeenCalledWith(
     file.uri,
     expect.objectContaining({ mimeType: 'application/json' }),
   );
   expect(await file.text()).toBe('{"points":10}');
+});
+
+test('a shared file is deleted with the account’s files', async () => {
+  await sharing.shareJsonFile('export.json', '{"points":10}');
+
+  await files.deleteAccountFiles();
+
+  expect(new File(Paths.cache, 'exports', 'export.json').exists).toBe(false);
 });
