@@ -56,7 +56,8 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
     const previousUserId = getLastUserId();
     // A change of password has revoked the old token, so no further request may use it.
     services.api.connection.setToken(token);
-    await services.tokenStorage.saveToken(token);
+    // If the keychain fails, the session lasts for this launch.
+    await services.tokenStorage.saveToken(token).catch(services.crashReporter.reportError);
     await setDataOwner(user.id, queryClient, services);
     queryClient.setQueryData(userKeys.profile, user);
     setStatus({ isSignedIn: true, hasChanged: true });
@@ -69,7 +70,7 @@ export function SessionProvider({ isInitiallySignedIn, children }: SessionProvid
     setStatus({ isSignedIn: false, hasChanged: true });
     await Promise.all([
       eraseAccountData(queryClient, services),
-      services.tokenStorage.deleteToken(),
+      services.tokenStorage.deleteToken().catch(services.crashReporter.reportError),
     ]);
   }
 

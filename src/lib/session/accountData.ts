@@ -12,7 +12,7 @@ const ownerStore = createPersistedStore<{ userId: string | null }>(
 
 export async function eraseAccountData(
   queryClient: QueryClient,
-  { files }: Services,
+  { files, crashReporter }: Services,
 ): Promise<void> {
   queryClient.getMutationCache().clear();
   // `reset` also empties the queries that mounted screens observe, which `clear` would not.
@@ -21,7 +21,7 @@ export async function eraseAccountData(
     .getAll()
     .forEach((query) => query.reset());
   resetPersistedStores('account');
-  await files.deleteAccountFiles();
+  await files.deleteAccountFiles().catch(crashReporter.reportError);
 }
 
 /** Records `userId`, or null for a guest, as the owner, and erases the data of any other account. */

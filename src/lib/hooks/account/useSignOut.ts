@@ -23,7 +23,6 @@ export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: bool
       await queueRevocation(tokenStorage, user).catch(crashReporter.reportError);
       await endSession();
     },
-    onError: (error) => crashReporter.reportError(error),
   });
 
   async function signOut() {

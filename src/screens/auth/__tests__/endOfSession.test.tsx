@@ -155,6 +155,17 @@ test('a 401 clears the token and the account’s cached data, and opens Sign-in'
   await waitFor(async () => expect(await readPersistedCache()).not.toContain('Jonas'));
 });
 
+test('a 401 opens Sign-in even when the phone’s storage fails', async () => {
+  const { database, services } = await launchAsMember();
+  jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValue(new Error('I/O error'));
+  jest.spyOn(services.files, 'deleteAccountFiles').mockRejectedValue(new Error('I/O error'));
+  database.userIdsByToken.clear();
+
+  await act(() => expect(services.api.users.getUser()).rejects.toThrow());
+
+  expect(await findHeading('Sign in and join the night')).toBeOnTheScreen();
+});
+
 test('a profile that is saved after the sign-out is not cached', async () => {
   const { services, user } = await launchAsMember();
   await waitForPersistedCache('Jonas');

@@ -69,6 +69,15 @@ test('a code that is pasted with spaces signs in, and Rate opens', async () => {
   expect(device.token).not.toBeNull();
 });
 
+test('a code signs in even when the token cannot be stored', async () => {
+  const { services } = await openCodeScreen();
+  jest.spyOn(services.tokenStorage, 'saveToken').mockRejectedValue(new Error('keychain error'));
+
+  await fillField('6-digit code', FAKE_SIGN_IN_CODE);
+
+  expect(await findRateHeading()).toBeOnTheScreen();
+});
+
 test('Back from the resumed action leads to the club, not to a sign-in screen', async () => {
   await openCodeScreen();
   await fillField('6-digit code', FAKE_SIGN_IN_CODE);
