@@ -19,6 +19,8 @@ export class TestDevice {
   pendingRevocations: PendingRevocation[] = [];
   locationPermission: PermissionStatus = 'granted';
   position: DevicePosition | null = { ...BERLIN, isApproximate: false };
+  hasBackgroundPermission = true;
+  hasBackgroundUpdates = false;
   isConnected = true;
   draftFileNames = new Set<string>();
   reminders: Reminder[] = [];
@@ -64,10 +66,10 @@ export function createTestServices(database: FakeDatabase, device: TestDevice): 
     },
     backgroundLocation: {
       isAvailable: true,
-      hasPermission: jest.fn(async () => true),
-      requestPermission: jest.fn(async () => true),
-      startUpdates: jest.fn(async () => {}),
-      stopUpdates: jest.fn(async () => {}),
+      hasPermission: jest.fn(async () => device.hasBackgroundPermission),
+      requestPermission: jest.fn(async () => device.hasBackgroundPermission),
+      startUpdates: jest.fn(async () => void (device.hasBackgroundUpdates = true)),
+      stopUpdates: jest.fn(async () => void (device.hasBackgroundUpdates = false)),
     },
     connectivity: {
       subscribe(listener) {

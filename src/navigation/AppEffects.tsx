@@ -2,7 +2,7 @@ import { AchievementCelebration } from '@/components/badges/AchievementCelebrati
 import { useRejectedSessionRedirect } from '@/lib/hooks/account/useRejectedSessionRedirect';
 import { useDisplayNamePrompt } from '@/lib/hooks/account/useSignInFlow';
 import { useReminderSync } from '@/lib/hooks/events/useReminderSync';
-import { useBackgroundLocationSync } from '@/lib/hooks/location/useBackgroundLocation';
+import { useBackgroundLocationSync } from '@/lib/hooks/location/useBackgroundLocationSync';
 import { useInterruptedPickRecovery } from '@/lib/hooks/photos/useInterruptedPickRecovery';
 import { useLiveSocket } from '@/lib/hooks/useLiveUpdates';
 import { useSystemAppearance } from '@/lib/hooks/useSystemAppearance';

@@ -4,7 +4,7 @@ import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import { RemindersSettingRow } from '@/components/reminders/RemindersSettingRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useBackgroundLocationToggle } from '@/lib/hooks/location/useBackgroundLocation';
+import { useBackgroundLocationToggle } from '@/lib/hooks/location/useBackgroundLocationToggle';
 
 export function NightsOutSettings() {
   const { t } = useTranslation('settings');

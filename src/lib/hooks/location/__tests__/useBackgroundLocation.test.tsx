@@ -1,24 +1,16 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClient,
-  QueryClientProvider,
-} from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
-import type { UserInput } from '@/lib/api/schema';
-import { userKeys } from '@/lib/query/keys';
-import type { Services } from '@/lib/services/types';
+import { SessionProvider, useSession } from '@/contexts/SessionContext';
+import { createQueryClient } from '@/lib/query/queryClient';
+import { FakeDatabase } from '@dev/fake-api/database';
+import { insertSession, insertUser } from '@dev/fake-api/factories';
+import { createTestServices, TestDevice } from '@dev/testing/testServices';
 
-import { useBackgroundLocationSync, useBackgroundLocationToggle } from '../useBackgroundLocation';
-
-let mockIsSignedIn: boolean;
-
-jest.mock('@/contexts/SessionContext', () => ({
-  useSession: () => ({ isSignedIn: mockIsSignedIn }),
-}));
+import { useBackgroundLocationSync } from '../useBackgroundLocationSync';
+import { useBackgroundLocationToggle } from '../useBackgroundLocationToggle';
 
 /** Runs `action`, then every promise and query notification that follows from it. */
 async function runAction(action?: () => void): Promise<void> {
@@ -27,61 +19,61 @@ async function runAction(action?: () => void): Promise<void> {
 }
 
 async function renderToggle({ bgLocation = false, hasPermission = true }) {
-  const device = { hasPermission, isUpdating: false };
-  const services = {
-    api: { users: { updateUser: jest.fn(async (input: UserInput) => input) } },
-    backgroundLocation: {
-      hasPermission: async () => device.hasPermission,
-      requestPermission: jest.fn(async () => device.hasPermission),
-      startUpdates: async () => (device.isUpdating = true),
-      stopUpdates: async () => (device.isUpdating = false),
-    },
-    dialogs: { confirm: jest.fn(async () => true) },
-    links: { openSettings: jest.fn() },
-    crashReporter: { reportError: jest.fn() },
-  };
-  const queryClient = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity } } });
-  queryClient.setQueryData(userKeys.profile, { bgLocation });
+  const database = new FakeDatabase();
+  const device = new TestDevice();
+  const services = createTestServices(database, device);
+  const queryClient = createQueryClient();
+  const user = insertUser(database, { bgLocation });
+  services.api.connection.setToken(insertSession(database, user));
+  device.hasBackgroundPermission = hasPermission;
 
   function Providers({ children }: { children: ReactNode }) {
     return (
-      <ServicesContext value={services as unknown as Services}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>
+          <SessionProvider isInitiallySignedIn>{children}</SessionProvider>
+        </QueryClientProvider>
       </ServicesContext>
     );
   }
 
-  const { result, rerender } = renderHook(
+  const { result } = renderHook(
     () => {
       useBackgroundLocationSync();
-      return useBackgroundLocationToggle();
+      return { ...useBackgroundLocationToggle(), ...useSession() };
     },
     { wrapper: Providers },
   );
   await runAction();
-  return { toggle: result, rerender, device, services };
+  return { result, user, device, services };
 }
 
 beforeEach(() => {
-  mockIsSignedIn = true;
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
 });
 
 describe('turning background location on', () => {
-  test('saves the setting and starts the updates', async () => {
-    const { toggle, device, services } = await renderToggle({ bgLocation: false });
+  test('saves the setting', async () => {
+    const { result, user } = await renderToggle({ bgLocation: false });
 
-    await runAction(() => toggle.current.setEnabled(true));
+    await runAction(() => result.current.setEnabled(true));
 
-    expect(services.api.users.updateUser).toHaveBeenCalledWith({ bgLocation: true });
-    expect(device.isUpdating).toBe(true);
+    expect(user.bgLocation).toBe(true);
+  });
+
+  test('starts the updates', async () => {
+    const { result, device } = await renderToggle({ bgLocation: false });
+
+    await runAction(() => result.current.setEnabled(true));
+
+    expect(device.hasBackgroundUpdates).toBe(true);
   });
 
   test('explains the battery cost', async () => {
-    const { toggle, services } = await renderToggle({ bgLocation: false });
+    const { result, services } = await renderToggle({ bgLocation: false });
 
-    await runAction(() => toggle.current.setEnabled(true));
+    await runAction(() => result.current.setEnabled(true));
 
     expect(services.dialogs.confirm).toHaveBeenCalledWith(
       expect.objectContaining({ message: expect.stringContaining('battery') }),
@@ -89,22 +81,22 @@ describe('turning background location on', () => {
   });
 
   test('requests no permission when the disclosure is declined', async () => {
-    const { toggle, services } = await renderToggle({ bgLocation: false });
-    services.dialogs.confirm.mockResolvedValue(false);
+    const { result, services } = await renderToggle({ bgLocation: false });
+    jest.mocked(services.dialogs.confirm).mockResolvedValue(false);
 
-    await runAction(() => toggle.current.setEnabled(true));
+    await runAction(() => result.current.setEnabled(true));
 
     expect(services.backgroundLocation.requestPermission).not.toHaveBeenCalled();
   });
 
   test('offers the settings instead of saving when the permission is refused', async () => {
-    const { toggle, device, services } = await renderToggle({ bgLocation: false });
-    device.hasPermission = false;
+    const { result, user, device, services } = await renderToggle({ bgLocation: false });
+    device.hasBackgroundPermission = false;
 
-    await runAction(() => toggle.current.setEnabled(true));
+    await runAction(() => result.current.setEnabled(true));
 
     expect(services.links.openSettings).toHaveBeenCalled();
-    expect(services.api.users.updateUser).not.toHaveBeenCalled();
+    expect(user.bgLocation).toBe(false);
   });
 });
 
@@ -112,49 +104,48 @@ describe('while background location is on', () => {
   test('the updates start at launch', async () => {
     const { device } = await renderToggle({ bgLocation: true });
 
-    expect(device.isUpdating).toBe(true);
+    expect(device.hasBackgroundUpdates).toBe(true);
   });
 
   test('turning it off stops the updates', async () => {
-    const { toggle, device } = await renderToggle({ bgLocation: true });
+    const { result, device } = await renderToggle({ bgLocation: true });
 
-    await runAction(() => toggle.current.setEnabled(false));
+    await runAction(() => result.current.setEnabled(false));
 
-    expect(device.isUpdating).toBe(false);
+    expect(device.hasBackgroundUpdates).toBe(false);
   });
 
   test('signing out stops the updates', async () => {
-    const { rerender, device } = await renderToggle({ bgLocation: true });
+    const { result, device } = await renderToggle({ bgLocation: true });
 
-    mockIsSignedIn = false;
-    await runAction(() => rerender(undefined));
+    await runAction(() => result.current.endSession());
 
-    expect(device.isUpdating).toBe(false);
+    expect(device.hasBackgroundUpdates).toBe(false);
   });
 
   test('a second phone without the permission leaves it on', async () => {
-    const { services } = await renderToggle({ bgLocation: true, hasPermission: false });
+    const { user } = await renderToggle({ bgLocation: true, hasPermission: false });
 
-    expect(services.api.users.updateUser).not.toHaveBeenCalled();
+    expect(user.bgLocation).toBe(true);
   });
 
   test('a withdrawn permission turns it off on resume', async () => {
-    const { toggle, device } = await renderToggle({ bgLocation: true });
+    const { result, device } = await renderToggle({ bgLocation: true });
 
     await runAction(() => focusManager.setFocused(false));
-    device.hasPermission = false;
+    device.hasBackgroundPermission = false;
     await runAction(() => focusManager.setFocused(true));
 
-    expect(toggle.current.isEnabled).toBe(false);
+    expect(result.current.isEnabled).toBe(false);
   });
 
   test('a permission withdrawn offline turns it off on reconnection', async () => {
-    const { toggle, device } = await renderToggle({ bgLocation: true });
+    const { result, device } = await renderToggle({ bgLocation: true });
 
     await runAction(() => onlineManager.setOnline(false));
-    device.hasPermission = false;
+    device.hasBackgroundPermission = false;
     await runAction(() => onlineManager.setOnline(true));
 
-    expect(toggle.current.isEnabled).toBe(false);
+    expect(result.current.isEnabled).toBe(false);
   });
 });
