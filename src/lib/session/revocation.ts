@@ -1,18 +1,15 @@
 import type { Api } from '@/lib/api';
 import { hasErrorCode } from '@/lib/api/errors';
-import type { User } from '@/lib/api/schema';
 import type { PendingRevocation, Services, TokenStorage } from '@/lib/services/types';
+import { useRecordingStore } from '@/lib/stores/recordingStore';
 
-/** Records the stored token, which belongs to `user`, for `sendPendingRevocations`. */
-export async function queueRevocation(
-  tokenStorage: TokenStorage,
-  user: User | undefined,
-): Promise<void> {
+/** Records the current session for `sendPendingRevocations`. Call it before the session ends. */
+export async function queueRevocation(tokenStorage: TokenStorage): Promise<void> {
   const token = await tokenStorage.readToken();
   if (token !== null) {
     await tokenStorage.savePendingRevocations([
       ...(await tokenStorage.readPendingRevocations()),
-      { token, hadBackgroundLocation: user?.bgLocation === true },
+      { token, hadBackgroundLocation: useRecordingStore.getState().isRecordingDevice },
     ]);
   }
 }

@@ -83,13 +83,13 @@ export function useChooseDisplayName() {
 
 /** Returns a function that starts `session`, and revokes the session of any other account. */
 function useReplaceSession() {
-  const { tokenStorage } = useServices();
+  const { tokenStorage, crashReporter } = useServices();
   const { startSession } = useSession();
   const currentUser = useCurrentUser();
 
   return async (session: Session) => {
     if (currentUser && currentUser.id !== session.user.id) {
-      await queueRevocation(tokenStorage, currentUser);
+      await queueRevocation(tokenStorage).catch(crashReporter.reportError);
     }
     const { isAccountSwitch } = await startSession(session);
     return { user: session.user, isAccountSwitch };

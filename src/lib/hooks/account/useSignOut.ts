@@ -7,20 +7,17 @@ import { useConfirm } from '@/lib/hooks/useConfirm';
 import { usePhotoDraftStore } from '@/lib/photos/drafts';
 import { queueRevocation } from '@/lib/session/revocation';
 
-import { useCurrentUser } from './useCurrentUser';
-
 /** `signOut` asks for confirmation, and ends the session on this device even when offline. */
 export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: boolean } {
   const { tokenStorage, crashReporter } = useServices();
   const { t } = useTranslation('auth');
   const { endSession } = useSession();
-  const user = useCurrentUser();
   const confirm = useConfirm();
 
   // Not `useWrite`, which refuses to run offline.
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      await queueRevocation(tokenStorage, user).catch(crashReporter.reportError);
+      await queueRevocation(tokenStorage).catch(crashReporter.reportError);
       await endSession();
     },
   });

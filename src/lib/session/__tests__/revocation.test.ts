@@ -10,10 +10,9 @@ function createQueue() {
   const services = createTestServices(database, device);
 
   async function queueSession(): Promise<string> {
-    const user = insertUser(database);
-    const token = insertSession(database, user);
+    const token = insertSession(database, insertUser(database));
     device.token = token;
-    await queueRevocation(services.tokenStorage, user);
+    await queueRevocation(services.tokenStorage);
     return token;
   }
 

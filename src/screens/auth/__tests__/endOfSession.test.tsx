@@ -72,6 +72,18 @@ test('signing out turns background location off', async () => {
   expect(user.bgLocation).toBe(false);
 });
 
+test('signing out on a phone that does not record leaves background location on', async () => {
+  const { database, device, signInAsMember, launch } = createTestApp();
+  const user = signInAsMember({ bgLocation: true });
+  device.hasBackgroundPermission = false;
+  await launch('profile');
+
+  await signOut();
+
+  await waitFor(() => expect(database.userIdsByToken.size).toBe(0));
+  expect(user.bgLocation).toBe(true);
+});
+
 test('signing out does not wait for a slow server', async () => {
   const { services } = await launchAsMember();
   jest.spyOn(services.api.auth, 'signOut').mockImplementation(stallRequest);
