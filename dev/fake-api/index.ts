@@ -4,6 +4,8 @@ import { createOfflineError } from '@/lib/api/errors';
 import type { LiveUpdate } from '@/lib/api/schema';
 
 import { createFakeAuth } from './auth';
+import { createFakeBlocks } from './blocks';
+import { createFakeClaims } from './claims';
 import { createFakeClubs } from './clubs';
 import { FakeContext, type FakeResource } from './context';
 import type { FakeDatabase } from './database';
@@ -14,7 +16,7 @@ import { createFakePhotos } from './photos';
 import { createFakePoints } from './points';
 import { createFakeRatings } from './ratings';
 import { createFakeRelation } from './relations';
-import { createFakeBlocks, createFakeClaims, createFakeReports } from './requests';
+import { createFakeReports } from './reports';
 import { createFakeUsers } from './users';
 
 /** The fields of stored rows that no response of the contract has. */
