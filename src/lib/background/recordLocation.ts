@@ -3,10 +3,7 @@ import type { Services } from '@/lib/services/types';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
 import { roundCoordinates } from '@/lib/utils/distance';
 
-import { shouldRecordLocation, type LocationRecord } from './recordingRule';
-
-/** About one kilometre. */
-const COARSE_DECIMAL_COUNT = 2;
+import { COARSE_DECIMAL_COUNT, shouldRecordLocation, type LocationRecord } from './recordingRule';
 
 /**
  * Sends the coarse position of `record` to the server and saves the recommendations for it.

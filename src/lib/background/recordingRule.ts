@@ -3,6 +3,8 @@ import { computeDistanceKm } from '@/lib/utils/distance';
 
 export const RECORD_INTERVAL_MS = 15 * 60_000;
 export const RECORD_DISTANCE_METERS = 500;
+/** About one kilometre: a recorded position is sent no more precisely. */
+export const COARSE_DECIMAL_COUNT = 2;
 
 export interface LocationRecord {
   position: Coordinates;

@@ -5,7 +5,7 @@ import { i18n } from '@/lib/i18n';
 import { getEventPhase, SHORT_DATE_FORMAT, type EventTimes } from './eventTime';
 
 /** Until 04:00 it is still the night of the previous date. */
-const DAY_CHANGE_HOUR = 4;
+export const DAY_CHANGE_HOUR = 4;
 
 export interface Night<Item> {
   /** The date of the evening, as `YYYY-MM-DD`. */

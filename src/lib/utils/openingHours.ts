@@ -3,6 +3,8 @@ import moment from 'moment';
 import type { OpeningHours, OpeningInterval } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
+import { DAY_CHANGE_HOUR } from './nights';
+
 /** The API's weekdays, where 0 is Sunday, in the order in which they are shown. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
@@ -10,8 +12,6 @@ const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = WEEKDAYS.length * DAY_MINUTES;
 /** The time until which an open end counts. */
 const OPEN_END_TIME = '06:00';
-/** Until this hour, a night belongs to the previous day. */
-const NIGHT_END_HOUR = 4;
 
 /** An opening in minutes since Sunday 00:00. */
 interface Opening {
@@ -65,8 +65,8 @@ export function findCurrentWeekday(
     return undefined;
   }
   const opensAt = moment.parseZone(interval.opensAt);
-  const night = moment(nowMs).utcOffset(opensAt.utcOffset()).subtract(NIGHT_END_HOUR, 'hours');
-  const nightEnd = night.clone().endOf('day').add(NIGHT_END_HOUR, 'hours');
+  const night = moment(nowMs).utcOffset(opensAt.utcOffset()).subtract(DAY_CHANGE_HOUR, 'hours');
+  const nightEnd = night.clone().endOf('day').add(DAY_CHANGE_HOUR, 'hours');
   return opensAt.isBefore(nightEnd) ? opensAt.day() : night.day();
 }
 

@@ -4,6 +4,7 @@ import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack
 import { useDeviceLocation } from '@/contexts/LocationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Coordinates, RecommendedClub, RecommendedClubList } from '@/lib/api/schema';
+import { COARSE_DECIMAL_COUNT } from '@/lib/background/recordingRule';
 import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { useReferencePosition } from '@/lib/hooks/location/useReferencePosition';
 import { clubKeys } from '@/lib/query/keys';
@@ -16,9 +17,6 @@ import { useHotspots } from './useHotspots';
 /** The radius within which the server recommends. */
 export const RECOMMENDATION_RADIUS_KM = 25;
 export const RECOMMENDATION_FILTERS = ['all', 'newToMe', 'openTonight'] as const;
-
-/** About one kilometre: a position recorded in the background is sent no more precisely. */
-const SAVED_POSITION_DECIMAL_COUNT = 2;
 
 export type RecommendationFilter = (typeof RECOMMENDATION_FILTERS)[number];
 
@@ -89,7 +87,7 @@ function useOrigin(): Origin {
 
   if (isAwaitingFix && savedPosition) {
     return {
-      position: roundCoordinates(savedPosition, SAVED_POSITION_DECIMAL_COUNT),
+      position: roundCoordinates(savedPosition, COARSE_DECIMAL_COUNT),
       isApproximate: true,
     };
   }
