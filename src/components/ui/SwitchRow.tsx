@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { springs } from '@/constants/motion';
-import { radii, themeColors } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import type { IconComponent } from './Icon';
@@ -28,7 +28,7 @@ export function SwitchRow({ isOn, isDisabled = false, onChange, ...rowProps }: S
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, springs.sheet) }],
   }));
-  const thumbColor = isOn ? colors.onAccent : themeColors.dark.text;
+  const thumbColor = isOn ? colors.onAccent : colors.textMuted;
 
   return (
     <PressableSurface
