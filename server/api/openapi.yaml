@@ -1694,7 +1694,7 @@ components:
 
     # The messages of the WebSocket at /live, which needs no session.
     LiveSubscription:
-      description: Sent by the client. Replaces the set of clubs that it hears about.
+      description: Sent by the client. Replaces the set of clubs whose updates it receives.
       type: object
       required: [clubIds]
       properties:

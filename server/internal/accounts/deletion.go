@@ -68,7 +68,7 @@ func deleteAccount(ctx context.Context, queries *db.Queries, userID uuid.UUID) (
 	if err != nil {
 		return deletionResult{}, fmt.Errorf("list clubs with member values: %w", err)
 	}
-	if err := withdrawReports(ctx, queries, userID); err != nil {
+	if err := deleteOpenReports(ctx, queries, userID); err != nil {
 		return deletionResult{}, err
 	}
 	fileKeys, err := deleteRows(ctx, queries, user)
@@ -95,8 +95,9 @@ func subtractCounters(ctx context.Context, queries *db.Queries, userID uuid.UUID
 	return nil
 }
 
-// withdrawReports deletes the user's open reports, and restores what was hidden only with their help.
-func withdrawReports(ctx context.Context, queries *db.Queries, userID uuid.UUID) error {
+// deleteOpenReports deletes the user's open reports, and restores the content that then has too few
+// to be hidden.
+func deleteOpenReports(ctx context.Context, queries *db.Queries, userID uuid.UUID) error {
 	targetIDs, err := queries.DeleteOpenReportsOfUser(ctx, userID)
 	if err != nil {
 		return fmt.Errorf("delete open reports: %w", err)

@@ -24,7 +24,7 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-// NewServices builds the feature services, which announce their changes to publisher.
+// NewServices builds the feature services, which publish their changes to publisher.
 func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Services {
 	store, bucket, cities := dependencies.Store, dependencies.Bucket, dependencies.Cities
 	logger, now := dependencies.Logger, dependencies.Now

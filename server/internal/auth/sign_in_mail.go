@@ -13,7 +13,7 @@ import (
 	"nightpin.app/server/internal/db"
 )
 
-// deliveryWindow is how long after its request a mail is still worth sending.
+// deliveryWindow is the maximum age of a request whose mail is still sent.
 const deliveryWindow = 15 * time.Minute
 
 // ErrRecipientRejected is the error of a Mailer for an address that a retry cannot reach either.
@@ -61,7 +61,7 @@ func (s *Service) RequestSignInMail(ctx context.Context, typedEmail string) erro
 	}
 
 	if err := s.mailQueue.EnqueueSignInMail(ctx, codeID); err != nil {
-		// Otherwise the requests made during an outage would use up the address's limit.
+		// Otherwise the requests made during an outage would exhaust the address's limit.
 		cancelError := s.store.CancelSignInMail(ctx, db.CancelSignInMailParams{CodeID: codeID, AttemptID: attemptID})
 		return apperror.NewUnavailable("We can't send e-mails right now. Try again in a few minutes, or use your password.",
 			errors.Join(err, cancelError))

@@ -13,7 +13,7 @@ import (
 	"nightpin.app/server/internal/usertext"
 )
 
-// MaxOpenClaimCount keeps one member from flooding the moderation queue.
+// MaxOpenClaimCount limits one member's share of the moderation queue.
 const MaxOpenClaimCount = 10
 
 var (

@@ -17,7 +17,7 @@ import (
 // listWriter adds a club to a list or removes it.
 type listWriter func(queries *db.Queries) (changedRowCount int64, err error)
 
-// changeList runs write in a transaction, and announces the club's counters if a row changed.
+// changeList runs write in a transaction, and publishes an update of the club if a row changed.
 func (s *Service) changeList(ctx context.Context, clubID uuid.UUID, write listWriter) error {
 	var changedRowCount int64
 	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) (err error) {

@@ -12,12 +12,12 @@ import (
 // minSubstringLength keeps a short name, such as "Ava", from matching inside "Havanna".
 const minSubstringLength = 4
 
-// genericWords say what kind of venue a club is, and not which one.
+// genericWords name a kind of club, and do not distinguish one from another.
 var genericWords = []string{
 	"the", "club", "klub", "nightclub", "nachtclub", "disco", "discotheque", "discoteca", "diskothek", "bar", "lounge",
 }
 
-// areNamesSimilar reports whether two names probably mean the same venue. Apart from generic words,
+// areNamesSimilar reports whether two names probably mean the same club. Apart from generic words,
 // one has all the words of the other, or contains it when spaces are ignored.
 func areNamesSimilar(firstName, secondName string) bool {
 	firstWords, secondWords := listDistinctiveWords(firstName), listDistinctiveWords(secondName)

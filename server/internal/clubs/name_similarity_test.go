@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestSpellingsOfOneVenueAreSimilar(t *testing.T) {
+func TestSpellingsOfOneClubAreSimilar(t *testing.T) {
 	t.Parallel()
 	for _, names := range [][2]string{
 		{"Tresor", "TRESOR"}, {"Tresor", "Tresor Club"}, {"Club Trésor", "Tresor Berlin"}, {"Kesselraum", "Kessel-Raum"},
@@ -17,7 +17,7 @@ func TestSpellingsOfOneVenueAreSimilar(t *testing.T) {
 	}
 }
 
-func TestNamesOfDifferentVenuesAreNotSimilar(t *testing.T) {
+func TestNamesOfDifferentClubsAreNotSimilar(t *testing.T) {
 	t.Parallel()
 	for _, names := range [][2]string{
 		{"Tresor Club", "Ohm Club"}, {"Ava", "Havanna"}, {"The Club", "Tresor Club"}, {"Oberdeck", "Unterdeck"}, {"%", "Tresor"},

@@ -17,7 +17,7 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-// MaxPendingClubCount keeps one member from flooding the moderation queue.
+// MaxPendingClubCount limits one member's share of the moderation queue.
 const MaxPendingClubCount = 20
 
 var errTooManyPendingClubs = apperror.New(api.ErrorCodeConflict, fmt.Sprintf(

@@ -19,15 +19,15 @@ const (
 // timeLayouts are the accepted forms of api.EventTime. Those without an offset are wall-clock times.
 var timeLayouts = []string{"2006-01-02T15:04", "2006-01-02T15:04:05", "2006-01-02T15:04Z07:00", time.RFC3339}
 
-// draft is a cleaned and checked api.EventInput.
-type draft struct {
+// parsedEvent is a cleaned and checked api.EventInput.
+type parsedEvent struct {
 	kind               api.EventKind
 	title, description string
 	startsAt, endsAt   time.Time
 }
 
 // parseInput interprets the times of input in location, the club's time zone.
-func parseInput(input api.EventInput, location *time.Location) (draft, error) {
+func parseInput(input api.EventInput, location *time.Location) (parsedEvent, error) {
 	title, description := usertext.CleanLine(input.Title), usertext.CleanParagraphs(input.Description)
 	startsAt, startErr := parseTime("startsAt", input.StartsAt, location)
 	endsAt, endErr := parseTime("endsAt", input.EndsAt, location)
@@ -39,12 +39,12 @@ func parseInput(input api.EventInput, location *time.Location) (draft, error) {
 		endErr,
 	)
 	if err != nil {
-		return draft{}, err
+		return parsedEvent{}, err
 	}
 	if !endsAt.After(startsAt) {
-		return draft{}, apperror.NewInvalidField("endsAt", "The end must be after the start.")
+		return parsedEvent{}, apperror.NewInvalidField("endsAt", "The end must be after the start.")
 	}
-	return draft{
+	return parsedEvent{
 		kind:        input.Kind,
 		title:       title,
 		description: description,
@@ -64,15 +64,15 @@ func parseTime(field, text string, location *time.Location) (time.Time, error) {
 	return time.Time{}, apperror.NewInvalidField(field, "Choose a valid date and time.")
 }
 
-// repeatWeekly returns the times of weekCount events, beginning with the draft's own. They keep the
+// repeatWeekly returns the times of weekCount events, beginning with those of e. They keep the
 // wall-clock time across a daylight saving change.
-func (d draft) repeatWeekly(weekCount int) (startTimes, endTimes []time.Time) {
-	startTimes, endTimes = []time.Time{d.startsAt}, []time.Time{d.endsAt}
+func (e parsedEvent) repeatWeekly(weekCount int) (startTimes, endTimes []time.Time) {
+	startTimes, endTimes = []time.Time{e.startsAt}, []time.Time{e.endsAt}
 	for week := 1; week < weekCount; week++ {
-		startsAt, endsAt := d.startsAt.AddDate(0, 0, week*daysPerWeek), d.endsAt.AddDate(0, 0, week*daysPerWeek)
+		startsAt, endsAt := e.startsAt.AddDate(0, 0, week*daysPerWeek), e.endsAt.AddDate(0, 0, week*daysPerWeek)
 		// A time in the hour that the clocks skip is shifted, which can make a short event empty.
 		if !endsAt.After(startsAt) {
-			endsAt = startsAt.Add(d.endsAt.Sub(d.startsAt))
+			endsAt = startsAt.Add(e.endsAt.Sub(e.startsAt))
 		}
 		startTimes, endTimes = append(startTimes, startsAt), append(endTimes, endsAt)
 	}

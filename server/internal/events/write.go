@@ -21,7 +21,7 @@ var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that eve
 // CreateEvents creates an event, or one for each of input.WeekCount weeks. Only the managers of an
 // approved club may call it.
 func (s *Service) CreateEvents(ctx context.Context, actor access.Actor, clubID uuid.UUID, input api.NewEventsInput) (api.ClubEventList, error) {
-	created, err := s.saveEvents(ctx, actor, clubID, input.EventInput, func(queries *db.Queries, event draft) ([]db.Event, error) {
+	created, err := s.saveEvents(ctx, actor, clubID, input.EventInput, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
 		startTimes, endTimes := event.repeatWeekly(lo.FromPtrOr(input.WeekCount, 1))
 		return queries.InsertEvents(ctx, db.InsertEventsParams{
 			ClubID: clubID, Kind: event.kind, Title: event.title, Description: event.description,
@@ -40,7 +40,7 @@ func (s *Service) UpdateEvent(ctx context.Context, actor access.Actor, eventID u
 	if err != nil {
 		return api.ClubEvent{}, err
 	}
-	updated, err := s.saveEvents(ctx, actor, clubID, input, func(queries *db.Queries, event draft) ([]db.Event, error) {
+	updated, err := s.saveEvents(ctx, actor, clubID, input, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
 		row, err := queries.UpdateEvent(ctx, db.UpdateEventParams{
 			ID: eventID, Kind: event.kind, Title: event.title, Description: event.description,
 			StartsAt: event.startsAt, EndsAt: event.endsAt,
@@ -72,9 +72,9 @@ func (s *Service) DeleteEvent(ctx context.Context, actor access.Actor, eventID u
 	return nil
 }
 
-type eventWriter func(queries *db.Queries, event draft) ([]db.Event, error)
+type eventWriter func(queries *db.Queries, event parsedEvent) ([]db.Event, error)
 
-// saveEvents checks the actor and input, runs write in a transaction, and announces the change.
+// saveEvents checks the actor and input, runs write in a transaction, and publishes the change.
 func (s *Service) saveEvents(ctx context.Context, actor access.Actor, clubID uuid.UUID, input api.EventInput, write eventWriter) ([]api.ClubEvent, error) {
 	var saved []api.ClubEvent
 	err := s.store.RunInTransaction(ctx, func(queries *db.Queries) error {

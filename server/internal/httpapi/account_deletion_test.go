@@ -125,7 +125,7 @@ func TestAccountDeletionKeepsTheUsersEvents(t *testing.T) {
 	assert.Len(t, getClub(server.NewGuest(), clubID).Events, 1)
 }
 
-func TestAccountDeletionAnnouncesOnlyPublicClubs(t *testing.T) {
+func TestAccountDeletionPublishesUpdatesOnlyForPublicClubs(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
@@ -170,7 +170,7 @@ func TestAccountDeletionKeepsContentWithThreeOtherReportsHidden(t *testing.T) {
 	assert.True(t, listReportedItems(server.SignInAsModerator())[0].Hidden)
 }
 
-func TestRemovalOutlastsTheAccountsOfItsReporterAndModerator(t *testing.T) {
+func TestRemovalPersistsAfterItsReporterAndModeratorAreDeleted(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})

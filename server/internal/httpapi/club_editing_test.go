@@ -178,7 +178,7 @@ func TestOnlyAModeratorsEditIsRecordedAsADecision(t *testing.T) {
 	assert.Equal(t, []string{"edit_club"}, listDecisionActions(t, server))
 }
 
-func TestEditIsAnnouncedOnlyForAPublicClub(t *testing.T) {
+func TestEditPublishesAnUpdateOnlyForAPublicClub(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	moderator, approvedID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{})

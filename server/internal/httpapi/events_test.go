@@ -116,7 +116,7 @@ func TestUpdatedEventIsListedAtItsNewTime(t *testing.T) {
 	assert.Equal(t, []string{"2027-01-16T22:00:00+09:00"}, listEventStarts(server.NewGuest().Get(buildEventsPath(clubID))))
 }
 
-func TestEachEventWriteIsAnnounced(t *testing.T) {
+func TestEachEventWritePublishesAnUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	clubID, input := server.CreateClub(dbtest.Club{}), newPartyInput("2027-01-09T23:00", "2027-01-10T06:00")

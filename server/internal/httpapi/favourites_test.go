@@ -52,7 +52,7 @@ func TestRemovingAFavouriteTwiceSubtractsOnce(t *testing.T) {
 	assert.Equal(t, 1, listFavourites(otherMember)[0].FavCount)
 }
 
-func TestFavouriteIsAnnouncedOnlyWhenTheCountChanges(t *testing.T) {
+func TestFavouritePublishesAnUpdateOnlyWhenTheCountChanges(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})

@@ -119,7 +119,7 @@ func TestDecisionOnAMissingItemIsNotFound(t *testing.T) {
 	}
 }
 
-func TestPendingClubCannotBePublishedByClosingOrReopeningIt(t *testing.T) {
+func TestPendingClubCannotBeMadePublicByClosingOrReopeningIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	moderator, clubID := server.SignInAsModerator(), server.CreateClub(dbtest.Club{Status: api.ClubStatusPending})
@@ -141,7 +141,7 @@ func TestCreatorSeesWhyTheirClubWasRejected(t *testing.T) {
 	assert.Equal(t, new(decisionReason), actual.RejectionReason)
 }
 
-func TestRejectedClubIsNotAnnounced(t *testing.T) {
+func TestRejectingAClubPublishesNoUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -150,7 +150,7 @@ func TestRejectedClubIsNotAnnounced(t *testing.T) {
 	assert.Empty(t, server.Updates.List())
 }
 
-func TestClosingAClubAnnouncesItsEvents(t *testing.T) {
+func TestClosingAClubPublishesAnUpdateOfItsEvents(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	clubID := server.CreateClub(dbtest.Club{})

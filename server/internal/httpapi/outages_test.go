@@ -153,7 +153,7 @@ func TestMailRequestIsRefusedClearlyWhileRedisIsDown(t *testing.T) {
 	assert.Contains(t, response.RequireStatus(http.StatusServiceUnavailable).DecodeError().Message, "can't send e-mails")
 }
 
-func TestRefusedMailRequestsDoNotUseUpTheLimit(t *testing.T) {
+func TestRefusedMailRequestsDoNotCountTowardsTheLimit(t *testing.T) {
 	t.Parallel()
 	server, proxy := startServerWithRedisProxy(t)
 	proxy.Disconnect()

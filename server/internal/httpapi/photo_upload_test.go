@@ -75,7 +75,7 @@ func TestUploadedPhotoAppearsInTheCarousel(t *testing.T) {
 	assert.Equal(t, []api.Photo{saved.Photo}, getClub(server.NewGuest(), clubID).Photos)
 }
 
-func TestUploadedPhotoIsAnnounced(t *testing.T) {
+func TestUploadPublishesAnUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})

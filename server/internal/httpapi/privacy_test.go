@@ -30,8 +30,8 @@ func listRevealingOperations(t *testing.T, server *apitest.Server, client *apite
 	})
 }
 
-// signInAsRegular returns a caller whose feed and lists, unless they are a guest, show the club.
-func signInAsRegular(t *testing.T, server *apitest.Server, role callerRole, clubID uuid.UUID) *apitest.Client {
+// signInWithClubInLists returns a caller whose feed and lists, unless they are a guest, show the club.
+func signInWithClubInLists(t *testing.T, server *apitest.Server, role callerRole, clubID uuid.UUID) *apitest.Client {
 	t.Helper()
 	client := role.signIn(server, clubID)
 	if client.Token != "" {
@@ -108,7 +108,7 @@ func TestHiddenContentIsInNoOtherUsersResponse(t *testing.T) {
 	require.Subset(t, listRevealingOperations(t, server, author, clubID, secrets...), []string{"listClubRatings", "listClubPhotos"})
 
 	for _, role := range nonModeratorRoles {
-		assert.Empty(t, listRevealingOperations(t, server, signInAsRegular(t, server, role, clubID), clubID, secrets...), role.name)
+		assert.Empty(t, listRevealingOperations(t, server, signInWithClubInLists(t, server, role, clubID), clubID, secrets...), role.name)
 	}
 }
 
@@ -148,7 +148,7 @@ func TestEmailAndLocationAreInNoOtherUsersResponse(t *testing.T) {
 	require.Equal(t, []string{"exportUserData", "getUser"}, listRevealingOperations(t, server, manager, clubID, secrets...))
 
 	for _, role := range callerRoles {
-		assert.Empty(t, listRevealingOperations(t, server, signInAsRegular(t, server, role, clubID), clubID, secrets...), role.name)
+		assert.Empty(t, listRevealingOperations(t, server, signInWithClubInLists(t, server, role, clubID), clubID, secrets...), role.name)
 	}
 	blocker := server.SignInAsMember()
 	addBlock(blocker, manager.UserID).RequireSuccess()

@@ -43,7 +43,7 @@ func TestPagesAreRateLimited(t *testing.T) {
 	guest.Get("/terms").RequireStatus(http.StatusTooManyRequests)
 }
 
-func TestImagesDoNotUseUpTheLimitOfOtherRequests(t *testing.T) {
+func TestImagesDoNotCountTowardsTheLimitOfOtherRequests(t *testing.T) {
 	t.Parallel()
 	guest := startLimitedServer(t).NewGuest()
 	getPhotoFile(guest, uuid.New())

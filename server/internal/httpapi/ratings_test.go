@@ -118,7 +118,7 @@ func TestRatingOfAClosedClubCanBeDeleted(t *testing.T) {
 	assert.Empty(t, listClubRatings(member, clubID))
 }
 
-func TestSavedRatingIsAnnounced(t *testing.T) {
+func TestSavingARatingPublishesAnUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})

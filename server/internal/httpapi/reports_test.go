@@ -124,7 +124,7 @@ func TestHiddenPhotoFileIsServedUncachedToItsAuthorAndModerators(t *testing.T) {
 	}
 }
 
-func TestOnlyTheReportThatHidesIsAnnounced(t *testing.T) {
+func TestOnlyTheReportThatHidesPublishesAnUpdate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})

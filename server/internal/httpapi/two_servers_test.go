@@ -18,7 +18,7 @@ func publishToSockets(dependencies *app.Dependencies) {
 	dependencies.Publisher = nil
 }
 
-// requireUpdateReachesPeer repeats a change on server until a client of peer hears of it. The peer
+// requireUpdateReachesPeer repeats a change on server until a client of peer receives it. The peer
 // subscribes to Redis in the background, so it can miss the first ones.
 func requireUpdateReachesPeer(t *testing.T, server, peer *apitest.Server) {
 	t.Helper()

@@ -33,7 +33,7 @@ type Worker struct {
 	Logger     *slog.Logger
 }
 
-// Run works until ctx is done, and then lets the running tasks finish. It outlasts Redis outages.
+// Run works until ctx is done, and then lets the running tasks finish. It reconnects to Redis.
 func (w Worker) Run(ctx context.Context) error {
 	redisOptions, err := redis.ParseURL(w.RedisURL)
 	if err != nil {

@@ -10,8 +10,8 @@ var Rules = []api.LevelRule{
 	{Level: api.LevelClubExpert, MinPoints: 500},
 }
 
-// Standing is a position on the scale of levels.
-type Standing struct {
+// Status is a user's level and their progress towards the next one.
+type Status struct {
 	Level api.Level
 	// Progress runs from 0 at the start of Level to 1 at Next. It is 1 on the top level.
 	Progress float64
@@ -19,15 +19,15 @@ type Standing struct {
 	Next *api.LevelRule
 }
 
-// ComputeStanding returns the standing of a user who has points.
-func ComputeStanding(points int) Standing {
+// ComputeStatus returns the status of a user who has points.
+func ComputeStatus(points int) Status {
 	current := Rules[0]
 	for _, next := range Rules[1:] {
 		if points < next.MinPoints {
 			progress := float64(points-current.MinPoints) / float64(next.MinPoints-current.MinPoints)
-			return Standing{Level: current.Level, Progress: progress, Next: &next}
+			return Status{Level: current.Level, Progress: progress, Next: &next}
 		}
 		current = next
 	}
-	return Standing{Level: current.Level, Progress: 1}
+	return Status{Level: current.Level, Progress: 1}
 }

@@ -14,18 +14,18 @@ func TestLevelsChangeAt100And500Points(t *testing.T) {
 	for points, expected := range map[int]api.Level{
 		0: api.LevelNewcomer, 99: api.LevelNewcomer, 100: api.LevelClubber, 499: api.LevelClubber, 500: api.LevelClubExpert,
 	} {
-		assert.Equal(t, expected, levels.ComputeStanding(points).Level, "%d points", points)
+		assert.Equal(t, expected, levels.ComputeStatus(points).Level, "%d points", points)
 	}
 }
 
 func TestProgressRunsFromTheStartOfTheLevelToTheNext(t *testing.T) {
 	t.Parallel()
-	expected := levels.Standing{Level: api.LevelClubber, Progress: 0.25, Next: &api.LevelRule{Level: api.LevelClubExpert, MinPoints: 500}}
+	expected := levels.Status{Level: api.LevelClubber, Progress: 0.25, Next: &api.LevelRule{Level: api.LevelClubExpert, MinPoints: 500}}
 
-	assert.Equal(t, expected, levels.ComputeStanding(200))
+	assert.Equal(t, expected, levels.ComputeStatus(200))
 }
 
 func TestTopLevelIsComplete(t *testing.T) {
 	t.Parallel()
-	assert.Equal(t, levels.Standing{Level: api.LevelClubExpert, Progress: 1}, levels.ComputeStanding(9000))
+	assert.Equal(t, levels.Status{Level: api.LevelClubExpert, Progress: 1}, levels.ComputeStatus(9000))
 }

@@ -1,9 +1,9 @@
-// Package live is how feature services announce changes. Package realtime delivers them.
+// Package live is how feature services publish changes. Package realtime delivers them.
 package live
 
 import "nightpin.app/server/api"
 
-// Publisher announces a change to every connected client that subscribed to the club.
+// Publisher sends an update to every connected client that subscribed to the club.
 type Publisher interface {
 	// Publish does not block, and drops update if it cannot be delivered. Call it after the commit,
 	// and never for a pending or rejected club: subscribers are anonymous.

@@ -20,7 +20,7 @@ import (
 const OrphanGracePeriod = 24 * time.Hour
 
 // DeleteOrphanedFiles deletes the photos and pictures that no row names and that are older than
-// OrphanGracePeriod. It leaves any other file in the bucket alone, and is safe to run twice at once.
+// OrphanGracePeriod. It ignores any other file in the bucket, and is safe to run twice at once.
 func DeleteOrphanedFiles(ctx context.Context, store *db.Store, bucket *blob.Bucket, now time.Time) (deletedCount int, err error) {
 	for _, directory := range []string{photoDirectory, pictureDirectory} {
 		for shard := range math.MaxUint8 + 1 {

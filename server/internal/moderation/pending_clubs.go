@@ -43,10 +43,10 @@ func (s *Service) buildPendingClubs(ctx context.Context, moderator access.Actor,
 	if err != nil {
 		return nil, err
 	}
-	venues := lo.Map(rows, func(club db.Club, _ int) clubs.Venue {
-		return clubs.Venue{ID: club.ID, Name: club.Name, Position: api.Coordinates{Lat: club.Lat, Lng: club.Lng}}
+	duplicateChecks := lo.Map(rows, func(club db.Club, _ int) clubs.DuplicateCheck {
+		return clubs.DuplicateCheck{ID: club.ID, Name: club.Name, Position: api.Coordinates{Lat: club.Lat, Lng: club.Lng}}
 	})
-	duplicates, err := clubs.FindDuplicates(ctx, queries, moderator, now, venues)
+	duplicates, err := clubs.FindDuplicates(ctx, queries, moderator, now, duplicateChecks)
 	if err != nil {
 		return nil, err
 	}

@@ -53,7 +53,7 @@ func (r *Relay) Publish(update api.LiveUpdate) {
 	}
 }
 
-// Run exchanges updates with the other servers until ctx is done. It outlasts Redis outages.
+// Run exchanges updates with the other servers until ctx is done. It reconnects to Redis.
 func (r *Relay) Run(ctx context.Context) {
 	var goroutines sync.WaitGroup
 	goroutines.Go(func() { r.sendUpdates(ctx) })

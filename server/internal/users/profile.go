@@ -28,14 +28,14 @@ func LoadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (api.U
 	if err != nil {
 		return api.User{}, fmt.Errorf("load user %s: %w", userID, err)
 	}
-	standing := levels.ComputeStanding(row.User.Points)
+	levelStatus := levels.ComputeStatus(row.User.Points)
 	user := api.User{
 		PublicUser:       NewPublicUser(ctx, row.User),
 		Email:            row.User.Email,
 		Role:             deriveRole(row),
 		Points:           row.User.Points,
-		LevelProgress:    standing.Progress,
-		NextLevel:        standing.Next,
+		LevelProgress:    levelStatus.Progress,
+		NextLevel:        levelStatus.Next,
 		NeedsDisplayName: row.User.DisplayName == nil,
 		HasPassword:      row.User.PasswordHash != nil,
 		BgLocation:       row.User.BgLocation,

@@ -25,7 +25,7 @@ func NewPublicUser(ctx context.Context, user db.User) api.PublicUser {
 	publicUser := api.PublicUser{
 		ID:          user.ID,
 		DisplayName: lo.FromPtrOr(user.DisplayName, defaultDisplayName),
-		Level:       levels.ComputeStanding(user.Points).Level,
+		Level:       levels.ComputeStatus(user.Points).Level,
 	}
 	if user.PictureID != nil && user.SuspendedAt == nil {
 		publicUser.PhotoURL = new(media.BuildPictureURL(ctx, *user.PictureID))

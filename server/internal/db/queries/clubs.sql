@@ -42,12 +42,12 @@ ORDER BY created_at DESC, id DESC
 LIMIT sqlc.arg(row_limit);
 
 -- name: ListDuplicateCandidates :many
--- The clubs within radius_km of each position, nearest first. venue_index counts the positions from 0.
-SELECT (venues.number - 1)::integer AS venue_index, nearby.distance_km::float8 AS distance_km,
+-- The clubs within radius_km of each position, nearest first. position_index counts the positions from 0.
+SELECT (positions.number - 1)::integer AS position_index, nearby.distance_km::float8 AS distance_km,
        clubs.id, clubs.search_name, clubs.status, clubs.created_by
-FROM generate_subscripts(sqlc.arg(lats)::float8[], 1) AS venues (number)
+FROM generate_subscripts(sqlc.arg(lats)::float8[], 1) AS positions (number)
 CROSS JOIN list_clubs_within(
-    (sqlc.arg(lats)::float8[])[venues.number], (sqlc.arg(lngs)::float8[])[venues.number], sqlc.arg(radius_km)
+    (sqlc.arg(lats)::float8[])[positions.number], (sqlc.arg(lngs)::float8[])[positions.number], sqlc.arg(radius_km)
 ) AS nearby
 JOIN clubs ON clubs.id = nearby.club_id
 WHERE clubs.status <> 'rejected'
