@@ -119,7 +119,8 @@ func TestSIGTERMLetsARunningRequestFinish(t *testing.T) {
 	assert.Equal(t, http.StatusAccepted, apitest.ReceiveValue(t, statuses))
 }
 
-func TestSIGTERMClosesSocketsAndExitsCleanly(t *testing.T) {
+
+func TestSIGTERMTellsSocketsThatTheServerIsGoingAway(t *testing.T) {
 	t.Parallel()
 	server := startServerProcess(t)
 	socket := apitest.OpenSocket(t, server.URL)
@@ -127,5 +128,14 @@ func TestSIGTERMClosesSocketsAndExitsCleanly(t *testing.T) {
 	require.NoError(t, server.process.Process.Signal(syscall.SIGTERM))
 
 	assert.Equal(t, websocket.CloseGoingAway, socket.WaitForCloseCode())
+}
+
+func TestSIGTERMWithAnOpenSocketExitsWithStatusZero(t *testing.T) {
+	t.Parallel()
+	server := startServerProcess(t)
+	apitest.OpenSocket(t, server.URL)
+
+	require.NoError(t, server.process.Process.Signal(syscall.SIGTERM))
+
 	assert.NoError(t, server.process.Wait())
 }

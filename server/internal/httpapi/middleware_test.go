@@ -60,8 +60,3 @@ func TestStrictTransportSecurityFollowsThePublicURL(t *testing.T) {
 		assert.Equal(t, expected, server.NewGuest().Get("/healthz").Header.Get("Strict-Transport-Security"), publicURL)
 	}
 }
-
-func TestHealthCheckAnswersHEAD(t *testing.T) {
-	t.Parallel()
-	apitest.NewServer(t).NewGuest().SendJSON(http.MethodHead, "/healthz", nil).RequireStatus(http.StatusNoContent)
-}

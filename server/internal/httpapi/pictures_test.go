@@ -39,7 +39,7 @@ func TestSuspendedUsersPictureIsNotServed(t *testing.T) {
 	member := server.SignInAsMember()
 	pictureURL := addPicture(member)
 
-	server.SignInAsModerator().Post("/moderation/users/"+member.UserID.String()+"/suspend", api.ReasonInput{Reason: "Abuse"}).RequireSuccess()
+	postDecision(server.SignInAsModerator(), "users", member.UserID, "suspend").RequireSuccess()
 
 	assert.Equal(t, http.StatusNotFound, getImageAsGuest(server, pictureURL).Status)
 }

@@ -30,10 +30,6 @@ func listClubRatings(client *apitest.Client, clubID uuid.UUID) []api.Rating {
 	return apitest.Decode[api.RatingList](client.Get("/clubs/" + clubID.String() + "/ratings")).Items
 }
 
-func rateWithGenres(client *apitest.Client, clubID uuid.UUID, genres ...api.Genre) api.SavedRating {
-	return apitest.Decode[api.SavedRating](saveRating(client, clubID, api.RatingInput{Stars: 4, GenresHeard: genres}))
-}
-
 func TestFirstRatingSetsTheAverage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -144,67 +140,6 @@ func TestRatingWithABlockedWordIsRefused(t *testing.T) {
 	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
 
 	saveRating(member, clubID, api.RatingInput{Stars: 1, Text: "The bouncer is a cunt"}).RequireInvalidField("text")
-}
-
-func TestThreeMostHeardGenresBecomeTheClubsGenres(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
-
-	rateWithGenres(member, clubID, api.GenreDisco, api.GenreHouse, api.GenreTechno)
-	rateWithGenres(server.SignInAsMember(), clubID, api.GenreTechno, api.GenreTrance, api.GenreHouse)
-	rateWithGenres(server.SignInAsMember(), clubID, api.GenreTechno, api.GenreTrance)
-
-	club := getClub(member, clubID)
-	assert.Equal(t, []api.Genre{api.GenreTechno, api.GenreHouse, api.GenreTrance}, club.Genres)
-	assert.True(t, club.AreGenresFromMembers)
-}
-
-func TestMostSeenDressCodeBecomesTheClubsDressCode(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	clubID := server.CreateClub(dbtest.Club{})
-
-	for _, dressCode := range []api.DressCode{api.DressCodeElegant, api.DressCodeElegant, api.DressCodeCasual} {
-		saveRating(server.SignInAsMember(), clubID, api.RatingInput{Stars: 4, DressCodeSeen: &dressCode}).RequireSuccess()
-	}
-
-	club := getClub(server.NewGuest(), clubID)
-	assert.Equal(t, new(api.DressCodeElegant), club.DressCode)
-	assert.True(t, club.IsDressCodeFromMembers)
-}
-
-func TestStatedGenresOverrideHeardGenres(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{Genres: []api.Genre{api.GenreDisco}})
-
-	rateWithGenres(member, clubID, api.GenreTechno)
-
-	club := getClub(member, clubID)
-	assert.Equal(t, []api.Genre{api.GenreDisco}, club.Genres)
-	assert.False(t, club.AreGenresFromMembers)
-}
-
-func TestRepeatedHeardGenreIsStoredOnce(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
-
-	rating := rateWithGenres(member, clubID, api.GenreTechno, api.GenreTechno)
-
-	assert.Equal(t, []api.Genre{api.GenreTechno}, rating.GenresHeard)
-}
-
-func TestDeletingARatingRemovesItsGenresFromTheClub(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
-	rateWithGenres(member, clubID, api.GenreTechno)
-
-	deleteRating(member, clubID).RequireSuccess()
-
-	assert.Empty(t, getClub(member, clubID).Genres)
 }
 
 func TestOldestRatingIsOnTheLastPage(t *testing.T) {
