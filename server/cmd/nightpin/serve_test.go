@@ -119,7 +119,6 @@ func TestSIGTERMLetsARunningRequestFinish(t *testing.T) {
 	assert.Equal(t, http.StatusAccepted, apitest.ReceiveValue(t, statuses))
 }
 
-
 func TestSIGTERMTellsSocketsThatTheServerIsGoingAway(t *testing.T) {
 	t.Parallel()
 	server := startServerProcess(t)

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -13,6 +14,7 @@ import (
 	"nightpin.app/server/internal/apitest"
 	"nightpin.app/server/internal/app"
 	"nightpin.app/server/internal/db/dbtest"
+	"nightpin.app/server/internal/mail"
 )
 
 const signInEmail = "mia@example.com"
@@ -111,6 +113,31 @@ func TestUsingTheLinkConsumesTheCode(t *testing.T) {
 	verifyToken(server, mail.Token).RequireSuccess()
 
 	verifyCode(server, mail.Code).RequireInvalidField("code")
+}
+
+func TestOpeningTheLinksPageDoesNotConsumeIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t).StartWorkers()
+	token := server.ReceiveSignInMail(signInEmail).Token
+
+	server.NewGuest().Get(mail.BuildSignInLink("", token)).RequireStatus(http.StatusOK)
+
+	verifyToken(server, token).RequireStatus(http.StatusOK)
+}
+
+func TestQueuedMailHoldsOnlyTheIDOfItsCode(t *testing.T) {
+	t.Parallel()
+	var inspector *asynq.Inspector
+	server := apitest.NewServer(t, func(dependencies *app.Dependencies) {
+		inspector = asynq.NewInspectorFromRedisClient(dependencies.Redis)
+	})
+	server.RequestSignInMail(signInEmail).RequireSuccess()
+
+	tasks, err := inspector.ListPendingTasks(server.Config.RedisNamespace)
+
+	require.NoError(t, err)
+	require.Len(t, tasks, 1)
+	assert.Equal(t, dbtest.QueryValue[string](t, server.Store, `SELECT id::text FROM sign_in_codes`), string(tasks[0].Payload))
 }
 
 func TestConcurrentUsesOfOneMailCreateOneSession(t *testing.T) {

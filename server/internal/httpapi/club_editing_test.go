@@ -64,6 +64,23 @@ func TestSubmittedClubIsStoredAsIfTypedCleanly(t *testing.T) {
 	assert.Equal(t, []api.OpeningHours{friday, saturday}, actual.Hours)
 }
 
+func TestOmittedDressCodeAndPriceLevelStayUnknown(t *testing.T) {
+	t.Parallel()
+	actual := submitClub(apitest.NewServer(t).SignInAsMember(), newClubInput("Lichthof"))
+
+	assert.Nil(t, actual.DressCode)
+	assert.Nil(t, actual.PriceLevel)
+}
+
+func TestCreatorCannotEditTheirClub(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	creator := server.SignInAsMember()
+	clubID := server.CreateClub(dbtest.Club{CreatedBy: creator.UserID})
+
+	assert.Equal(t, http.StatusForbidden, creator.Put("/clubs/"+clubID.String(), newClubInput("Prisma")).Status)
+}
+
 func TestBlankClubNameIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

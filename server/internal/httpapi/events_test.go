@@ -86,6 +86,18 @@ func TestUnreadableEventTimeIsRefused(t *testing.T) {
 	}
 }
 
+func TestBlankOrOffensiveEventTitleIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, title := range []string{"  ", "No wankers"} {
+		input := newPartyInput("2027-01-09T23:00", "2027-01-10T06:00")
+		input.Title = title
+
+		postEvents(server, input, 1).RequireInvalidField("title")
+	}
+}
+
 func TestEventDescriptionIsCheckedForLanguage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -5,11 +5,13 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apitest"
 	"nightpin.app/server/internal/db/dbtest"
+	"nightpin.app/server/internal/paging"
 )
 
 func addFollow(client *apitest.Client, clubID uuid.UUID) *apitest.Response {
@@ -53,4 +55,17 @@ func TestFollowedClubsAreListedLatestFirst(t *testing.T) {
 	addFollow(member, server.CreateClub(dbtest.Club{Name: "Later"})).RequireSuccess()
 
 	assert.Equal(t, []string{"Later", "Earlier"}, listFoundNames(member, "/follows"))
+}
+
+func TestFollowedClubsContinueOnTheNextPage(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInAsMember()
+	expected := lo.Times(paging.PageSize+1, func(int) uuid.UUID { return server.CreateClub(dbtest.Club{}) })
+
+	for _, clubID := range expected {
+		addFollow(member, clubID).RequireSuccess()
+	}
+
+	assert.ElementsMatch(t, expected, listIDsOfAllPages(member, "/follows"))
 }

@@ -75,3 +75,23 @@ func TestDeletingARatingRemovesItsGenresFromTheClub(t *testing.T) {
 
 	assert.Empty(t, getClub(member, clubID).Genres)
 }
+
+func TestStatedDressCodeOverridesTheSeenOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{DressCode: api.DressCodeNone})
+
+	saveRating(member, clubID, api.RatingInput{Stars: 4, DressCodeSeen: new(api.DressCodeElegant)}).RequireSuccess()
+
+	assert.Equal(t, new(api.DressCodeNone), getClub(member, clubID).DressCode)
+}
+
+func TestRecommendationsMatchHeardGenres(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	follower, clubID := signInAsFollower(server)
+
+	rateWithGenres(server.SignInAsMember(), clubID, api.GenreDisco)
+
+	assert.Equal(t, []api.Genre{api.GenreDisco}, listRecommended(follower).Items[0].MatchingGenres)
+}

@@ -100,6 +100,19 @@ func TestFourthPhotoOfADayEarnsNothing(t *testing.T) {
 	assert.Equal(t, []int{5, 5, 5, 0}, actual)
 }
 
+func TestPhotosEarnPointsAgainOnTheNextDay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	for range 3 {
+		addPhoto(member, clubID)
+	}
+
+	server.Clock.Advance(24 * time.Hour)
+
+	assert.Equal(t, 5, addPhoto(member, clubID).PointsAwarded)
+}
+
 func TestDeletingAPhotoRevokesOnlyThePointsThatItEarned(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

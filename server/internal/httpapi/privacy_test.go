@@ -72,11 +72,12 @@ func TestUnapprovedClubIsInNoOtherUsersResponse(t *testing.T) {
 	}
 }
 
-func TestPendingClubIsAnsweredLikeAMissingOne(t *testing.T) {
+func TestUnapprovedClubIsAnsweredLikeAMissingOne(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t).StartWorkers()
 	clubID := server.CreateClub(dbtest.Club{})
 	pendingID := server.CreateClub(dbtest.Club{Status: api.ClubStatusPending, CreatedBy: server.SignInAsMember().UserID})
+	rejectedID := server.CreateClub(dbtest.Club{Status: api.ClubStatusRejected, CreatedBy: server.SignInAsMember().UserID})
 
 	var checkedOperationIDs []string
 	for _, operation := range listContractOperations() {
@@ -89,8 +90,10 @@ func TestPendingClubIsAnsweredLikeAMissingOne(t *testing.T) {
 		for _, role := range nonModeratorRoles {
 			client := role.signIn(server, clubID)
 			expected := operation.sendRequest(client, lo.Assign(values, fieldValues{clubFieldName: uuid.New()}))
-			actual := operation.sendRequest(client, lo.Assign(values, fieldValues{clubFieldName: pendingID}))
-			assertSameResponse(t, expected, actual, operation.id+" as "+role.name)
+			for _, unapprovedID := range []uuid.UUID{pendingID, rejectedID} {
+				actual := operation.sendRequest(client, lo.Assign(values, fieldValues{clubFieldName: unapprovedID}))
+				assertSameResponse(t, expected, actual, operation.id+" as "+role.name)
+			}
 		}
 	}
 	assert.Subset(t, checkedOperationIDs, []string{"getClub", "uploadPhoto", "createReport"})

@@ -77,3 +77,11 @@ func TestForwardedAddressIsIgnoredWithoutATrustedProxy(t *testing.T) {
 
 	sendForwardedRequest(server, "192.0.2.2").RequireStatus(http.StatusTooManyRequests)
 }
+
+func TestForwardedAddressIsIgnoredFromOutsideTheTrustedProxies(t *testing.T) {
+	t.Parallel()
+	server := startLimitedServer(t, "198.51.100.0/24")
+	sendForwardedRequest(server, "192.0.2.1").RequireSuccess()
+
+	sendForwardedRequest(server, "192.0.2.2").RequireStatus(http.StatusTooManyRequests)
+}

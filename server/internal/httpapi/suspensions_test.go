@@ -56,3 +56,14 @@ func TestSuspendedUsersAreListedLatestFirstUntilReinstated(t *testing.T) {
 
 	assert.Equal(t, []uuid.UUID{userIDs[2], userIDs[0]}, listIDsOfAllPages(moderator, "/moderation/users"))
 }
+
+func TestReinstatedUserCanSignInAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, member := server.SignInAsModerator(), server.CreateUserWithPassword(signInEmail, signInPassword)
+	postDecision(moderator, "users", member.UserID, "suspend").RequireSuccess()
+
+	postDecision(moderator, "users", member.UserID, "reinstate").RequireSuccess()
+
+	server.SignInWithPassword(signInEmail, signInPassword).RequireStatus(http.StatusOK)
+}

@@ -43,3 +43,13 @@ func TestAssetsOfTheSignInPageAreServed(t *testing.T) {
 		assert.NotEmpty(t, getPage(t, "", "/"+assetPath), assetPath)
 	}
 }
+
+func TestEveryPageAnswersHEAD(t *testing.T) {
+	t.Parallel()
+	router := chi.NewRouter()
+	AddRoutes(router, "help@example.com")
+
+	for path := range templateByPath {
+		assert.HTTPSuccess(t, router.ServeHTTP, http.MethodHead, path, nil)
+	}
+}
