@@ -31,7 +31,7 @@ type entry struct {
 func convertRecords(records []record, cities *geocoder.Table, report *Report) []*entry {
 	var entries []*entry
 	for _, source := range records {
-		club := &entry{label: source.label, osmID: source.getOSMID(), name: source.getText(nameField)}
+		club := &entry{label: source.label, name: source.getText(nameField)}
 		if reason, cause := club.readRequiredValues(source); reason != "" {
 			report.addSkipped(club, reason, cause)
 			continue
@@ -67,6 +67,10 @@ func (e *entry) readRequiredValues(source record) (reason SkipReason, cause stri
 }
 
 func (e *entry) readOptionalValues(source record) {
+	var err error
+	if e.osmID, err = source.parseOSMID(); err != nil {
+		e.ignoredValues = append(e.ignoredValues, err)
+	}
 	e.country = parseOptional(e, source.getOptionalText(countryField), func(text string) (string, error) {
 		return parseCountry(text, e.location.Country)
 	})

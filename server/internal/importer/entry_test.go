@@ -65,6 +65,18 @@ func TestOpenStreetMapIDNeedsItsType(t *testing.T) {
 	}
 }
 
+func TestUnreadableOpenStreetMapIDIsNamed(t *testing.T) {
+	t.Parallel()
+	for cells, expected := range map[string]string{"node,1.21798E+10": `"node/1.21798E+10"`, "point,12": `"point/12"`, ",12": `"12"`} {
+		assert.ErrorContains(t, errors.Join(readRow(t, "osm_type,osm_id", cells).ignoredValues...), expected)
+	}
+}
+
+func TestOperatorsOwnIDIsNotAnInvalidValue(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, readRow(t, "id", "club-7").ignoredValues)
+}
+
 func TestHouseNumberPrecedesTheStreetInNewYork(t *testing.T) {
 	t.Parallel()
 	club := readOnlyEntry(t, "name,lat,lng,addr:street,addr:housenumber\nA,40.72,-73.96,Wythe Avenue,74")

@@ -70,6 +70,9 @@ func readJSON(text []byte) ([]record, error) {
 	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
 		return nil, fmt.Errorf("parse JSON on line %d: %w", countLines(text[:syntaxError.Offset]), err)
 	}
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		return nil, fmt.Errorf("parse JSON on line %d: %w", countLines(text[:typeError.Offset]), err)
+	}
 	switch {
 	case err != nil:
 		return nil, fmt.Errorf("parse JSON: %w", err)
@@ -139,7 +142,8 @@ func newOSMRecord(label, id string, tags map[string]any, bounds orb.Bound) recor
 		}
 	}
 	osmRecord := record{values: values}
-	osmRecord.label = cmp.Or(osmRecord.getOSMID(), label)
+	osmID, _ := osmRecord.parseOSMID() // readOptionalValues reports the error.
+	osmRecord.label = cmp.Or(osmID, label)
 	osmRecord.isNightclub = osmRecord.hasNightclubAmenity()
 	return osmRecord
 }

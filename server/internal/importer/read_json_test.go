@@ -65,8 +65,9 @@ func TestFeatureWithoutAPositionIsSkipped(t *testing.T) {
 func TestMalformedJSONGetsAnErrorThatNamesTheCause(t *testing.T) {
 	t.Parallel()
 	for content, expected := range map[string]string{
-		"{\n\"features\": [": "line 2: unexpected end",
-		`{"clubs": []}`:      `neither "features"`,
+		"{\n\"features\": [":                                           "line 2: unexpected end",
+		"{\"elements\": [\n{\"lat\": \"n/a\"}]}":                       "line 2: json: cannot unmarshal string",
+		`{"clubs": []}`:                                                `neither "features"`,
 		`{"features": [{"geometry": {"type": "Dot"}}]}`:                "parse feature 1",
 		`{"elements": [], "remark": "runtime error: Query timed out"}`: "incomplete: runtime error: Query timed out",
 	} {

@@ -1,10 +1,12 @@
 package importer
 
 import (
+	"fmt"
 	"regexp"
 	"slices"
 	"strings"
 
+	"github.com/samber/lo"
 	"golang.org/x/text/unicode/norm"
 
 	"nightpin.app/server/internal/usertext"
@@ -35,6 +37,9 @@ var (
 		nameField, latField, lngField, osmIDField, osmTypeField, amenityField, addressField, streetField,
 		houseNumberField, cityField, countryField, websiteField, hoursField, genresField, dressCodeField, priceLevelField,
 	)
+
+	// osmOnlyKeys leaves out "id", which can also hold the operator's own ids.
+	osmOnlyKeys = lo.Without(slices.Concat(osmTypeField, osmIDField), "id")
 
 	// placeholders are what people and export tools write for an empty value.
 	placeholders = []string{"", "-", "--", "–", "—", "?", "n/a", "#n/a", "na", "nan", "null", "unknown"}
@@ -70,13 +75,17 @@ func (r record) getOptionalText(keys field) string {
 	return text
 }
 
-// getOSMID returns an id such as "node/123". A number without its type is not unique, and gives "".
-func (r record) getOSMID() string {
-	match := osmIDPattern.FindStringSubmatch(strings.ToLower(r.getText(osmTypeField) + "/" + r.getText(osmIDField)))
-	if match == nil {
-		return ""
+// parseOSMID returns an id such as "node/123", or "" if the record states none. A number without its
+// type is not unique, so it is an error.
+func (r record) parseOSMID() (string, error) {
+	text := strings.Trim(r.getOptionalText(osmTypeField)+"/"+r.getOptionalText(osmIDField), "/")
+	if match := osmIDPattern.FindStringSubmatch(strings.ToLower(text)); match != nil {
+		return match[1], nil
 	}
-	return match[1]
+	if r.getOptionalText(osmOnlyKeys) == "" {
+		return "", nil
+	}
+	return "", fmt.Errorf("osm_id %q is not a type and a number, such as node/123", text)
 }
 
 func (r record) hasNightclubAmenity() bool {
