@@ -125,3 +125,15 @@ test('deleting in the viewer shows the next photo', async ({ page }) => {
 
   await expect(page.getByText('Older', { exact: true })).toBeVisible();
 });
+
+test('the carousel shows a newly posted photo before the older ones', async ({ page }) => {
+  await openAddPhoto(page);
+  await choosePhoto(page);
+  await pressButton(page, 'Post photo');
+  await pressButton(page, 'Add photo');
+  await choosePhoto(page);
+
+  await pressButton(page, 'Post photo');
+
+  await expect(page.getByRole('button', { name: /^Photo 1 of 2/ })).toBeInViewport({ ratio: 0.9 });
+});

@@ -26,8 +26,7 @@ export function PhotoCarousel({ club, width, height, onIndexChange }: PhotoCarou
   const hasOlderPhotos = club.photoCount > club.photos.length;
   const photos = hasOlderPhotos ? (photosQuery.data ?? club.photos) : club.photos;
 
-  function handleSnap(index: number) {
-    onIndexChange(index);
+  function loadPhotosNearEnd(index: number) {
     if (index >= photos.length - RENDERED_PHOTO_COUNT) {
       void loadNextPage(photosQuery);
     }
@@ -35,13 +34,16 @@ export function PhotoCarousel({ club, width, height, onIndexChange }: PhotoCarou
 
   return (
     <Carousel
+      // A newly posted photo would otherwise be added out of view, before the shown one.
+      key={photos[0]?.id}
       data={photos}
       keyExtractor={(photo) => photo.id}
       loop={false}
       itemSize={width}
       renderWindowSize={RENDERED_PHOTO_COUNT}
       onConfigurePanGesture={limitToHorizontalSwipes}
-      onSnapToItem={handleSnap}
+      onProgressChange={(progress) => onIndexChange(Math.round(progress))}
+      onSnapToItem={loadPhotosNearEnd}
       style={{ width, height }}
       renderItem={({ item: photo, index }) => (
         <PhotoSlide
