@@ -19,6 +19,8 @@ const EMPTY_FRAME_WIDTH_KM = 9;
 const FRAMED_NEARBY_CLUB_COUNT = 6;
 /** The furthest clubs of a city are left out of its frame, so that a suburb does not shrink the centre. */
 const FRAMED_CITY_SHARE = 0.85;
+/** As many as the list shows. With more, a dense region would open as a few large clusters. */
+const MAX_FRAMED_CITY_CLUB_COUNT = 20;
 const MIN_RELOAD_DISTANCE_KM = 0.6;
 const RELOAD_SHARE_OF_WIDTH = 0.4;
 const MIN_ZOOM_CHANGE = 0.2;
@@ -37,12 +39,16 @@ export function frameArea(
     return framePoints([area.centre], frame, EMPTY_FRAME_WIDTH_KM);
   }
   const nearestFirst = sortByDistance(clubs, area.centre);
+  const cityClubCount = Math.min(
+    Math.ceil(clubs.length * FRAMED_CITY_SHARE),
+    MAX_FRAMED_CITY_CLUB_COUNT,
+  );
   const points =
     area.source === 'device'
       ? nearestFirst
           .slice(0, FRAMED_NEARBY_CLUB_COUNT)
           .flatMap((club) => [club, mirrorPoint(club, area.centre)])
-      : nearestFirst.slice(0, Math.ceil(clubs.length * FRAMED_CITY_SHARE));
+      : nearestFirst.slice(0, cityClubCount);
   return framePoints([area.centre, ...points], frame, MIN_FRAME_WIDTH_KM);
 }
 
