@@ -12,6 +12,7 @@ import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { estimateWalkingMinutes } from '@/lib/map/walkingTime';
 
 import { EmptyArea } from './EmptyArea';
+import { UnknownValuesNote } from './UnknownValuesNote';
 
 interface AreaClubListProps {
   areaClubs: AreaClubs;
@@ -28,7 +29,12 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
     return <QueryFallback isCompact query={query} skeleton={<ClubRowsSkeleton />} />;
   }
   if (clubs.length === 0) {
-    return <EmptyArea onAddClub={onAddClub} />;
+    return (
+      <>
+        <EmptyArea onAddClub={onAddClub} />
+        <UnknownValuesNote />
+      </>
+    );
   }
   return (
     <>
@@ -53,6 +59,7 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
           />
         );
       })}
+      <UnknownValuesNote />
     </>
   );
 }

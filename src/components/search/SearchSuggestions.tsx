@@ -59,7 +59,7 @@ export function SearchSuggestions({ onChoose }: ChoiceProps) {
         <SectionHeader title={t('hotspots')} />
         {hotspotsQuery.data ? (
           <View style={styles.grid}>
-            {hotspotsQuery.data.map((hotspot, index) => (
+            {moveEmptyHotspotsLast(hotspotsQuery.data).map((hotspot, index) => (
               <HotspotTile key={hotspot.id} hotspot={hotspot} index={index} onChoose={onChoose} />
             ))}
           </View>
@@ -69,6 +69,13 @@ export function SearchSuggestions({ onChoose }: ChoiceProps) {
       </View>
     </>
   );
+}
+
+function moveEmptyHotspotsLast(hotspots: Hotspot[]): Hotspot[] {
+  return [
+    ...hotspots.filter(({ clubCount }) => clubCount > 0),
+    ...hotspots.filter(({ clubCount }) => clubCount === 0),
+  ];
 }
 
 interface HotspotTileProps extends ChoiceProps {

@@ -19,6 +19,16 @@ test('the hotspots show before typing', async () => {
   expect(await findButton('Ibiza, Spain')).toBeOnTheScreen();
 });
 
+test('a hotspot with clubs comes before one without', async () => {
+  const app = createTestApp();
+  insertClub(app.database, IBIZA);
+
+  await app.launch('search');
+
+  const [firstTile] = await screen.findAllByRole('button', { name: /^(Berlin|Ibiza), / });
+  expect(firstTile).toHaveAccessibleName('Ibiza, 1 club');
+});
+
 test('typing finds clubs and cities', async () => {
   const app = createTestApp();
   insertClub(app.database, { name: 'Bernstein' });
@@ -56,6 +66,12 @@ describe('after picking a genre', () => {
 
     expect(await findButton(/^Kesselraum, /)).toBeOnTheScreen();
     expect(screen.queryByText('Goldfisch')).toBeNull();
+  });
+
+  test('the map says that clubs without a known genre are skipped', async () => {
+    await pickTechno();
+
+    expect(await screen.findByText(/^Filters skip clubs/)).toBeOnTheScreen();
   });
 
   test('"Reset filters" reveals a searched club of another genre', async () => {
