@@ -9,7 +9,9 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import type { AreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
 import { useDirections } from '@/lib/hooks/location/useDirections';
 import { useFormatDistance } from '@/lib/hooks/location/useDistance';
+import { spansSeveralCities } from '@/lib/map/searchArea';
 import { estimateWalkingMinutes } from '@/lib/map/walkingTime';
+import { joinDetails } from '@/lib/utils/text';
 
 import { EmptyArea } from './EmptyArea';
 import { UnknownValuesNote } from './UnknownValuesNote';
@@ -36,6 +38,8 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
       </>
     );
   }
+  const namesCities = spansSeveralCities(clubs);
+
   return (
     <>
       {areFiltersIgnored && <Notice icon={SignalSlashIcon} message={t('list.filtersIgnored')} />}
@@ -46,7 +50,10 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
           <ClubRow
             key={club.id}
             club={club}
-            locationLabel={formatDistance(club.distanceKm, nearbyDevice?.isApproximate)}
+            locationLabel={joinDetails([
+              formatDistance(club.distanceKm, nearbyDevice?.isApproximate),
+              namesCities && club.city,
+            ])}
             note={walkingMinutes ? t('list.walk', { count: walkingMinutes }) : undefined}
             accessory={
               <IconButton

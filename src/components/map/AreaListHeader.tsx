@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIST_LENGTH, type AreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
 import { useNow } from '@/lib/hooks/useNow';
+import { spansSeveralCities } from '@/lib/map/searchArea';
 import type { SearchArea } from '@/lib/stores/mapStore';
 import { getOpenStatus } from '@/lib/utils/openStatus';
 import { joinDetails } from '@/lib/utils/text';
@@ -18,6 +19,7 @@ export function AreaListHeader({ area, areaClubs }: AreaListHeaderProps) {
   const nowMs = useNow();
   const { clubs = [], nearbyDevice, isUpdating } = areaClubs;
   const openCount = clubs.filter((club) => getOpenStatus(club, nowMs).isOpen).length;
+  const titleKey = area?.source === 'city' && spansSeveralCities(clubs) ? 'region' : area?.source;
   const summary = joinDetails([
     t(clubs.length === LIST_LENGTH ? 'list.nearest' : 'clubCount', { count: clubs.length }),
     area && !nearbyDevice
@@ -27,7 +29,7 @@ export function AreaListHeader({ area, areaClubs }: AreaListHeaderProps) {
 
   return (
     <ListHeading
-      title={t(`list.title.${area?.source ?? 'none'}`, { cityName: area?.cityName })}
+      title={t(`list.title.${titleKey ?? 'none'}`, { cityName: area?.cityName })}
       summary={clubs.length > 0 ? summary : undefined}
       isUpdating={isUpdating}
     />

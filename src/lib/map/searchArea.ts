@@ -17,10 +17,10 @@ const MIN_CLUB_ZOOM_LEVEL = 7;
 const MIN_FRAME_WIDTH_KM = 1.5;
 const EMPTY_FRAME_WIDTH_KM = 9;
 const FRAMED_NEARBY_CLUB_COUNT = 6;
-/** The furthest clubs of a city are left out of its frame, so that a suburb does not shrink the centre. */
-const FRAMED_CITY_SHARE = 0.85;
-/** As many as the list shows. With more, a dense region would open as a few large clusters. */
-const MAX_FRAMED_CITY_CLUB_COUNT = 20;
+/** Clubs beyond this distance from a city's centre are in other towns. */
+const CITY_RADIUS_KM = 15;
+/** As many as the list shows. With more, a dense city would open as a few large clusters. */
+const FRAMED_CITY_CLUB_COUNT = 20;
 const MIN_RELOAD_DISTANCE_KM = 0.6;
 const RELOAD_SHARE_OF_WIDTH = 0.4;
 const MIN_ZOOM_CHANGE = 0.2;
@@ -39,16 +39,14 @@ export function frameArea(
     return framePoints([area.centre], frame, EMPTY_FRAME_WIDTH_KM);
   }
   const nearestFirst = sortByDistance(clubs, area.centre);
-  const cityClubCount = Math.min(
-    Math.ceil(clubs.length * FRAMED_CITY_SHARE),
-    MAX_FRAMED_CITY_CLUB_COUNT,
-  );
   const points =
     area.source === 'device'
       ? nearestFirst
           .slice(0, FRAMED_NEARBY_CLUB_COUNT)
           .flatMap((club) => [club, mirrorPoint(club, area.centre)])
-      : nearestFirst.slice(0, cityClubCount);
+      : nearestFirst
+          .filter(({ distanceKm }, index) => index === 0 || distanceKm <= CITY_RADIUS_KM)
+          .slice(0, FRAMED_CITY_CLUB_COUNT);
   return framePoints([area.centre, ...points], frame, MIN_FRAME_WIDTH_KM);
 }
 
@@ -85,4 +83,8 @@ export function hasLeftArea(
 /** Native maps report a region slightly different from the one that they were given. */
 export function hasSameCentre(a: MapRegion, b: MapRegion): boolean {
   return computeDistanceKm(a, b) < Math.min(getWidthKm(a), getWidthKm(b)) / 10;
+}
+
+export function spansSeveralCities(clubs: { city: string }[]): boolean {
+  return new Set(clubs.map(({ city }) => city)).size > 1;
 }

@@ -25,6 +25,14 @@ describe('the list', () => {
     expect(distances.map((text) => text.props.children)).toEqual(['440 m', '3.0 km']);
   });
 
+  test('names each club’s city when they differ', async () => {
+    const app = createAppWithClubs();
+    app.farClub.city = 'Potsdam';
+    await app.launch();
+
+    expect(await screen.findByText('3.0 km · Potsdam')).toBeOnTheScreen();
+  });
+
   test('uses miles when the settings say so', async () => {
     useSettingsStore.setState({ distanceUnit: 'mi' });
     await createAppWithClubs().launch();
