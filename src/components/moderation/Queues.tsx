@@ -26,7 +26,10 @@ const QUEUE_COMPONENTS = { clubs: ClubQueue, claims: ClaimQueue, reports: Report
 export function Queues() {
   const { t } = useTranslation('moderation');
   const { data: counts } = useModerationCounts();
-  const [queueName, setQueueName] = useState<(typeof QUEUE_NAMES)[number]>('clubs');
+  // The row that opens this screen has loaded the counts.
+  const [queueName, setQueueName] = useState(
+    QUEUE_NAMES.find((name) => counts && counts[name] > 0) ?? 'clubs',
+  );
   const Queue = QUEUE_COMPONENTS[queueName];
 
   return (

@@ -50,6 +50,17 @@ async function openQueue(app: TestApp, name = /^Clubs/) {
   await pressControl(name, 'radio');
 }
 
+test('the first queue with an item opens', async () => {
+  const { app, pendingClub, member } = createModeratorApp();
+  pendingClub.status = 'approved';
+  insertReport(app, 'user', member.id);
+  await app.launch('profile');
+
+  await pressControl(/^Moderation queue, 1 /);
+
+  expect(await screen.findByRole('radio', { name: /^Reports/ })).toBeChecked();
+});
+
 describe('clubs', () => {
   test('a card shows the position and the duplicate candidates', async () => {
     await openQueue(createModeratorApp().app);
