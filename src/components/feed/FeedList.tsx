@@ -35,6 +35,9 @@ export function FeedList({ kind, header }: FeedListProps) {
   const [openEventId, setOpenEventId] = useState<string | null>(null);
   const events = dropEndedEvents(query.data ?? [], nowMs);
   const openEvent = events.find((event) => event.id === openEventId);
+  const featuredParty = events.find(
+    (event) => event.kind === 'party' && getEventPhase(event, nowMs) === 'active',
+  );
   const rows = groupEventsByNight(events, moment(nowMs)).flatMap((night): FeedRow[] => [
     { kind: 'heading', id: night.date, title: night.title, detail: night.detail },
     ...night.events,
@@ -45,7 +48,7 @@ export function FeedList({ kind, header }: FeedListProps) {
     if (event.kind === 'promotion') {
       return <PromotionCard isInFeed club={event.club} {...props} />;
     }
-    if (getEventPhase(event, nowMs) === 'active') {
+    if (event === featuredParty) {
       return <ActivePartyCard {...props} />;
     }
     return <EventRow isInFeed club={event.club} {...props} />;
