@@ -14,6 +14,7 @@ import { useDiscovery } from '@/contexts/DiscoveryContext';
 import type { Genre } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useCitySearch, useClubSearch } from '@/lib/hooks/discovery/useSearch';
+import { useIsOnline } from '@/lib/hooks/useConnectivity';
 import type { SearchChoice } from '@/lib/stores/recentSearchesStore';
 import { countActiveFilters } from '@/lib/utils/filters';
 import { findGenres } from '@/lib/utils/genreSearch';
@@ -31,6 +32,7 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
   const { filters, setFilters } = useDiscovery();
   const { performAction } = useMemberActions();
   const { t } = useTranslation('search');
+  const isOnline = useIsOnline();
   const { query, clubs, isFromCache } = useClubSearch(text, filters);
   const { cities, isUnavailable: areCitiesUnavailable } = useCitySearch(text);
 
@@ -70,7 +72,10 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
       )}
       {hasCities && <CityResults cities={cities} onChoose={onChoose} />}
       {clubs && areCitiesUnavailable && (
-        <Notice icon={SignalSlashIcon} message={t('citiesUnavailable')} />
+        <Notice
+          icon={SignalSlashIcon}
+          message={t(isOnline ? 'citiesFailed' : 'citiesUnavailable')}
+        />
       )}
       {genres.length > 0 && <GenreResults genres={genres} onChoose={onChooseGenre} />}
       {hasNoResults && (

@@ -21,7 +21,7 @@ test('the hotspots show before typing', async () => {
 
 test('a hotspot with clubs comes before one without', async () => {
   const app = createTestApp();
-  insertClub(app.database, IBIZA);
+  Object.assign(app.database.hotspots[1]!, { clubCount: 1 });
 
   await app.launch('search');
 
@@ -133,7 +133,7 @@ test('a search that fails for clubs and cities shows one error', async () => {
   await fillField('Club or city', 'Ber');
 
   expect(await screen.findByText('Broken.')).toBeOnTheScreen();
-  expect(screen.queryByText('City search needs a connection.')).toBeNull();
+  expect(screen.queryByText('City search isn’t working right now.')).toBeNull();
 });
 
 test('a failed city search is replaced by a note', async () => {
@@ -145,5 +145,5 @@ test('a failed city search is replaced by a note', async () => {
 
   await fillField('Club or city', 'Ber');
 
-  expect(await screen.findByText('City search needs a connection.')).toBeOnTheScreen();
+  expect(await screen.findByText('City search isn’t working right now.')).toBeOnTheScreen();
 });
