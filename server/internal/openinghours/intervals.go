@@ -17,9 +17,13 @@ func ResolveIntervals(hours []api.OpeningHours, localNow time.Time) []api.Openin
 		return time.Date(year, month, sunday, 0, minute, 0, 0, localNow.Location())
 	}
 	horizon := localNow.AddDate(0, 0, daysPerWeek)
+	yesterdayStartMinute := (int(localNow.Weekday()) - 1) * minutesPerDay
 
-	intervals := []api.OpeningInterval{}
+	intervals := make([]api.OpeningInterval, 0, len(hours)+1)
 	for _, opening := range expandWeeks(hours, -1, 2) {
+		if opening.End < yesterdayStartMinute {
+			continue // Spares past openings the time zone lookups.
+		}
 		opensAt, closesAt := convertToTime(opening.Start), convertToTime(opening.End)
 		if !opensAt.Before(horizon) {
 			break
