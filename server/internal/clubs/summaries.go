@@ -37,7 +37,7 @@ func LoadSummariesByID(ctx context.Context, queries *db.Queries, actor access.Ac
 	}
 	summariesByID := make(map[uuid.UUID]api.ClubSummary, len(rows))
 	for _, row := range rows {
-		if summariesByID[row.ID], err = newSummary(ctx, row, now); err != nil {
+		if summariesByID[row.ID], err = NewSummary(ctx, row, now); err != nil {
 			return nil, err
 		}
 	}
@@ -52,7 +52,8 @@ func ConvertAverage(averageTenths *int) *float64 {
 	return new(float64(*averageTenths) / 10)
 }
 
-func newSummary(ctx context.Context, row db.ListClubSummariesRow, now time.Time) (api.ClubSummary, error) {
+// NewSummary converts a row of ListClubSummaries, or of a query with the same columns.
+func NewSummary(ctx context.Context, row db.ListClubSummariesRow, now time.Time) (api.ClubSummary, error) {
 	location, err := geo.LoadTimeZone(row.TimeZone)
 	if err != nil {
 		return api.ClubSummary{}, err

@@ -34,14 +34,20 @@ func (s *Service) ListNearbyClubs(ctx context.Context, actor access.Actor, query
 		return api.ClubList{}, err
 	}
 	now := s.now()
-	clubIDs, err := s.store.ListNearestClubIDs(ctx, db.ListNearestClubIDsParams{
+	rows, err := s.store.ListNearestClubSummaries(ctx, db.ListNearestClubSummariesParams{
 		Lat: query.Centre.Lat, Lng: query.Centre.Lng, RadiusKm: cmp.Or(query.RadiusKm, defaultRadiusKm),
 		RowLimit: maxListLength, Filters: filters, ViewerID: actor.UserID, Now: now,
 	})
 	if err != nil {
 		return api.ClubList{}, fmt.Errorf("list nearest clubs: %w", err)
 	}
-	return s.loadClubList(ctx, actor, now, clubIDs, &query.Centre)
+	summaries := make([]api.ClubSummary, len(rows))
+	for index, row := range rows {
+		if summaries[index], err = clubs.NewSummary(ctx, db.ListClubSummariesRow(row), now); err != nil {
+			return api.ClubList{}, err
+		}
+	}
+	return newClubList(summaries, &query.Centre), nil
 }
 
 // ListPins returns the pins of the 2,000 clubs that are nearest to the centre, in the order of

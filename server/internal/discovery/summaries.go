@@ -18,10 +18,14 @@ func (s *Service) loadClubList(ctx context.Context, actor access.Actor, now time
 	if err != nil {
 		return api.ClubList{}, err
 	}
+	return newClubList(summaries, centre), nil
+}
+
+func newClubList(summaries []api.ClubSummary, centre *api.Coordinates) api.ClubList {
 	if centre != nil {
 		for index, summary := range summaries {
 			summaries[index].DistanceKm = new(geo.ComputeDistanceKm(*centre, api.Coordinates{Lat: summary.Lat, Lng: summary.Lng}))
 		}
 	}
-	return api.ClubList{Items: summaries}, nil
+	return api.ClubList{Items: summaries}
 }

@@ -1,18 +1,10 @@
--- The functions that these queries call are in migrations/0006_discovery.up.sql.
-
--- name: ListNearestClubIDs :many
-SELECT nearest.id::uuid AS id
-FROM list_nearest_clubs(
-    sqlc.arg(lat), sqlc.arg(lng), sqlc.arg(radius_km), sqlc.arg(row_limit),
-    sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)
-) AS nearest;
+-- The functions that these queries call are in migrations 0006 and 0008.
 
 -- name: ListNearestClubPins :many
 -- average_tenths is 0 without ratings, because sqlc cannot type a nullable column of a function.
 SELECT nearest.id::uuid AS id, nearest.name::text AS name, nearest.lat::float8 AS lat, nearest.lng::float8 AS lng,
-       coalesce(nearest.average_tenths, 0)::integer AS average_tenths,
-       EXISTS (SELECT FROM list_active_promotions(nearest.id, sqlc.arg(now))) AS has_promotion
-FROM list_nearest_clubs(
+       coalesce(nearest.average_tenths, 0)::integer AS average_tenths, nearest.has_promotion::boolean AS has_promotion
+FROM list_nearest_pins(
     sqlc.arg(lat), sqlc.arg(lng), sqlc.arg(radius_km), sqlc.arg(row_limit),
     sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)
 ) AS nearest;
