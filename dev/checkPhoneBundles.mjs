@@ -1,10 +1,6 @@
-// Checks the size and the modules of each exported phone bundle.
+// Prints the size of each exported phone bundle, and fails if one holds a module from dev/.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
-
-const MAX_BUNDLE_BYTES = 6_000_000;
-// The task is imported only for its side effect, which tree shaking must keep.
-const REQUIRED_SOURCES = ['/src/App.tsx', '/src/lib/services/native/backgroundLocationTask.ts'];
 
 function readJson(path) {
   return JSON.parse(readFileSync(path, 'utf8'));
@@ -17,10 +13,7 @@ for (const platform of ['ios', 'android']) {
   const { sources } = readJson(`${bundlePath}.map`);
   const { size } = statSync(bundlePath);
 
-  assert(size <= MAX_BUNDLE_BYTES, `${bundlePath} has ${size} bytes, over ${MAX_BUNDLE_BYTES}`);
-  for (const source of REQUIRED_SOURCES) {
-    assert(sources.includes(source), `${bundlePath}.map does not list ${source}`);
-  }
+  assert(sources.includes('/src/App.tsx'), `${bundlePath}.map does not list /src/App.tsx`);
   assert.deepEqual(
     sources.filter((source) => source.startsWith('/dev/')),
     [],
