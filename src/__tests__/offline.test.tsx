@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTimeoutError } from '@/lib/api/errors';
 import { BERLIN } from '@dev/fake-api/database';
 import { insertClub } from '@dev/fake-api/factories';
 import {
@@ -85,4 +86,14 @@ test('the app recovers by itself when the API answers again', async () => {
   app.database.isReachable = true;
 
   expect(await screen.findByText('Kesselraum')).toBeOnTheScreen();
+});
+
+test('a timeout counts as offline when the health check fails too', async () => {
+  const app = createTestApp();
+  await app.launch();
+  jest.spyOn(app.services.api, 'checkHealth').mockRejectedValue(createTimeoutError());
+
+  app.services.api.connection.emit('timeout');
+
+  expect(await screen.findByText(OFFLINE_NOTICE)).toBeOnTheScreen();
 });

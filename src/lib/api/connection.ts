@@ -1,5 +1,5 @@
 /** `sessionRejected` is a 401 for the current token. */
-type ConnectionEvent = 'unreachable' | 'sessionRejected';
+type ConnectionEvent = 'unreachable' | 'timeout' | 'sessionRejected';
 
 export type Connection = ReturnType<typeof createConnection>;
 
@@ -8,6 +8,7 @@ export function createConnection(baseUrl: string) {
   let sessionToken: string | null = null;
   const listeners: Record<ConnectionEvent, Set<() => void>> = {
     unreachable: new Set(),
+    timeout: new Set(),
     sessionRejected: new Set(),
   };
 

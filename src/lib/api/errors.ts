@@ -4,7 +4,7 @@ import { i18n } from '@/lib/i18n';
 
 import type { ErrorBody, ErrorCode } from './schema';
 
-type ApiErrorCode = ErrorCode | 'offline' | 'cancelled';
+type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'cancelled';
 
 /** A failed request. Unlike an axios error, it holds no header, so it cannot leak the token. */
 export class ApiError extends Error {
@@ -22,6 +22,10 @@ export class ApiError extends Error {
 
 export function createOfflineError(): ApiError {
   return new ApiError('offline', i18n.t('offline.title'));
+}
+
+export function createTimeoutError(): ApiError {
+  return new ApiError('timeout', i18n.t('errors.timeout'));
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {

@@ -1,7 +1,8 @@
 import { create as createAxios, type AxiosRequestConfig } from 'axios';
 
 import type { Connection } from './connection';
-import { convertRequestError, createOfflineError, hasErrorCode } from './errors';
+import { convertRequestError, createTimeoutError, hasErrorCode } from './errors';
+import { startIdleTimeout } from './idleTimeout';
 import type { paths } from './schema';
 import type { Method, PathFor, RequestOptions, ResponseOf, UploadOptions } from './types';
 
@@ -12,27 +13,44 @@ export type HttpClient = ReturnType<typeof createHttpClient>;
 export function createHttpClient(connection: Connection) {
   const axios = createAxios({
     baseURL: connection.baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     // Sends genres=a&genres=b. The server would ignore the default, genres[]=a.
     paramsSerializer: { indexes: null },
   });
 
+  /**
+   * Times out when nothing has been sent for `REQUEST_TIMEOUT_MS`. Android's own timeout would also
+   * end an upload that makes progress, and is reported like a lost connection.
+   */
   async function send<Result>(
-    config: AxiosRequestConfig,
+    { signal, onProgress, ...config }: AxiosRequestConfig & Omit<UploadOptions, 'idempotencyKey'>,
     token = connection.getToken(),
   ): Promise<Result> {
+    const timeout = startIdleTimeout(REQUEST_TIMEOUT_MS, signal);
     try {
-      const headers = { ...config.headers, ...connection.getAuthHeaders(token) };
-      return (await axios.request<Result>({ ...config, headers })).data;
+      const response = await axios.request<Result>({
+        ...config,
+        headers: { ...config.headers, ...connection.getAuthHeaders(token) },
+        signal: timeout.signal,
+        onUploadProgress: ({ progress = 0 }) => {
+          timeout.restart();
+          onProgress?.(Math.min(progress, 1));
+        },
+      });
+      return response.data;
     } catch (cause) {
-      const error = convertRequestError(cause);
+      const hasTimedOut = timeout.signal.aborted && !signal?.aborted;
+      const error = hasTimedOut ? createTimeoutError() : convertRequestError(cause);
       const isCurrentSession = token !== null && token === connection.getToken();
-      if (hasErrorCode(error, 'offline')) {
+      if (hasTimedOut) {
+        connection.emit('timeout');
+      } else if (hasErrorCode(error, 'offline')) {
         connection.emit('unreachable');
       } else if (hasErrorCode(error, 'unauthenticated') && isCurrentSession) {
         connection.emit('sessionRejected');
       }
       throw error;
+    } finally {
+      timeout.clear();
     }
   }
 
@@ -48,41 +66,14 @@ export function createHttpClient(connection: Connection) {
     return send({ method, url, params: query, data: body, signal }, token);
   }
 
-  /** Times out when progress stops, because a whole upload can take longer on a poor signal. */
-  async function upload<M extends Method, Path extends PathFor<M>>(
+  function upload<M extends Method, Path extends PathFor<M>>(
     method: M,
     url: Path,
     form: FormData,
     { idempotencyKey, signal, onProgress }: UploadOptions = {},
   ): Promise<ResponseOf<paths[Path][M]>> {
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    let stallTimer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-    signal?.addEventListener('abort', abort);
-    if (signal?.aborted) {
-      abort();
-    }
-    try {
-      return await send({
-        method,
-        url,
-        data: form,
-        headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
-        timeout: 0,
-        signal: controller.signal,
-        onUploadProgress: ({ progress = 0 }) => {
-          clearTimeout(stallTimer);
-          stallTimer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-          onProgress?.(Math.min(progress, 1));
-        },
-      });
-    } catch (error) {
-      const hasStalled = hasErrorCode(error, 'cancelled') && !signal?.aborted;
-      throw hasStalled ? createOfflineError() : error;
-    } finally {
-      clearTimeout(stallTimer);
-      signal?.removeEventListener('abort', abort);
-    }
+    const headers = { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey };
+    return send({ method, url, data: form, headers, signal, onProgress });
   }
 
   return { request, upload };

@@ -42,7 +42,7 @@ export async function recordLocation(
   } catch (error) {
     if (hasErrorCode(error, 'unauthenticated')) {
       await backgroundLocation.stopUpdates();
-    } else if (!hasErrorCode(error, 'offline', 'unavailable')) {
+    } else if (!hasErrorCode(error, 'offline', 'timeout', 'unavailable')) {
       throw error;
     }
   }

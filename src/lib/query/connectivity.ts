@@ -14,6 +14,7 @@ export function monitorConnectivity({
 }: Pick<Services, 'api' | 'connectivity'>): Unsubscribe {
   let hasNetwork = true;
   let isApiReachable = true;
+  let isProbing = false;
   let isStopped = false;
   let failureCount = 0;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -30,13 +31,16 @@ export function monitorConnectivity({
   }
 
   async function probeApi() {
+    isProbing = true;
     try {
       await api.checkHealth();
       isApiReachable = true;
       failureCount = 0;
     } catch {
+      isApiReachable = false;
       failureCount += 1;
     }
+    isProbing = false;
     publishState();
   }
 
@@ -44,6 +48,12 @@ export function monitorConnectivity({
   const unsubscribeFromApi = api.connection.subscribe('unreachable', () => {
     isApiReachable = false;
     publishState();
+  });
+  // One slow route is an error on its screen. The app is offline only if the probe fails too.
+  const unsubscribeFromTimeouts = api.connection.subscribe('timeout', () => {
+    if (isApiReachable && !isProbing) {
+      void probeApi();
+    }
   });
   const unsubscribeFromNetwork = connectivity.subscribe((isConnected) => {
     hasNetwork = isConnected;
@@ -61,6 +71,7 @@ export function monitorConnectivity({
     isStopped = true;
     clearTimeout(probeTimer);
     unsubscribeFromApi();
+    unsubscribeFromTimeouts();
     unsubscribeFromNetwork();
     appStateSubscription.remove();
   };

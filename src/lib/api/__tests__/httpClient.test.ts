@@ -40,12 +40,21 @@ test('the error page of a proxy counts as offline', async () => {
   await expect(api.users.getUser()).rejects.toMatchObject({ code: 'offline' });
 });
 
-test('a request times out after 15 s', () => {
-  const { api, requests } = createTestApi();
+test('a request times out after 15 s', async () => {
+  const request = createTestApi().api.users.getUser();
 
-  void api.users.getUser();
+  jest.advanceTimersByTime(15_000);
 
-  expect(requests[0]?.timeout).toBe(15_000);
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('a request that its caller aborts is cancelled, not timed out', async () => {
+  const controller = new AbortController();
+  const request = createTestApi().api.geo.searchCities('Ber', controller.signal);
+
+  controller.abort();
+
+  await expect(request).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 test('a 401 for a replaced token leaves the new session alone', async () => {
@@ -76,7 +85,7 @@ test('an upload fails after 15 s without progress', async () => {
 
   jest.advanceTimersByTime(15_000);
 
-  await expect(upload).rejects.toMatchObject({ code: 'offline' });
+  await expect(upload).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('an upload that makes progress may take longer than 15 s', () => {
