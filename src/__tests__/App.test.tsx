@@ -24,6 +24,16 @@ test('a cold-start link selects its tab', async () => {
   expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
 });
 
+test('a cold-start link that the system delivers late is still opened', async () => {
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockReturnValue(new Promise((resolve) => setTimeout(() => resolve('nightpin://feed'), 2000)));
+
+  render(<App services={createTestApp().services} />);
+
+  expect(await screen.findByRole('tab', { name: 'Feed' })).toBeSelected();
+});
+
 test('a crash while rendering shows the error screen and is reported', async () => {
   const { services } = createTestApp();
   const error = new Error('The map crashed');
