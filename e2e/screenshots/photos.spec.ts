@@ -74,6 +74,7 @@ test('photo viewer with a hidden photo', async ({ page }) => {
       json: { items: items.map((photo) => ({ ...photo, hidden: true, author: account.user })) },
     });
   });
+  await page.reload();
   await pressButton(page, /^Photo 1 of/);
   await expect(page.getByText(/^Hidden from other members/)).toBeVisible();
   await captureScreen(page, 'photo-viewer-hidden');

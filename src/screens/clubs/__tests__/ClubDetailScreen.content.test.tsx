@@ -51,7 +51,7 @@ describe('the carousel', () => {
     Array.from({ length: 12 }, () => insertPhoto(database, { clubId: club.id, author }));
     await launchOnClub();
 
-    fireEvent(await findButton(/^Photo 1 of 12/), 'snapToItem', 1);
+    fireEvent(await findButton(/^Photo 1 of 12/), 'progressChange', 1);
 
     expect(screen.getByText('2 / 12', { includeHiddenElements: true })).toBeOnTheScreen();
   });
