@@ -26,6 +26,8 @@ export function useClubSearch(text: string, filters: Filters = {}) {
     queryKey: clubKeys.search(parameters),
     queryFn: ({ signal }) => api.clubs.searchClubs(parameters, signal),
     enabled: parameters.q !== '',
+    // A repeated search must find a club that has been approved since.
+    staleTime: 0,
     ...SEARCH_OPTIONS,
   });
 

@@ -123,6 +123,19 @@ test('a search without results says so', async () => {
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
 
+test('a repeated search finds a club that was approved meanwhile', async () => {
+  const app = createTestApp();
+  await app.launch('search');
+  await fillField('Club or city', 'Tresor');
+  await screen.findByText('Nothing found');
+  await fillField('Club or city', '');
+  insertClub(app.database, { name: 'Tresor' });
+
+  await fillField('Club or city', 'Tresor');
+
+  expect(await findButton(/^Tresor, /)).toBeOnTheScreen();
+});
+
 test('a search that fails for clubs and cities shows one error', async () => {
   const app = createTestApp();
   const error = new ApiError('internal', 'Broken.');
