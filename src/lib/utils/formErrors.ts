@@ -22,5 +22,7 @@ export function applyFieldErrors<Values extends FieldValues>(
   const fields = error instanceof ApiError ? error.fields : {};
   Object.entries(fields)
     .filter(([name]) => name in form.getValues())
-    .forEach(([name, message]) => form.setError(name as Path<Values>, { message }));
+    .forEach(([name, message], index) =>
+      form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    );
 }

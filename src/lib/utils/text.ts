@@ -17,12 +17,9 @@ export function joinDetails(
   return parts.filter(Boolean).join(separator);
 }
 
-/** Returns the first character of each of the first `wordCount` words, ignoring ASCII punctuation. */
+/** Returns the first character of each of the first `wordCount` words, ignoring punctuation and emoji. */
 export function getInitials(name: string, wordCount = 2): string {
-  const words = name
-    .replace(/['’]/g, '')
-    .split(/[\s!-/:-@[-`{-~„“”«»–]+/)
-    .filter(Boolean);
+  const words = name.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [name];
   return words
     .slice(0, wordCount)
     .map((word) => [...word][0])
