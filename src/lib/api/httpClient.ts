@@ -1,4 +1,4 @@
-import { create as createAxios, type AxiosRequestConfig } from 'axios';
+import { create as createAxios, type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 
 import type { Connection } from './connection';
 import { convertRequestError, createTimeoutError, hasErrorCode } from './errors';
@@ -26,15 +26,17 @@ export function createHttpClient(connection: Connection) {
     token = connection.getToken(),
   ): Promise<Result> {
     const timeout = startIdleTimeout(REQUEST_TIMEOUT_MS, signal);
+    function handleProgress({ progress = 0 }: AxiosProgressEvent) {
+      timeout.restart();
+      onProgress?.(Math.min(progress, 1));
+    }
+
     try {
       const response = await axios.request<Result>({
         ...config,
         headers: { ...config.headers, ...connection.getAuthHeaders(token) },
         signal: timeout.signal,
-        onUploadProgress: ({ progress = 0 }) => {
-          timeout.restart();
-          onProgress?.(Math.min(progress, 1));
-        },
+        onUploadProgress: config.data instanceof FormData ? handleProgress : undefined,
       });
       return response.data;
     } catch (cause) {
