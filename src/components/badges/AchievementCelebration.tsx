@@ -25,7 +25,6 @@ import { BadgeArtwork } from './BadgeArtwork';
 import { Confetti } from './Confetti';
 
 const ARTWORK_SIZE = 52;
-const TOAST_CLEARANCE = 56;
 const INITIAL_SCALE = 0.6;
 const VISIBLE_DURATION_MS = 4000;
 /** An announcement interrupts the previous one, which is the points toast's. */
@@ -69,7 +68,7 @@ function AchievementBanner({ kind, id }: Achievement) {
   }, [id, name, scale, title]);
 
   return (
-    <View style={[styles.overlay, { top: insets.top + SCREEN_HEADER_HEIGHT + TOAST_CLEARANCE }]}>
+    <View style={[styles.overlay, { top: insets.top + SCREEN_HEADER_HEIGHT + spacing.xs }]}>
       <Confetti />
       <Animated.View style={scaleStyle}>
         <PressableSurface

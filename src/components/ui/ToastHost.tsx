@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
@@ -6,16 +6,15 @@ import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { radii, SCREEN_MARGIN, shadows, spacing, themeColors } from '@/constants/theme';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastKind } from '@/lib/utils/toast';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-/** Covers the offline notice, which has the same position. */
-const MIN_WIDTH = 260;
+const HEADER_BUTTON_CLEARANCE = SCREEN_MARGIN + MIN_TOUCH_TARGET + 6;
 
 const TOAST_ICONS: Record<ToastKind, IconComponent> = {
   success: CheckCircleIcon,
@@ -33,22 +32,31 @@ const toastConfig: ToastConfig = Object.fromEntries(
   Object.keys(TOAST_ICONS).map((kind) => [kind, renderToast]),
 );
 
-/** Draws what `showToast` is given, clear of the header's buttons. A native `Modal` needs a host of its own. */
+/** Draws what `showToast` is given, over the header. A native `Modal` needs a host of its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + SCREEN_HEADER_HEIGHT} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
   const { colors } = useTheme();
+  // A confirmation lies between the header's buttons, because Back often follows it.
+  const isFailure = kind === 'error' || kind === 'offline';
+  const margin = isFailure ? SCREEN_MARGIN : HEADER_BUTTON_CLEARANCE;
+  const width = useWindowDimensions().width - 2 * margin;
   const backgroundColor = kind === 'points' ? colors.accent : colors.text;
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
   return (
-    <View accessible role="alert" style={[styles.toast, { backgroundColor }]}>
+    <View accessible role="alert" style={[styles.toast, { width, backgroundColor }]}>
       <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
-      <Text variant="bodyStrong" color={contentColor} style={styles.message}>
+      <Text
+        variant="bodyStrong"
+        color={contentColor}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>
@@ -57,14 +65,11 @@ function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) 
 
 const styles = StyleSheet.create({
   toast: {
-    minWidth: MIN_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginHorizontal: SCREEN_MARGIN,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
     // The light theme's toast is dark, like the photo viewer behind it.
     borderWidth: 1,
     borderColor: themeColors.dark.border,
