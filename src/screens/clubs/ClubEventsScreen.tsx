@@ -14,9 +14,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
+import type { Club, ClubEvent } from '@/lib/api/schema';
 import { useClub } from '@/lib/hooks/clubs/useClub';
 import { useClubEvents } from '@/lib/hooks/events/useEvents';
+import { useIsOnline } from '@/lib/hooks/useConnectivity';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import { useNow } from '@/lib/hooks/useNow';
 import { dropEndedEvents } from '@/lib/utils/eventTime';
@@ -41,10 +42,12 @@ export function ClubEventsScreen({ route }: ScreenProps<'ClubEvents'>) {
   );
 }
 
-function ClubEventList({ club }: { club: ClubSummary }) {
+function ClubEventList({ club }: { club: Club }) {
   const { t } = useTranslation('events');
   const query = useClubEvents(club.id, 'upcoming');
-  const events = dropEndedEvents(query.data ?? [], useNow());
+  // The saved club holds its next few events.
+  const savedEvents = useIsOnline() ? [] : club.events;
+  const events = dropEndedEvents(query.data ?? savedEvents, useNow());
   const [openEventId, setOpenEventId] = useState<string | null>(null);
   const openEvent = events.find((event) => event.id === openEventId);
 

@@ -51,3 +51,17 @@ test('the list empties when the manager deletes the events', async () => {
 
   expect(await screen.findByText('Nothing planned yet')).toBeOnTheScreen();
 });
+
+test('the events of the saved club are listed offline', async () => {
+  const { database, launch, setConnected } = createTestApp();
+  const clubId = insertClub(database).id;
+  insertEvent(database, { clubId, title: 'Gold Rush' });
+  await launch(`clubs/${clubId}`);
+  await screen.findByText('Gold Rush');
+  await setConnected(false);
+
+  await pressControl('Upcoming parties: See all');
+
+  await findHeading('What’s on');
+  expect(screen.getByText('Gold Rush')).toBeOnTheScreen();
+});
