@@ -36,7 +36,7 @@ export function groupEventsByNight<Item extends EventTimes>(
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
-function getNightDate(time: Moment): string {
+export function getNightDate(time: Moment): string {
   return time.clone().subtract(DAY_CHANGE_HOUR, 'hours').format('YYYY-MM-DD');
 }
 
@@ -53,7 +53,10 @@ function describeNight(date: string, tonight: string): { title: string; detail: 
   const evening = moment.utc(date);
   const daysAhead = evening.diff(moment.utc(tonight), 'days');
   if (daysAhead > 1) {
-    return { title: evening.format('dddd'), detail: evening.format('D MMM') };
+    return {
+      title: i18n.t('feed:night', { weekday: evening.format('dddd') }),
+      detail: evening.format('D MMM'),
+    };
   }
   return {
     title: i18n.t(daysAhead === 0 ? 'feed:tonight' : 'feed:tomorrow'),

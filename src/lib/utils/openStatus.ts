@@ -3,6 +3,8 @@ import moment from 'moment';
 import type { ClubSummary, OpeningInterval } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
+import { getNightDate } from './nights';
+
 interface OpenStatus {
   isOpen: boolean;
   label: string;
@@ -22,7 +24,9 @@ export function getOpenStatus(
   }
   const opensAt = moment.parseZone(interval.opensAt);
   if (opensAt.isAfter(nowMs)) {
-    const time = opensAt.format(opensAt.isSame(nowMs, 'day') ? 'HH:mm' : 'ddd HH:mm');
+    const clubNow = moment(nowMs).utcOffset(opensAt.utcOffset());
+    const isTonight = getNightDate(opensAt) === getNightDate(clubNow);
+    const time = opensAt.format(isTonight ? 'HH:mm' : 'ddd HH:mm');
     return { isOpen: false, label: i18n.t('clubs:opening.opens', { time }) };
   }
   return { isOpen: true, label: describeClosing(interval, nowMs) };

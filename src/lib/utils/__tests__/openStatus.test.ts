@@ -6,6 +6,8 @@ test.each([
   ['Open until 06:00', '2027-01-09T00:30Z', fridayNight],
   ['Opens 23:00', '2027-01-08T11:00Z', fridayNight],
   ['Opens Fri 23:00', '2027-01-07T22:59Z', fridayNight],
+  ['Opens Fri 23:00', '2027-01-08T00:00Z', fridayNight],
+  ['Opens 00:30', '2027-01-08T20:00Z', { ...fridayNight, opensAt: '2027-01-09T00:30:00+01:00' }],
   ['Open until late', '2027-01-09T00:30Z', { ...fridayNight, isOpenEnded: true }],
   [
     'Open until Mon 10:00',
