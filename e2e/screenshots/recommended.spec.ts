@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
-import { failRequests, stallRequests } from '../support/app';
+import { failRequests, openTab, pressButton, stallRequests } from '../support/app';
 import { createApprovedClub, findEmptyArea } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 
@@ -19,6 +19,15 @@ test('member', async ({ page, context }) => {
   await context.setOffline(true);
   await page.mouse.wheel(0, 600);
   await captureScreen(page, 'recommended-offline');
+});
+
+test('planning another city', async ({ page }) => {
+  await launchForScreenshots(page, { account: await signInToDemoAccount('member') });
+  await page.getByRole('radio', { name: 'Ibiza' }).click();
+  await openTab(page, 'Recommended');
+  await pressButton(page, 'See picks');
+  await expect(page.getByRole('button', { name: /^Sol Negro, / })).toBeVisible();
+  await captureScreen(page, 'recommended-distant-city');
 });
 
 test('guest without a location', async ({ page }) => {

@@ -10,6 +10,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { TabTitle } from '@/components/layout/TabTitle';
 import { useTabScroll } from '@/components/navigation/useTabScroll';
 import { CityNotice } from '@/components/recommended/CityNotice';
+import { DistantCityNotice } from '@/components/recommended/DistantCityNotice';
 import {
   RecommendationList,
   RecommendationListSkeleton,
@@ -19,6 +20,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { spacing } from '@/constants/theme';
+import { useDistantCity } from '@/lib/hooks/discovery/useDistantCity';
 import {
   RECOMMENDATION_FILTERS,
   RECOMMENDATION_RADIUS_KM,
@@ -35,7 +37,14 @@ export function RecommendedScreen() {
   const openTab = useOpenTab();
   const formatDistance = useFormatDistance();
   const [filter, setFilter] = useState<RecommendationFilter>('all');
-  const { query, recommendations, isPersonalised = false, cityName } = useRecommendations(filter);
+  const distantCity = useDistantCity();
+  const [showsDistantCity, setShowsDistantCity] = useState(false);
+  const {
+    query,
+    recommendations,
+    isPersonalised = false,
+    cityName,
+  } = useRecommendations(filter, showsDistantCity ? distantCity : undefined);
   const refreshControl = usePullToRefresh(query.refetch);
   const scrollProps = useTabScroll();
   const subtitle = t(isPersonalised ? 'subtitle.personalised' : 'subtitle.general', {
@@ -60,7 +69,15 @@ export function RecommendedScreen() {
             onChange={setFilter}
           />
         </View>
-        {cityName !== undefined && <CityNotice cityName={cityName} />}
+        {distantCity ? (
+          <DistantCityNotice
+            cityName={distantCity.name}
+            isShown={showsDistantCity}
+            onToggle={() => setShowsDistantCity(!showsDistantCity)}
+          />
+        ) : (
+          cityName !== undefined && <CityNotice cityName={cityName} />
+        )}
         {!recommendations && (
           <QueryFallback query={query} skeleton={<RecommendationListSkeleton />} />
         )}

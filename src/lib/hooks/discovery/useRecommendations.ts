@@ -8,6 +8,7 @@ import { COARSE_DECIMAL_COUNT } from '@/lib/background/recordingRule';
 import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { useReferencePosition } from '@/lib/hooks/location/useReferencePosition';
 import { clubKeys } from '@/lib/query/keys';
+import type { NamedPosition } from '@/lib/stores/mapStore';
 import { useSavedRecommendationsStore } from '@/lib/stores/savedRecommendationsStore';
 import { computeDistanceKm, roundCoordinates } from '@/lib/utils/distance';
 import { describeRecommendation } from '@/lib/utils/recommendationReason';
@@ -28,15 +29,18 @@ export interface Recommendation {
 
 type PositionedList = RecommendedClubList & { position: Coordinates; recordedAt: number };
 
-/** `recommendations` is undefined while no list is known; `query` then says why. */
-export function useRecommendations(filter: RecommendationFilter) {
+/**
+ * Recommends around `city`, or else around the device. `recommendations` is undefined while no list
+ * is known; `query` then says why.
+ */
+export function useRecommendations(filter: RecommendationFilter, city: NamedPosition | undefined) {
   // React Compiler cannot tell when the interim lists change.
   'use no memo';
   const { api } = useServices();
   const queryClient = useQueryClient();
   const hotspotsQuery = useHotspots();
   const formatDistance = useFormatDistance();
-  const { position, cityName, isApproximate } = useOrigin();
+  const { position, cityName, isApproximate } = useOrigin(city);
   const query = useQuery<PositionedList>({
     queryKey: clubKeys.recommended({ ...position, ...getFilterParameters(filter) }),
     queryFn: position
@@ -79,12 +83,15 @@ interface Origin {
 }
 
 /** Until the first fix, the background task's position is a better estimate than the fallback city. */
-function useOrigin(): Origin {
+function useOrigin(city: NamedPosition | undefined): Origin {
   const savedPosition = useSavedRecommendationsStore((state) => state.saved?.position);
   const { permission, position: fix } = useDeviceLocation();
   const reference = useReferencePosition();
   const isAwaitingFix = fix === null && (permission === null || permission === 'granted');
 
+  if (city) {
+    return { position: { lat: city.lat, lng: city.lng }, cityName: city.name };
+  }
   if (isAwaitingFix && savedPosition) {
     return {
       position: roundCoordinates(savedPosition, COARSE_DECIMAL_COUNT),

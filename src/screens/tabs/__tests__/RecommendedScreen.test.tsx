@@ -61,6 +61,31 @@ test('clubs without ratings are not called top rated', async () => {
   expect(await screen.findByRole('heading', { name: 'More nearby' })).toBeOnTheScreen();
 });
 
+describe('with a distant city on the map', () => {
+  async function openAfterChoosingIbiza() {
+    const app = createMemberApp();
+    await app.launch();
+    await pressControl('Ibiza', 'radio');
+    await pressControl('Recommended', 'tab');
+    await screen.findByText('Planning a night in Ibiza?');
+    return app;
+  }
+
+  test('the picks are still near the device', async () => {
+    const { listRecommendedClubs } = await openAfterChoosingIbiza();
+
+    expect(listRecommendedClubs).toHaveBeenLastCalledWith(expect.objectContaining(BERLIN));
+  });
+
+  test('"See picks" recommends in that city', async () => {
+    const { listRecommendedClubs } = await openAfterChoosingIbiza();
+
+    await pressControl('See picks');
+
+    expect(listRecommendedClubs).toHaveBeenLastCalledWith(expect.objectContaining(IBIZA));
+  });
+});
+
 test('a first favourite ends the invitation', async () => {
   const { database, signInAsMember, launch } = createTestApp();
   insertClub(database, { genres: ['disco'] });
