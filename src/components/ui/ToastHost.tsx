@@ -6,7 +6,14 @@ import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radii, SCREEN_MARGIN, shadows, spacing, themeColors } from '@/constants/theme';
+import {
+  MIN_TOUCH_TARGET,
+  radii,
+  SCREEN_MARGIN,
+  shadows,
+  spacing,
+  themeColors,
+} from '@/constants/theme';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastKind } from '@/lib/utils/toast';

@@ -22,7 +22,7 @@ test('nights are named Tonight, Tomorrow and then by their date', () => {
   expect(listHeadings(events, FRIDAY_EVENING_IN_BERLIN)).toEqual([
     'Tonight, Fri 8 Jan',
     'Tomorrow, Sat 9 Jan',
-    'Sunday, 10 Jan',
+    'Sunday night, 10 Jan',
   ]);
 });
 
