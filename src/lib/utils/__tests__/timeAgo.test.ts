@@ -7,5 +7,5 @@ test('a past timestamp is described relative to now', () => {
 });
 
 test('a timestamp ahead of the clock is never described as the future', () => {
-  expect(formatTimeAgo('2027-01-08T20:05:00Z', NOW_MS)).toBe('a few seconds ago');
+  expect(formatTimeAgo('2027-01-08T20:05:00Z', NOW_MS)).toBe('just now');
 });
