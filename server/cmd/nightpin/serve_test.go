@@ -14,7 +14,9 @@ import (
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
+	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apitest"
 	"nightpin.app/server/internal/apitest/smtptest"
 	"nightpin.app/server/internal/app"
@@ -89,6 +91,19 @@ func TestServeDeliversSignInMailOverSMTP(t *testing.T) {
 	server.RequestSignInMail("mia@example.com").RequireSuccess()
 
 	assert.Equal(t, []string{"<mia@example.com>"}, smtpServer.WaitForMessage().GetToString())
+}
+
+func TestServeHashesPasswordsAtTheDefaultCost(t *testing.T) {
+	t.Parallel()
+	smtpServer := smtptest.NewServer(t)
+	server := startServerProcess(t, "SMTP_URL="+smtptest.BuildURL(smtpServer.Address))
+	server.RequestSignInMail("mia@example.com").RequireSuccess()
+
+	server.VerifySignIn(api.VerifyInput{Email: "mia@example.com", Code: smtpServer.WaitForCode(), NewPassword: new("disco all night")}).RequireSuccess()
+
+	actual, err := bcrypt.Cost([]byte(dbtest.QueryValue[string](t, server.Store, `SELECT password_hash FROM users`)))
+	require.NoError(t, err)
+	assert.Equal(t, bcrypt.DefaultCost, actual)
 }
 
 func TestSIGTERMLetsARunningRequestFinish(t *testing.T) {

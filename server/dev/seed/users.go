@@ -37,7 +37,7 @@ func (f userFile) listAccounts() []account {
 
 // createUsers inserts the rows itself, because the only service that creates a user sends a mail.
 func createUsers(ctx context.Context, dependencies app.Dependencies, users userFile) (map[string]access.Actor, error) {
-	passwordHash, err := auth.HashPassword(users.Password)
+	passwordHash, err := auth.HashPassword(users.Password, dependencies.BcryptCost)
 	if err != nil {
 		return nil, err
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"gocloud.dev/blob"
+	"golang.org/x/crypto/bcrypt"
 
 	"nightpin.app/server/internal/apitest/redistest"
 	"nightpin.app/server/internal/app"
@@ -67,6 +68,8 @@ func NewServer(t testing.TB, overrides ...func(*app.Dependencies)) *Server {
 		Publisher: updates,
 		Logger:    slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Now:       clock.Now,
+		// At the default cost, concurrent sign-ins exceed the request timeout under the race detector.
+		BcryptCost: bcrypt.MinCost,
 	}
 	for _, override := range overrides {
 		override(&dependencies)

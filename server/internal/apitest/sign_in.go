@@ -39,7 +39,7 @@ func (s *Server) SignInWithPassword(email, password string) *Response {
 func (s *Server) CreateUserWithPassword(email, password string) *Client {
 	s.t.Helper()
 	member := s.SignInAs(dbtest.User{Email: email})
-	passwordHash, err := auth.HashPassword(password)
+	passwordHash, err := auth.HashPassword(password, s.dependencies.BcryptCost)
 	require.NoError(s.t, err)
 	dbtest.Execute(s.t, s.Store, `UPDATE users SET password_hash = $1 WHERE id = $2`, passwordHash, member.UserID)
 	return member

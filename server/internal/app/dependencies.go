@@ -9,6 +9,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/redis/go-redis/v9/logging"
 	"gocloud.dev/blob"
+	"golang.org/x/crypto/bcrypt"
 
 	"nightpin.app/server/internal/auth"
 	"nightpin.app/server/internal/config"
@@ -35,6 +36,8 @@ type Dependencies struct {
 	Publisher live.Publisher
 	Logger    *slog.Logger
 	Now       func() time.Time
+	// BcryptCost is the work factor of password hashes.
+	BcryptCost int
 }
 
 // OpenDependencies adds what production and development open alike: Redis, the media bucket, the
@@ -61,7 +64,7 @@ func OpenDependencies(
 	}
 	return Dependencies{
 		Config: config, Store: store, Redis: redisClient, Bucket: bucket,
-		Cities: cities, Mailer: mailer, Logger: logger, Now: time.Now,
+		Cities: cities, Mailer: mailer, Logger: logger, Now: time.Now, BcryptCost: bcrypt.DefaultCost,
 	}, closeDependencies, nil
 }
 

@@ -35,7 +35,7 @@ func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Se
 		Sessions:   sessions,
 		Accounts:   accounts.NewService(store, bucket, publisher, logger),
 		Activity:   activity.NewService(store),
-		Auth:       auth.NewService(store, sessions, mailQueue, dependencies.Mailer, dependencies.Config, now),
+		Auth:       auth.NewService(store, sessions, mailQueue, dependencies.Mailer, dependencies.Config, dependencies.BcryptCost, now),
 		Blocks:     blocks.NewService(store, now),
 		Claims:     claims.NewService(store, publisher, now),
 		ClubDetail: clubdetail.NewService(store, now),

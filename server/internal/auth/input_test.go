@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/apperror"
@@ -77,17 +78,17 @@ func TestGeneratedCodesKeepLeadingZeros(t *testing.T) {
 
 func TestPasswordMatchesInEitherEncodingOfAnAccent(t *testing.T) {
 	t.Parallel()
-	hash, err := HashPassword("caf\u00e9 del mar")
+	hash, err := HashPassword("caf\u00e9 del mar", bcrypt.MinCost)
 	require.NoError(t, err)
 
-	assert.True(t, matchPassword(&hash, "cafe\u0301 del mar"))
+	assert.True(t, matchPassword(&hash, "cafe\u0301 del mar", bcrypt.MinCost))
 }
 
 func TestPasswordWithExtraBytesBeyondTheBcryptLimitDoesNotMatch(t *testing.T) {
 	t.Parallel()
 	password := strings.Repeat("a", maxPasswordBytes)
-	hash, err := HashPassword(password)
+	hash, err := HashPassword(password, bcrypt.MinCost)
 	require.NoError(t, err)
 
-	assert.False(t, matchPassword(&hash, password+"b"))
+	assert.False(t, matchPassword(&hash, password+"b", bcrypt.MinCost))
 }

@@ -17,14 +17,14 @@ const maxPasswordBytes = 72
 
 var errWrongCredentials = apperror.New(api.ErrorCodeWrongCredentials, "That e-mail address or password isn't right.")
 
-// HashPassword returns the bcrypt hash of password, or a validation error for newPassword if it is
-// too long.
-func HashPassword(password string) (string, error) {
+// HashPassword returns the bcrypt hash of password at bcryptCost, or a validation error for
+// newPassword if it is too long.
+func HashPassword(password string, bcryptCost int) (string, error) {
 	encodedPassword := encodePassword(password)
 	if len(encodedPassword) > maxPasswordBytes {
 		return "", apperror.NewInvalidField("newPassword", "That password is too long. Try a shorter one.")
 	}
-	hash, err := bcrypt.GenerateFromPassword(encodedPassword, bcrypt.DefaultCost)
+	hash, err := bcrypt.GenerateFromPassword(encodedPassword, bcryptCost)
 	if err != nil {
 		return "", fmt.Errorf("hash password: %w", err)
 	}
@@ -43,7 +43,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, input api.PasswordInpu
 		return api.Session{}, fmt.Errorf("load password hash: %w", err)
 	}
 	// The slow comparison holds no connection. Its result is used only after the limit has been checked.
-	isMatch, now := matchPassword(passwordHash, input.Password), s.now()
+	isMatch, now := matchPassword(passwordHash, input.Password, s.bcryptCost), s.now()
 
 	var session api.Session
 	err = s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
@@ -75,13 +75,13 @@ func (s *Service) SignInWithPassword(ctx context.Context, input api.PasswordInpu
 }
 
 // matchPassword takes equally long whether or not hash is nil.
-func matchPassword(hash *string, password string) bool {
+func matchPassword(hash *string, password string, bcryptCost int) bool {
 	encodedPassword := encodePassword(password)
 	if len(encodedPassword) > maxPasswordBytes {
 		return false
 	}
 	if hash == nil {
-		_, _ = HashPassword(password) // Hashing costs as much as comparing.
+		_, _ = HashPassword(password, bcryptCost) // Hashing costs as much as comparing.
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(*hash), encodedPassword) == nil

@@ -20,17 +20,18 @@ type Service struct {
 	mailQueue    MailQueue
 	mailer       Mailer
 	hashKey      []byte
+	bcryptCost   int
 	supportEmail string
 	now          func() time.Time
 }
 
 // NewService returns a Service.
 func NewService(
-	store *db.Store, sessions *Sessions, mailQueue MailQueue, mailer Mailer, config config.Config, now func() time.Time,
+	store *db.Store, sessions *Sessions, mailQueue MailQueue, mailer Mailer, config config.Config, bcryptCost int, now func() time.Time,
 ) *Service {
 	return &Service{
 		store: store, sessions: sessions, mailQueue: mailQueue, mailer: mailer,
-		hashKey: deriveHashKey(config.JWTSecret), supportEmail: config.SupportEmail, now: now,
+		hashKey: deriveHashKey(config.JWTSecret), bcryptCost: bcryptCost, supportEmail: config.SupportEmail, now: now,
 	}
 }
 

@@ -7,6 +7,7 @@ import (
 	"io"
 	"net"
 	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/emersion/go-sasl"
@@ -85,6 +86,13 @@ func (s *Server) WaitForMessage() *gomail.Msg {
 	message, err := gomail.EMLToMsgFromReader(bytes.NewReader(apitest.ReceiveValue(s.t, s.messages)))
 	require.NoError(s.t, err)
 	return message
+}
+
+// WaitForCode returns the sign-in code in the subject of the next message.
+func (s *Server) WaitForCode() string {
+	s.t.Helper()
+	code, _, _ := strings.Cut(s.WaitForMessage().GetGenHeader(gomail.HeaderSubject)[0], " ")
+	return code
 }
 
 type session struct {
