@@ -96,3 +96,12 @@ func TestVersion8CanBeRolledBack(t *testing.T) {
 	assert.JSONEq(t, expected, dumpRows(t, store))
 	assert.Equal(t, []string{"Active"}, listNamesWithPromotion(t, store))
 }
+
+func TestMigrationsApplyAgainAfterAllAreRolledBack(t *testing.T) {
+	t.Parallel()
+	migrator := newMigrator(t, dbtest.NewStore(t))
+
+	require.NoError(t, migrator.Down())
+
+	assert.NoError(t, migrator.Up())
+}
