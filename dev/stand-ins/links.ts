@@ -1,5 +1,5 @@
-import { buildGoogleMapsUrl } from '@/lib/services/native/directionsUrls';
 import type { LinkService } from '@/lib/services/types';
+import { buildGoogleMapsUrl } from '@/lib/utils/mapUrls';
 
 import { resetPermissions } from './permissions';
 import { showSystemDialog } from './systemDialog';

@@ -1,9 +1,13 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { LinkService } from '../types';
-import { buildAndroidNavigationUrl, buildAppleMapsUrl, buildGoogleMapsUrl } from './directionsUrls';
+import {
+  buildAndroidNavigationUrl,
+  buildAppleMapsUrl,
+  buildGoogleMapsUrl,
+} from '@/lib/utils/mapUrls';
 
+import type { LinkService } from '../types';
 export const links: LinkService = {
   async openUrl(url) {
     await Linking.openURL(url);

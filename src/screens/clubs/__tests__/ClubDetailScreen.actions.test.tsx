@@ -114,6 +114,17 @@ describe('Recommend', () => {
     );
   });
 
+  test('shares a link to the club’s position', async () => {
+    const { services, club } = await launchAsMember();
+
+    await pressControl('Recommend');
+    await screen.findByRole('alert');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`/maps/search/?api=1&query=${club.lat},${club.lng}`),
+    );
+  });
+
   test('earns points when sharing completes', async () => {
     await launchAsMember();
 

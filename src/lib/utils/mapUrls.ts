@@ -18,3 +18,8 @@ export function buildAndroidNavigationUrl(destination: Coordinates): string {
 export function buildGoogleMapsUrl(destination: Coordinates): string {
   return `https://www.google.com/maps/dir/?api=1&destination=${formatDestination(destination)}&dir_action=navigate`;
 }
+
+/** Shows the position without starting directions, on any phone. */
+export function buildSharedMapUrl(position: Coordinates): string {
+  return `https://www.google.com/maps/search/?api=1&query=${formatDestination(position)}`;
+}
