@@ -30,7 +30,7 @@ export async function requestPermission(name: PermissionName): Promise<Permissio
     const isGranted = await dialogs.confirm({
       ...prompts[name],
       confirmLabel: 'Allow',
-      cancelLabel: "Don't Allow",
+      cancelLabel: 'Don’t Allow',
       isDestructive: false,
     });
     localStorage.setItem(getStorageKey(name), isGranted ? 'granted' : 'blocked');

@@ -97,7 +97,7 @@ test('background location stays off when the permission is refused', async ({ pa
 
   await toggle.click();
   await pressButton(page, 'Continue');
-  await pressButton(page, "Don't Allow");
+  await pressButton(page, 'Don’t Allow');
   await pressButton(page, 'Not now');
 
   await expect(toggle).toBeEnabled();

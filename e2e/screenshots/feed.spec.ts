@@ -99,7 +99,7 @@ test('events of a club', async ({ page }) => {
   await captureScreen(page, 'event-sheet-upcoming');
 
   await reminderSwitch.click();
-  await pressButton(page, "Don't Allow");
+  await pressButton(page, 'Don’t Allow');
   await expect(page.getByRole('alertdialog', { name: 'Notifications are off' })).toBeVisible();
   await captureScreen(page, 'event-sheet-notifications-off');
 });

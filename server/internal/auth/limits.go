@@ -21,15 +21,15 @@ type attemptLimit struct {
 var (
 	mailLimit = attemptLimit{
 		kind: "mail", maxCount: 5, window: time.Hour,
-		message: "We've already sent you several e-mails. Check your spam, or try again in an hour.",
+		message: "We’ve already sent you several e-mails. Check your spam, or try again in an hour.",
 	}
 	wrongCodeLimit = attemptLimit{
 		kind: "wrong_code", maxCount: 20, window: 24 * time.Hour,
-		message: "That's too many wrong codes for one day. Tap the link in the e-mail instead.",
+		message: "That’s too many wrong codes for one day. Tap the link in the e-mail instead.",
 	}
 	wrongPasswordLimit = attemptLimit{
 		kind: "wrong_password", maxCount: 10, window: 15 * time.Minute,
-		message: "That's too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail link.",
+		message: "That’s too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail link.",
 	}
 )
 

@@ -15,7 +15,7 @@ import (
 // maxPasswordBytes is bcrypt's limit. Its comparison ignores any further bytes.
 const maxPasswordBytes = 72
 
-var errWrongCredentials = apperror.New(api.ErrorCodeWrongCredentials, "That e-mail address or password isn't right.")
+var errWrongCredentials = apperror.New(api.ErrorCodeWrongCredentials, "That e-mail address or password isn’t right.")
 
 // HashPassword returns the bcrypt hash of password at bcryptCost, or a validation error for
 // newPassword if it is too long.

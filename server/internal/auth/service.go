@@ -39,7 +39,7 @@ func NewService(
 func (s *Service) startSession(ctx context.Context, queries *db.Queries, user db.User) (api.Session, error) {
 	if user.SuspendedAt != nil {
 		return api.Session{}, apperror.New(api.ErrorCodeForbidden,
-			fmt.Sprintf("This account is suspended. If you think that's a mistake, write to %s.", s.supportEmail))
+			fmt.Sprintf("This account is suspended. If you think that’s a mistake, write to %s.", s.supportEmail))
 	}
 	token, err := s.sessions.IssueToken(ctx, queries, user.ID)
 	if err != nil {

@@ -63,7 +63,7 @@ func (s *Service) RequestSignInMail(ctx context.Context, typedEmail string) erro
 	if err := s.mailQueue.EnqueueSignInMail(ctx, codeID); err != nil {
 		// Otherwise the requests made during an outage would exhaust the address's limit.
 		cancelError := s.store.CancelSignInMail(ctx, db.CancelSignInMailParams{CodeID: codeID, AttemptID: attemptID})
-		return apperror.NewUnavailable("We can't send e-mails right now. Try again in a few minutes, or use your password.",
+		return apperror.NewUnavailable("We can’t send e-mails right now. Try again in a few minutes, or use your password.",
 			errors.Join(err, cancelError))
 	}
 	return nil

@@ -12,7 +12,7 @@ import (
 )
 
 var (
-	errWrongCode    = apperror.NewInvalidField("code", "That code isn't right. Check the e-mail and try again.")
+	errWrongCode    = apperror.NewInvalidField("code", "That code isn’t right. Check the e-mail and try again.")
 	errUnusableCode = apperror.NewInvalidField("code", "That code no longer works. Ask for a new one.")
 	errUnusableLink = apperror.NewInvalidField("token", "That link has expired or was already used. Ask for a new one.")
 )

@@ -15,7 +15,7 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-var errSelfBlock = apperror.NewInvalidField("userId", "You can't block yourself.")
+var errSelfBlock = apperror.NewInvalidField("userId", "You can’t block yourself.")
 
 // AddBlock hides another user's ratings and photos from the actor. It is idempotent.
 func (s *Service) AddBlock(ctx context.Context, actor access.Actor, userID uuid.UUID) error {

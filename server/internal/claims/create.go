@@ -18,9 +18,9 @@ const MaxOpenClaimCount = 10
 
 var (
 	errAlreadyManager = apperror.New(api.ErrorCodeConflict, "You already manage this club.")
-	errAlreadyClaimed = apperror.New(api.ErrorCodeConflict, "You've already claimed this club. We'll review your claim soon.")
+	errAlreadyClaimed = apperror.New(api.ErrorCodeConflict, "You’ve already claimed this club. We’ll review your claim soon.")
 	errTooManyClaims  = apperror.New(api.ErrorCodeConflict, fmt.Sprintf(
-		"You already have %d claims waiting for review. You can send more once we've looked at them.", MaxOpenClaimCount))
+		"You already have %d claims waiting for review. You can send more once we’ve looked at them.", MaxOpenClaimCount))
 )
 
 // CreateClaim asks the moderators to make the actor a manager of an approved club.

@@ -14,7 +14,7 @@ import (
 	"nightpin.app/server/internal/decisions"
 )
 
-var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that claim.")
+var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that claim.")
 
 // ApproveClaim makes the claimant of an open claim a manager of the club.
 func (s *Service) ApproveClaim(ctx context.Context, moderator access.Actor, claimID uuid.UUID) error {

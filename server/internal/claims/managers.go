@@ -15,7 +15,7 @@ import (
 	"nightpin.app/server/internal/users"
 )
 
-var errNoLongerManager = apperror.New(api.ErrorCodeConflict, "This member doesn't manage the club any more.")
+var errNoLongerManager = apperror.New(api.ErrorCodeConflict, "This member doesn’t manage the club any more.")
 
 // ListManagedClubs returns the clubs that the actor manages, by name.
 func (s *Service) ListManagedClubs(ctx context.Context, actor access.Actor) (api.ClubList, error) {

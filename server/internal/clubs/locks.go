@@ -13,7 +13,7 @@ import (
 )
 
 var (
-	errNotApproved = apperror.New(api.ErrorCodeForbidden, "This club hasn't been approved.")
+	errNotApproved = apperror.New(api.ErrorCodeForbidden, "This club hasn’t been approved.")
 	errClosed      = apperror.New(api.ErrorCodeForbidden, "This club has closed permanently.")
 )
 

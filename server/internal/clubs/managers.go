@@ -12,7 +12,7 @@ import (
 	"nightpin.app/server/internal/db"
 )
 
-var errNotManager = apperror.New(api.ErrorCodeForbidden, "Only this club's managers can do that.")
+var errNotManager = apperror.New(api.ErrorCodeForbidden, "Only this club’s managers can do that.")
 
 // CheckManager returns a forbidden error unless the actor manages the club. Being a moderator is
 // not enough.

@@ -21,7 +21,7 @@ import (
 const MaxPendingClubCount = 20
 
 var errTooManyPendingClubs = apperror.New(api.ErrorCodeConflict, fmt.Sprintf(
-	"You already have %d clubs waiting for review. You can add more once we've looked at them.", MaxPendingClubCount))
+	"You already have %d clubs waiting for review. You can add more once we’ve looked at them.", MaxPendingClubCount))
 
 // CreateClub submits a pending club and returns its id.
 func (s *Service) CreateClub(ctx context.Context, actor access.Actor, input api.ClubInput) (uuid.UUID, error) {

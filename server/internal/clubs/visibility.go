@@ -13,7 +13,7 @@ import (
 )
 
 // ErrNotFound also answers a club that the caller may not see.
-var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that club.")
+var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that club.")
 
 // IsPublic reports whether everyone can see a club with status.
 func IsPublic(status api.ClubStatus) bool {

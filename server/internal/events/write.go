@@ -16,7 +16,7 @@ import (
 	"nightpin.app/server/internal/geo"
 )
 
-var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that event.")
+var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that event.")
 
 // CreateEvents creates an event, or one for each of input.WeekCount weeks. Only the managers of an
 // approved club may call it.

@@ -16,7 +16,7 @@ import (
 	"nightpin.app/server/internal/db/dbtest"
 )
 
-const decisionReason = "We couldn't verify this."
+const decisionReason = "We couldn’t verify this."
 
 // postDecision posts to /moderation/{queue}/{targetID}/{verb}, with decisionReason if the verb takes one.
 func postDecision(moderator *apitest.Client, queue string, targetID uuid.UUID, verb string) *apitest.Response {

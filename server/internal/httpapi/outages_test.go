@@ -148,7 +148,7 @@ func TestMailRequestIsRefusedClearlyWhileRedisIsDown(t *testing.T) {
 
 	response := server.RequestSignInMail(signInEmail)
 
-	assert.Contains(t, response.RequireStatus(http.StatusServiceUnavailable).DecodeError().Message, "can't send e-mails")
+	assert.Contains(t, response.RequireStatus(http.StatusServiceUnavailable).DecodeError().Message, "can’t send e-mails")
 }
 
 func TestRefusedMailRequestsDoNotCountTowardsTheLimit(t *testing.T) {

@@ -64,8 +64,8 @@ func NewRouter(options Options) (http.Handler, error) {
 		resolveClientIP(options.Config),
 		setBaseURL(options.Config),
 	)
-	router.NotFound(errorWriter.newHandler(apperror.New(api.ErrorCodeNotFound, "We couldn't find that.")))
-	router.MethodNotAllowed(errorWriter.newHandler(apperror.New(api.ErrorCodeMethodNotAllowed, "That isn't possible here.")))
+	router.NotFound(errorWriter.newHandler(apperror.New(api.ErrorCodeNotFound, "We couldn’t find that.")))
+	router.MethodNotAllowed(errorWriter.newHandler(apperror.New(api.ErrorCodeMethodNotAllowed, "That isn’t possible here.")))
 	router.Head("/healthz", server.GetHealth)
 	router.Group(func(router chi.Router) {
 		router.Use(func(next http.Handler) http.Handler { return compress(next) }, guard.wrap)

@@ -17,7 +17,7 @@ import (
 	"nightpin.app/server/internal/apperror"
 )
 
-const unstorableTextMessage = "This contains a character that we can't store."
+const unstorableTextMessage = "This contains a character that we can’t store."
 
 func init() {
 	// kin-openapi checks only the formats that are registered with it.

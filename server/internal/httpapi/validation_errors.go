@@ -15,12 +15,12 @@ import (
 )
 
 const (
-	invalidValueMessage = "This value isn't valid."
+	invalidValueMessage = "This value isn’t valid."
 	missingValueMessage = "This is required."
 )
 
 var (
-	errUnreadableRequest = apperror.NewInvalidField("body", "We couldn't read that request.")
+	errUnreadableRequest = apperror.NewInvalidField("body", "We couldn’t read that request.")
 	errBodyTooLarge      = apperror.New(api.ErrorCodeTooLarge, "That is too large to send.")
 )
 

@@ -25,13 +25,13 @@ func TestInvalidBodyGetsAMessageForItsField(t *testing.T) {
 		"missing":       {`{}`, "stars", "This is required."},
 		"below minimum": {`{"stars": 0}`, "stars", "Use 1 or more."},
 		"above maximum": {`{"stars": 6}`, "stars", "Use 5 or less."},
-		"wrong type":    {`{"stars": "4"}`, "stars", "This value isn't valid."},
+		"wrong type":    {`{"stars": "4"}`, "stars", "This value isn’t valid."},
 		"other case":    {`{"stars": 4, "Stars": 9}`, "stars", "The name of this field is case-sensitive."},
 		"too long":      {`{"stars": 4, "text": "` + strings.Repeat("a", 1001) + `"}`, "text", "Use at most 1000 characters."},
-		"NUL":           {`{"stars": 4, "text": "a\u0000"}`, "text", "This contains a character that we can't store."},
-		"truncated":     {`{"stars":`, "body", "We couldn't read that request."},
-		"trailing data": {`{"stars": 4} {}`, "body", "We couldn't read that request."},
-		"empty":         {``, "body", "We couldn't read that request."},
+		"NUL":           {`{"stars": 4, "text": "a\u0000"}`, "text", "This contains a character that we can’t store."},
+		"truncated":     {`{"stars":`, "body", "We couldn’t read that request."},
+		"trailing data": {`{"stars": 4} {}`, "body", "We couldn’t read that request."},
+		"empty":         {``, "body", "We couldn’t read that request."},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

@@ -28,7 +28,7 @@ var (
 	// ErrFileTooLarge answers a file of more than MaxFileBytes.
 	ErrFileTooLarge = apperror.New(api.ErrorCodeTooLarge, "That photo is too large. The limit is 1.5 MB.")
 
-	errNotJPEG       = apperror.NewInvalidField("file", "That file isn't a JPEG photo.")
+	errNotJPEG       = apperror.NewInvalidField("file", "That file isn’t a JPEG photo.")
 	errDamaged       = apperror.NewInvalidField("file", "That photo is damaged or incomplete. Try another one.")
 	errTooManyPixels = apperror.NewInvalidField("file", "That photo is too large. The limit is 1,600 pixels on the long edge.")
 

@@ -96,7 +96,7 @@ func TestUnacceptableFileIsRefusedWithItsCause(t *testing.T) {
 		content  []byte
 		expected string
 	}{
-		"PNG":                  {[]byte("\x89PNG\r\n\x1a\n"), "isn't a JPEG"},
+		"PNG":                  {[]byte("\x89PNG\r\n\x1a\n"), "isn’t a JPEG"},
 		"truncated header":     {valid[:20], "damaged or incomplete"},
 		"truncated pixels":     {valid[:len(valid)-200], "damaged or incomplete"},
 		"no pixels":            {mediatest.NewJPEGWithFalseSize(0, 0), "damaged or incomplete"},

@@ -19,14 +19,14 @@ const (
 )
 
 // ErrNotFound also answers a photo or picture that the caller may not see.
-var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that photo.")
+var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that photo.")
 
 // WriteFile stores a JPEG. Write the file before the row that names it, so that no row lacks its file.
 func WriteFile(ctx context.Context, bucket *blob.Bucket, key string, content []byte) error {
 	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
 	defer cancel()
 	if err := bucket.WriteAll(ctx, key, content, &blob.WriterOptions{ContentType: "image/jpeg"}); err != nil {
-		return apperror.NewUnavailable("We couldn't save your photo. Try again in a moment.", fmt.Errorf("write file %s: %w", key, err))
+		return apperror.NewUnavailable("We couldn’t save your photo. Try again in a moment.", fmt.Errorf("write file %s: %w", key, err))
 	}
 	return nil
 }
@@ -38,7 +38,7 @@ func OpenFile(ctx context.Context, bucket *blob.Bucket, key string) (*blob.Reade
 		return nil, ErrNotFound
 	}
 	if err != nil {
-		return nil, apperror.NewUnavailable("We couldn't load that photo. Try again in a moment.", fmt.Errorf("open file %s: %w", key, err))
+		return nil, apperror.NewUnavailable("We couldn’t load that photo. Try again in a moment.", fmt.Errorf("open file %s: %w", key, err))
 	}
 	return reader, nil
 }

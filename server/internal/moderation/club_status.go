@@ -23,8 +23,8 @@ type transition struct {
 }
 
 var (
-	errNotListed = apperror.New(api.ErrorCodeConflict, "This club isn't listed, so it can't be closed.")
-	errNotClosed = apperror.New(api.ErrorCodeConflict, "This club isn't marked as closed.")
+	errNotListed = apperror.New(api.ErrorCodeConflict, "This club isn’t listed, so it can’t be closed.")
+	errNotClosed = apperror.New(api.ErrorCodeConflict, "This club isn’t marked as closed.")
 )
 
 var transitionsByAction = map[decisions.Action]transition{

@@ -16,9 +16,9 @@ import (
 )
 
 var (
-	errUserIsModerator  = apperror.New(api.ErrorCodeForbidden, "A moderator can't be suspended.")
+	errUserIsModerator  = apperror.New(api.ErrorCodeForbidden, "A moderator can’t be suspended.")
 	errAlreadySuspended = apperror.New(api.ErrorCodeConflict, "This member is already suspended.")
-	errNotSuspended     = apperror.New(api.ErrorCodeConflict, "This member isn't suspended.")
+	errNotSuspended     = apperror.New(api.ErrorCodeConflict, "This member isn’t suspended.")
 )
 
 // SuspendUser ends the user's sessions and refuses new ones. It refuses to suspend a moderator.

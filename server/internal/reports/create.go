@@ -14,8 +14,8 @@ import (
 )
 
 var (
-	errOwnTarget       = apperror.New(api.ErrorCodeForbidden, "You can't report yourself or something that you posted.")
-	errAlreadyReported = apperror.New(api.ErrorCodeConflict, "You've already reported this.")
+	errOwnTarget       = apperror.New(api.ErrorCodeForbidden, "You can’t report yourself or something that you posted.")
+	errAlreadyReported = apperror.New(api.ErrorCodeConflict, "You’ve already reported this.")
 )
 
 // CreateReport records the actor's only report of an item, and hides a rating or photo that now has

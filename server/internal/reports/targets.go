@@ -18,8 +18,8 @@ import (
 )
 
 var (
-	errTargetNotFound = apperror.New(api.ErrorCodeNotFound, "That isn't there any more.")
-	errClubNotListed  = apperror.New(api.ErrorCodeForbidden, "This club isn't listed, so it can't be reported.")
+	errTargetNotFound = apperror.New(api.ErrorCodeNotFound, "That isn’t there any more.")
+	errClubNotListed  = apperror.New(api.ErrorCodeForbidden, "This club isn’t listed, so it can’t be reported.")
 )
 
 // liveTopicByTargetType has the target types that reports can hide.

@@ -18,7 +18,7 @@ import (
 const defaultDisplayName = "New member"
 
 // ErrNotFound answers a request about another user who does not exist.
-var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn't find that member.")
+var ErrNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that member.")
 
 // NewPublicUser returns what other users can see of user. A suspension hides the picture.
 func NewPublicUser(ctx context.Context, user db.User) api.PublicUser {

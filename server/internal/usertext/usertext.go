@@ -35,7 +35,7 @@ func NormalizeLineBreaks(text string) string {
 // CheckNotBlank returns a validation error for field if text has no visible character.
 func CheckNotBlank(field, text string) error {
 	if !strings.ContainsFunc(text, isVisible) {
-		return apperror.NewInvalidField(field, "This can't be empty.")
+		return apperror.NewInvalidField(field, "This can’t be empty.")
 	}
 	return nil
 }
