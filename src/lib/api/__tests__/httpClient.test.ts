@@ -22,6 +22,9 @@ function createTestApi(response?: { status: number; data: unknown }) {
   return { api, requests };
 }
 
+// An unanswered request would otherwise time out during a later test.
+afterEach(() => jest.clearAllTimers());
+
 test('a refusal carries the message of the server', async () => {
   const { api } = createTestApi({
     status: 403,
