@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useFieldReveal } from '@/components/layout/useFieldReveal';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
@@ -23,6 +24,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
   const { colors, scheme } = useTheme();
   const { t } = useTranslation('auth');
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldReveal(isFocused, error);
   const idleBorderColor = error ? colors.danger : colors.track;
 
   function handleChange(text: string) {
@@ -33,7 +35,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
   }
 
   return (
-    <Field hint={t('code.hint')} error={error}>
+    <Field ref={fieldRef} hint={t('code.hint')} error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {BOX_INDEXES.map((index) => {

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { FooterFade } from './FooterFade';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
-import { RevealFieldContext } from './useFieldReveal';
+import { FormViewportContext } from './useFieldReveal';
 
 const FADE_HEIGHT = spacing.md;
 
@@ -25,6 +25,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
   const contentRef = useRef<ScrollView>(null);
   const footerRef = useRef<View>(null);
   const scrollOffset = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
   useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
 
   function revealField(field: View) {
@@ -42,10 +43,13 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = nativeEvent.contentOffset.y;
         }}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}
       >
-        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+        <FormViewportContext value={{ height: viewportHeight, revealField }}>
+          {children}
+        </FormViewportContext>
       </ScrollContent>
       <View ref={footerRef} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
         <FooterFade height={FADE_HEIGHT} />

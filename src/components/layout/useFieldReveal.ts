@@ -1,28 +1,27 @@
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
-import { Keyboard, type View } from 'react-native';
+import type { View } from 'react-native';
 
-/** Scrolls a form until `field` is above its footer. It is null outside a `FormScreen`. */
-export const RevealFieldContext = createContext<((field: View) => void) | null>(null);
+interface FormViewport {
+  /** Shrinks when the keyboard opens. */
+  height: number;
+  /** Scrolls the form until `field` is above its footer. */
+  revealField: (field: View) => void;
+}
+
+/** Null outside a `FormScreen`. */
+export const FormViewportContext = createContext<FormViewport | null>(null);
 
 /** Returns the ref of a field, which is revealed on focus, with its `error`, and above the keyboard. */
 export function useFieldReveal(isFocused: boolean, error: string | undefined) {
-  const revealField = use(RevealFieldContext);
+  const viewport = use(FormViewportContext);
   const fieldRef = useRef<View>(null);
-
-  const revealOwnField = useEffectEvent(() => {
-    if (fieldRef.current) {
-      revealField?.(fieldRef.current);
-    }
-  });
+  const revealField = useEffectEvent((field: View) => viewport?.revealField(field));
 
   useEffect(() => {
-    if (!isFocused) {
-      return;
+    if (isFocused && fieldRef.current) {
+      revealField(fieldRef.current);
     }
-    revealOwnField();
-    const subscription = Keyboard.addListener('keyboardDidShow', () => revealOwnField());
-    return () => subscription.remove();
-  }, [isFocused, error]);
+  }, [isFocused, error, viewport?.height]);
 
   return fieldRef;
 }

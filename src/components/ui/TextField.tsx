@@ -113,7 +113,14 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   boxInput: { minHeight: 52 },
-  multilineInput: { minHeight: 112, paddingTop: 14, lineHeight: 22, textAlignVertical: 'top' },
+  // A longer text scrolls within the input, which then still fits above the keyboard.
+  multilineInput: {
+    minHeight: 112,
+    maxHeight: 168,
+    paddingTop: 14,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
   lastInRow: { paddingRight: spacing.lg },
   counter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, paddingTop: spacing.xs },
 });
