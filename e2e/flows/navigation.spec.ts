@@ -3,6 +3,9 @@ import { expect, test, type Page } from '@playwright/test';
 import { launchApp, openTab, pressButton } from '../support/app';
 import { getClubRow, searchFor } from '../support/map';
 
+const FULL_TAB_BAR_HEIGHT = 64;
+const SHRUNK_TAB_BAR_HEIGHT = 52;
+
 async function getTabBarHeight(page: Page): Promise<number | undefined> {
   return (await page.getByRole('tablist').boundingBox())?.height;
 }
@@ -17,7 +20,7 @@ async function scrollDownRecommended(page: Page): Promise<void> {
 test('scrolling down shrinks the tab bar', async ({ page }) => {
   await scrollDownRecommended(page);
 
-  await expect.poll(() => getTabBarHeight(page)).toBe(52);
+  await expect.poll(() => getTabBarHeight(page)).toBe(SHRUNK_TAB_BAR_HEIGHT);
 });
 
 for (const { action, perform } of [
@@ -26,11 +29,11 @@ for (const { action, perform } of [
 ]) {
   test(`${action} restores a shrunk tab bar`, async ({ page }) => {
     await scrollDownRecommended(page);
-    await expect.poll(() => getTabBarHeight(page)).toBe(52);
+    await expect.poll(() => getTabBarHeight(page)).toBe(SHRUNK_TAB_BAR_HEIGHT);
 
     await perform(page);
 
-    await expect.poll(() => getTabBarHeight(page)).toBe(64);
+    await expect.poll(() => getTabBarHeight(page)).toBe(FULL_TAB_BAR_HEIGHT);
   });
 }
 

@@ -90,7 +90,6 @@ function BadgeCell({ badge, columnCount, onPress }: BadgeCellProps) {
       <CellLabel
         variant={nameVariant}
         color={badge.isEarned ? 'text' : 'textMuted'}
-
         style={styles.name}
       >
         {name}

@@ -38,7 +38,7 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
       </>
     );
   }
-  const namesCities = spansSeveralCities(clubs);
+  const shouldShowCity = spansSeveralCities(clubs);
 
   return (
     <>
@@ -52,7 +52,7 @@ export function AreaClubList({ areaClubs, onAddClub }: AreaClubListProps) {
             club={club}
             locationLabel={joinDetails([
               formatDistance(club.distanceKm, nearbyDevice?.isApproximate),
-              namesCities && club.city,
+              shouldShowCity && club.city,
             ])}
             note={walkingMinutes ? t('list.walk', { count: walkingMinutes }) : undefined}
             accessory={

@@ -10,27 +10,27 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Draws each `Sheet` above `children`, and hides them from screen readers while one is open. */
 export function SheetProvider({ children }: PropsWithChildren) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
 
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
+    <SetOpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
         {/* A collapsable view would be created only when hidden, and remount the native screens. */}
         <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.screens}>
           {children}
         </View>
       </BottomSheetModalProvider>
-    </OpenSheetCountContext>
+    </SetOpenSheetCountContext>
   );
 }
 
 /** The `containerComponent` of a sheet, which is mounted until the sheet has slid out. */
 export function SheetContainer({ children }: PropsWithChildren) {
-  const setOpenSheetCount = use(OpenSheetCountContext);
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
 
   useEffect(() => {
     setOpenSheetCount?.((count) => count + 1);

@@ -7,7 +7,7 @@ import { TILE_SIZE } from './geometry';
 
 /** Native maps slow down, and Apple Maps can crash, with many view markers. */
 const MAX_MARKER_COUNT = 100;
-/** The least distance between markers, in points. It doubles before the next zoom level. */
+/** Clubs that are closer than this many points share a cluster. */
 const CLUSTER_RADIUS = 38;
 /** Clubs that still share a cluster at this level, some 15 m apart, share an address. */
 const MAX_CLUSTER_ZOOM_LEVEL = 18;
