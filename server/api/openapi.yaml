@@ -1153,6 +1153,11 @@ components:
               items: { $ref: '#/components/schemas/ClubEvent' }
             hasManager: { type: boolean }
             ownRating: { $ref: '#/components/schemas/Rating' }
+            isOwnRatingRemoved:
+              description: A moderator removed the caller's rating. It stays true after they delete it.
+              type: boolean
+              x-go-type-skip-optional-pointer: true
+            availablePoints: { $ref: '#/components/schemas/AvailablePoints' }
             rejectionReason: { type: string }
     ClubInput:
       type: object
@@ -1174,6 +1179,10 @@ components:
           type: array
           maxItems: 28
           items: { $ref: '#/components/schemas/OpeningHours' }
+          x-go-type-skip-optional-pointer: true
+        removeHoursNote:
+          description: Clears the club's `hoursNote`, as any entry in `hours` does.
+          type: boolean
           x-go-type-skip-optional-pointer: true
     ClubIdInput:
       type: object
@@ -1242,6 +1251,10 @@ components:
         genresHeard: { type: array, items: { $ref: '#/components/schemas/Genre' } }
         text: { type: string }
         hidden: { type: boolean }
+        isRemoved:
+          description: A moderator upheld a report, so the rating stays hidden and does not count.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
     RatingList:
@@ -1467,6 +1480,15 @@ components:
             managedClubIds: { type: array, items: { type: string, format: uuid } }
             favouriteClubIds: { type: array, items: { type: string, format: uuid } }
             followedClubIds: { type: array, items: { type: string, format: uuid } }
+            openClaimClubIds:
+              description: The clubs whose claim by this user awaits review.
+              type: array
+              items: { type: string, format: uuid }
+              x-go-type-skip-optional-pointer: true
+            pendingClubCount:
+              description: The number of clubs that the user added and that await review.
+              type: integer
+              x-go-type-skip-optional-pointer: true
             createdAt: { type: string, format: date-time }
     UserInput:
       description: '`lastLocation` is stored only while `bgLocation` is on, rounded to two decimals.'
@@ -1489,6 +1511,13 @@ components:
       required: [pointsAwarded]
       properties:
         pointsAwarded: { type: integer }
+    AvailablePoints:
+      description: What the caller would earn now by rating a club, and by adding a photo to it.
+      type: object
+      required: [rate, photo]
+      properties:
+        rate: { type: integer }
+        photo: { type: integer }
     PointEntry:
       type: object
       required: [id, action, clubId, clubName, points, createdAt]
@@ -1589,6 +1618,11 @@ components:
         id: { type: string, format: uuid }
         club: { $ref: '#/components/schemas/ClubSummary' }
         claimant: { $ref: '#/components/schemas/PublicUser' }
+        managers:
+          description: Who manages the club already. Only in the moderators' queue.
+          type: array
+          items: { $ref: '#/components/schemas/PublicUser' }
+          x-go-type-skip-optional-pointer: true
         note: { type: string }
         status: { $ref: '#/components/schemas/ClaimStatus' }
         rejectionReason: { type: string }
@@ -1653,6 +1687,7 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         club: { $ref: '#/components/schemas/ClubSummary' }
         user: { $ref: '#/components/schemas/PublicUser' }
+        isUserSuspended: { type: boolean, x-go-type-skip-optional-pointer: true }
     ReportedItemList:
       type: object
       required: [items]

@@ -30,7 +30,8 @@ func (s *Service) ListOwnClaims(ctx context.Context, actor access.Actor, cursor 
 	return s.buildPage(ctx, actor, rows)
 }
 
-// ListOpenClaims returns a page of the moderators' queue of claims, oldest first.
+// ListOpenClaims returns a page of the moderators' queue of claims, oldest first, each with the
+// managers that its club already has.
 func (s *Service) ListOpenClaims(ctx context.Context, moderator access.Actor, cursor *string) (api.ClaimList, error) {
 	key, err := paging.DecodeCursor(cursor, paging.AscendingStart)
 	if err != nil {
@@ -40,7 +41,19 @@ func (s *Service) ListOpenClaims(ctx context.Context, moderator access.Actor, cu
 	if err != nil {
 		return api.ClaimList{}, fmt.Errorf("list open claims: %w", err)
 	}
-	return s.buildPage(ctx, moderator, rows)
+	page, err := s.buildPage(ctx, moderator, rows)
+	if err != nil {
+		return api.ClaimList{}, err
+	}
+	clubIDs := lo.Map(page.Items, func(claim api.Claim, _ int) uuid.UUID { return claim.Club.ID })
+	managersByClubID, err := s.loadManagersByClubID(ctx, clubIDs)
+	if err != nil {
+		return api.ClaimList{}, err
+	}
+	for index, claim := range page.Items {
+		page.Items[index].Managers = managersByClubID[claim.Club.ID]
+	}
+	return page, nil
 }
 
 func (s *Service) buildPage(ctx context.Context, actor access.Actor, rows []db.Claim) (api.ClaimList, error) {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/access"
@@ -32,11 +33,18 @@ func (s *Service) ListClubManagers(ctx context.Context, moderator access.Actor, 
 	if _, err := clubs.GetVisibleClub(ctx, s.store.Queries, moderator, clubID); err != nil {
 		return api.PublicUserList{}, err
 	}
-	managers, err := s.store.ListClubManagers(ctx, clubID)
+	managersByClubID, err := s.loadManagersByClubID(ctx, []uuid.UUID{clubID})
+	return api.PublicUserList{Items: lo.CoalesceSliceOrEmpty(managersByClubID[clubID])}, err
+}
+
+func (s *Service) loadManagersByClubID(ctx context.Context, clubIDs []uuid.UUID) (map[uuid.UUID][]api.PublicUser, error) {
+	rows, err := s.store.ListClubManagers(ctx, clubIDs)
 	if err != nil {
-		return api.PublicUserList{}, fmt.Errorf("list managers of club %s: %w", clubID, err)
+		return nil, fmt.Errorf("list managers of %d clubs: %w", len(clubIDs), err)
 	}
-	return api.PublicUserList{Items: users.NewPublicUsers(ctx, managers)}, nil
+	return lo.GroupByMap(rows, func(row db.ListClubManagersRow) (uuid.UUID, api.PublicUser) {
+		return row.ClubID, users.NewPublicUser(ctx, row.User)
+	}), nil
 }
 
 // RemoveClubManager ends the user's management of the club. The events that they created stay.

@@ -16,6 +16,7 @@ import (
 	"nightpin.app/server/internal/geo"
 	"nightpin.app/server/internal/paging"
 	"nightpin.app/server/internal/photos"
+	"nightpin.app/server/internal/points"
 	"nightpin.app/server/internal/ratings"
 )
 
@@ -39,7 +40,15 @@ func (s *Service) GetClub(ctx context.Context, actor access.Actor, clubID uuid.U
 	if len(summaries) == 0 {
 		return api.Club{}, clubs.ErrNotFound
 	}
-	overview, err := queries.GetClubOverview(ctx, db.GetClubOverviewParams{ClubID: clubID, ViewerID: actor.UserID, IsModerator: actor.IsModerator})
+	location, err := geo.LoadTimeZone(row.TimeZone)
+	if err != nil {
+		return api.Club{}, err
+	}
+	clubTime := now.In(location)
+	overview, err := queries.GetClubOverview(ctx, db.GetClubOverviewParams{
+		ClubID: clubID, ViewerID: actor.UserID, IsModerator: actor.IsModerator,
+		ClubDate: clubTime, OwnRatingID: ratings.DeriveID(clubID, actor.UserID),
+	})
 	if err != nil {
 		return api.Club{}, fmt.Errorf("load overview of club %s: %w", clubID, err)
 	}
@@ -50,11 +59,18 @@ func (s *Service) GetClub(ctx context.Context, actor access.Actor, clubID uuid.U
 			return api.Club{}, err
 		}
 	}
-	if club.Events, err = listEvents(ctx, queries, row, now); err != nil {
+	if club.Events, err = listEvents(ctx, queries, clubID, clubTime); err != nil {
 		return api.Club{}, err
 	}
-	club.OwnRating, err = ratings.FindOwnRating(ctx, queries, actor, clubID)
-	return club, err
+	if club.OwnRating, err = ratings.FindOwnRating(ctx, queries, actor, clubID); err != nil {
+		return api.Club{}, err
+	}
+	club.AvailablePoints = new(points.ComputeAvailablePoints(points.ClubHistory{
+		HasRating:            club.OwnRating != nil,
+		IsRatingRemoved:      overview.IsOwnRatingRemoved,
+		DailyPhotoAwardCount: overview.DailyPhotoAwardCount,
+	}))
+	return club, nil
 }
 
 func newClub(row db.Club, summary api.ClubSummary, overview db.GetClubOverviewRow) api.Club {
@@ -71,19 +87,16 @@ func newClub(row db.Club, summary api.ClubSummary, overview db.GetClubOverviewRo
 		RatingHistogram:        row.RatingHistogram,
 		RejectionReason:        row.RejectionReason,
 		HasManager:             overview.HasManager,
+		IsOwnRatingRemoved:     overview.IsOwnRatingRemoved,
 		PhotoCount:             overview.PhotoCount,
 		Photos:                 []api.Photo{},
 	}
 }
 
-func listEvents(ctx context.Context, queries *db.Queries, club db.Club, now time.Time) ([]api.ClubEvent, error) {
-	location, err := geo.LoadTimeZone(club.TimeZone)
+func listEvents(ctx context.Context, queries *db.Queries, clubID uuid.UUID, clubTime time.Time) ([]api.ClubEvent, error) {
+	rows, err := queries.ListClubDetailEvents(ctx, db.ListClubDetailEventsParams{ClubID: clubID, Now: clubTime, PartyLimit: maxPartyCount})
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("list events of club %s: %w", clubID, err)
 	}
-	rows, err := queries.ListClubDetailEvents(ctx, db.ListClubDetailEventsParams{ClubID: club.ID, Now: now, PartyLimit: maxPartyCount})
-	if err != nil {
-		return nil, fmt.Errorf("list events of club %s: %w", club.ID, err)
-	}
-	return lo.Map(rows, func(event db.Event, _ int) api.ClubEvent { return events.NewClubEvent(event, location) }), nil
+	return lo.Map(rows, func(event db.Event, _ int) api.ClubEvent { return events.NewClubEvent(event, clubTime.Location()) }), nil
 }

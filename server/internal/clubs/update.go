@@ -55,7 +55,7 @@ func (s *Service) buildUpdate(club db.Club, input api.ClubInput) db.UpdateClubDe
 		location.City, location.Country = club.City, club.Country
 	}
 	hoursNote := club.HoursNote
-	if len(input.Hours) > 0 {
+	if input.RemoveHoursNote || len(input.Hours) > 0 {
 		hoursNote = ""
 	}
 	return db.UpdateClubDetailsParams{

@@ -65,6 +65,45 @@ func TestClaimantSeesWhyTheirClaimWasRejected(t *testing.T) {
 	assert.Equal(t, new(decisionReason), actual.RejectionReason)
 }
 
+func TestQueuedClaimHasTheManagersOfItsClub(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	managedClubID, otherClubID := server.CreateClub(dbtest.Club{}), server.CreateClub(dbtest.Club{})
+	manager, claimant := server.SignInAsManager(managedClubID), server.SignInAsMember()
+	createClaim(claimant, managedClubID)
+	server.Clock.Advance(time.Minute)
+	createClaim(claimant, otherClubID)
+
+	actual := apitest.Decode[api.ClaimList](server.SignInAsModerator().Get("/moderation/claims")).Items
+
+	assert.Equal(t, []api.PublicUser{getProfile(manager).PublicUser}, actual[0].Managers)
+	assert.Empty(t, actual[1].Managers)
+}
+
+func TestClaimantDoesNotSeeWhoManagesTheClub(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	claimant, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	server.SignInAsManager(clubID)
+
+	created := apitest.Decode[api.Claim](postClaim(claimant, clubID))
+
+	assert.Empty(t, created.Managers)
+	assert.Empty(t, apitest.Decode[api.ClaimList](claimant.Get("/me/claims")).Items[0].Managers)
+}
+
+func TestProfileListsTheClubsOfOwnOpenClaimsOnly(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	postDecision(server.SignInAsModerator(), "claims", createClaim(member, server.CreateClub(dbtest.Club{})), "reject").RequireSuccess()
+	createClaim(server.SignInAsMember(), server.CreateClub(dbtest.Club{}))
+
+	createClaim(member, clubID)
+
+	assert.Equal(t, []uuid.UUID{clubID}, getProfile(member).OpenClaimClubIDs)
+}
+
 func TestClubCanBeClaimedAgainAfterARejection(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -174,6 +174,29 @@ func TestImportedHoursNoteStaysUntilHoursAreSaved(t *testing.T) {
 	assert.Empty(t, editClub(manager, clubID, input).HoursNote)
 }
 
+func TestImportedHoursNoteCanBeRemovedWithoutSavingHours(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	clubID, input := server.CreateClub(dbtest.Club{}), newClubInput("Prisma")
+	dbtest.Execute(t, server.Store, `UPDATE clubs SET hours_note = 'Summer only'`)
+
+	input.RemoveHoursNote = true
+
+	assert.Empty(t, editClub(server.SignInAsManager(clubID), clubID, input).HoursNote)
+}
+
+func TestProfileCountsOwnPendingClubsOnly(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	member := server.SignInAsMember()
+	server.CreateClub(dbtest.Club{Status: api.ClubStatusRejected, CreatedBy: member.UserID})
+	submitClub(server.SignInAsMember(), newClubInput("Lichthof"))
+
+	submitClub(member, newClubInput("Prisma"))
+
+	assert.Equal(t, 1, getProfile(member).PendingClubCount)
+}
+
 func TestEditingAClubSetsEditedAt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

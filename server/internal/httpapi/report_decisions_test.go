@@ -37,6 +37,18 @@ func TestUpholdingASingleReportHidesTheItem(t *testing.T) {
 	assert.Empty(t, listClubPhotos(server.NewGuest(), clubID))
 }
 
+func TestHiddenRatingIsMarkedRemovedOnlyOnceAReportIsUpheld(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+	reportID := addReports(server, api.ReportTargetTypeRating, rateClub(author, clubID, 1).ID, 3)
+	assert.False(t, getClub(author, clubID).OwnRating.IsRemoved)
+
+	upholdReport(server.SignInAsModerator(), reportID).RequireSuccess()
+
+	assert.True(t, getClub(author, clubID).OwnRating.IsRemoved)
+}
+
 func TestUpholdingRemovesTheStars(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

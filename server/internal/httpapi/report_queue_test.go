@@ -55,6 +55,18 @@ func TestReportedPhotoComesWithItsClubAndAuthor(t *testing.T) {
 	assert.Equal(t, author.UserID, item.User.ID)
 }
 
+func TestReportedItemSaysWhetherItsAuthorIsSuspended(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	moderator, author := server.SignInAsModerator(), server.SignInAsMember()
+	addReports(server, api.ReportTargetTypeRating, rateClub(author, server.CreateClub(dbtest.Club{}), 1).ID, 1)
+	require.False(t, listReportedItems(moderator)[0].IsUserSuspended)
+
+	postDecision(moderator, "users", author.UserID, "suspend").RequireSuccess()
+
+	assert.True(t, listReportedItems(moderator)[0].IsUserSuspended)
+}
+
 func TestModeratorCanReviewThePhotoOfAUserWhomTheyBlocked(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

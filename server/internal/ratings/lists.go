@@ -102,6 +102,7 @@ func newRating(ctx context.Context, rating db.Rating, author db.User) api.Rating
 		GenresHeard:   rating.GenresHeard,
 		Text:          rating.Text,
 		Hidden:        rating.Hidden,
+		IsRemoved:     rating.IsRemoved,
 		CreatedAt:     rating.CreatedAt,
 		UpdatedAt:     rating.UpdatedAt,
 	}

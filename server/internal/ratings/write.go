@@ -68,6 +68,12 @@ func (s *Service) DeleteRating(ctx context.Context, actor access.Actor, clubID u
 	return nil
 }
 
+// DeriveID returns the id of a user's rating of a club. A reposted rating gets the same id, so its
+// reports still apply.
+func DeriveID(clubID, userID uuid.UUID) uuid.UUID {
+	return uuid.NewSHA1(clubID, userID[:])
+}
+
 func (s *Service) writeRating(ctx context.Context, queries *db.Queries, userID uuid.UUID, club db.Club, input api.RatingInput) (pointsAwarded int, err error) {
 	previous, err := queries.GetOwnRating(ctx, db.GetOwnRatingParams{UserID: userID, ClubID: club.ID})
 	isNew := db.IsNotFound(err)
@@ -75,8 +81,7 @@ func (s *Service) writeRating(ctx context.Context, queries *db.Queries, userID u
 		return 0, err
 	}
 	current, err := queries.UpsertRating(ctx, db.UpsertRatingParams{
-		// A reposted rating gets the same id, so its reports still apply.
-		ID:            uuid.NewSHA1(club.ID, userID[:]),
+		ID:            DeriveID(club.ID, userID),
 		ClubID:        club.ID,
 		UserID:        userID,
 		Stars:         input.Stars,

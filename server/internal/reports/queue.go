@@ -46,8 +46,14 @@ type itemDetails struct {
 	ratingsByID       map[uuid.UUID]api.Rating
 	photosByID        map[uuid.UUID]api.Photo
 	clubsByID         map[uuid.UUID]api.ClubSummary
-	usersByID         map[uuid.UUID]api.PublicUser
+	usersByID         map[uuid.UUID]reportedUser
 	reasonsByTargetID map[uuid.UUID][]api.ReasonCount
+}
+
+// reportedUser is a reported user, or the author of a reported rating or photo.
+type reportedUser struct {
+	profile     *api.PublicUser
+	isSuspended bool
 }
 
 func (s *Service) loadItemDetails(ctx context.Context, moderator access.Actor, rows []db.ReportedItem) (details itemDetails, err error) {
@@ -65,7 +71,7 @@ func (s *Service) loadItemDetails(ctx context.Context, moderator access.Actor, r
 	if details.clubsByID, err = clubs.LoadSummariesByID(ctx, queries, moderator, s.now(), clubIDs); err != nil {
 		return itemDetails{}, err
 	}
-	if details.usersByID, err = users.LoadPublicUsersByID(ctx, queries, authorIDs); err != nil {
+	if details.usersByID, err = loadReportedUsersByID(ctx, queries, authorIDs); err != nil {
 		return itemDetails{}, err
 	}
 	reasons, err := queries.ListReportReasons(ctx, db.ListReportReasonsParams{IDs: targetIDs, ReasonLimit: maxReasonCount})
@@ -78,8 +84,19 @@ func (s *Service) loadItemDetails(ctx context.Context, moderator access.Actor, r
 	return details, nil
 }
 
+func loadReportedUsersByID(ctx context.Context, queries *db.Queries, userIDs []uuid.UUID) (map[uuid.UUID]reportedUser, error) {
+	rows, err := queries.ListUsersByID(ctx, userIDs)
+	if err != nil {
+		return nil, fmt.Errorf("load %d reported users: %w", len(userIDs), err)
+	}
+	return lo.SliceToMap(rows, func(user db.User) (uuid.UUID, reportedUser) {
+		return user.ID, reportedUser{profile: new(users.NewPublicUser(ctx, user)), isSuspended: user.SuspendedAt != nil}
+	}), nil
+}
+
 // newItem reports false for an item that was deleted or decided after row was read.
 func (d itemDetails) newItem(row db.ReportedItem, _ int) (item api.ReportedItem, isOpen bool) {
+	user := d.usersByID[lo.FromPtr(row.AuthorID)]
 	item = api.ReportedItem{
 		ID:              row.ID,
 		TargetType:      api.ReportTargetType(row.TargetType),
@@ -91,7 +108,8 @@ func (d itemDetails) newItem(row db.ReportedItem, _ int) (item api.ReportedItem,
 		Rating:          findByID(d.ratingsByID, row.TargetID),
 		Photo:           findByID(d.photosByID, row.TargetID),
 		Club:            findByID(d.clubsByID, lo.FromPtr(row.ClubID)),
-		User:            findByID(d.usersByID, lo.FromPtr(row.AuthorID)),
+		User:            user.profile,
+		IsUserSuspended: user.isSuspended,
 	}
 	// Deleting any other item deletes its reports, and so its reasons.
 	isDeletedRating := item.TargetType == api.ReportTargetTypeRating && item.Rating == nil

@@ -42,6 +42,8 @@ func LoadUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (api.U
 		ManagedClubIDs:   row.ManagedClubIds,
 		FavouriteClubIDs: row.FavouriteClubIds,
 		FollowedClubIDs:  row.FollowedClubIds,
+		OpenClaimClubIDs: row.OpenClaimClubIds,
+		PendingClubCount: row.PendingClubCount,
 		CreatedAt:        row.User.CreatedAt,
 	}
 	if row.User.LastLat != nil {

@@ -9,9 +9,9 @@ VALUES (sqlc.arg(user_id), sqlc.arg(club_id), sqlc.arg(created_at));
 DELETE FROM club_managers WHERE user_id = sqlc.arg(user_id) AND club_id = sqlc.arg(club_id);
 
 -- name: ListClubManagers :many
-SELECT users.* FROM club_managers
+SELECT club_managers.club_id, sqlc.embed(users) FROM club_managers
 JOIN users ON users.id = club_managers.user_id
-WHERE club_managers.club_id = sqlc.arg(club_id)
+WHERE club_managers.club_id = ANY (sqlc.arg(club_ids)::uuid[])
 ORDER BY club_managers.created_at, users.id;
 
 -- name: ListManagedClubIDs :many

@@ -11,7 +11,9 @@ SELECT id FROM users WHERE email = sqlc.arg(email);
 SELECT sqlc.embed(users),
        ARRAY(SELECT club_id FROM club_managers WHERE user_id = users.id ORDER BY club_id)::uuid[] AS managed_club_ids,
        ARRAY(SELECT club_id FROM favourites WHERE user_id = users.id ORDER BY club_id)::uuid[] AS favourite_club_ids,
-       ARRAY(SELECT club_id FROM follows WHERE user_id = users.id ORDER BY club_id)::uuid[] AS followed_club_ids
+       ARRAY(SELECT club_id FROM follows WHERE user_id = users.id ORDER BY club_id)::uuid[] AS followed_club_ids,
+       ARRAY(SELECT club_id FROM claims WHERE user_id = users.id AND status = 'open' ORDER BY club_id)::uuid[] AS open_claim_club_ids,
+       (SELECT count(*) FROM clubs WHERE created_by = users.id AND status = 'pending')::integer AS pending_club_count
 FROM users
 WHERE users.id = sqlc.arg(id);
 
