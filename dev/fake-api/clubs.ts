@@ -6,7 +6,7 @@ import type { FakeContext, FakeResource } from './context';
 import type { StoredClub } from './database';
 import { listUpcomingEvents } from './events';
 import { insertClub } from './factories';
-import { awardPoints } from './points';
+import { awardPoints, computeAvailablePoints } from './points';
 
 const LIST_LENGTH = 20;
 
@@ -35,14 +35,20 @@ export function createFakeClubs(context: FakeContext): FakeResource<'clubs'> {
   function getClub(clubId: string) {
     const photos = context.listVisible(database.photos, clubId);
     const userId = context.findUser()?.id;
+    const ownRating = database.ratings.find(
+      (rating) => rating.clubId === clubId && rating.author.id === userId,
+    );
     return {
       ...context.requireClub(clubId),
       photos: photos.slice(0, 10),
       photoCount: photos.length,
       events: listUpcomingEvents(database, [clubId]),
-      ownRating: database.ratings.find(
-        (rating) => rating.clubId === clubId && rating.author.id === userId,
-      ),
+      ownRating,
+      isOwnRatingRemoved: context.isOwnRatingRemoved(clubId),
+      availablePoints: {
+        rate: ownRating ? 0 : computeAvailablePoints(context, 'rate', clubId),
+        photo: computeAvailablePoints(context, 'photo', clubId),
+      },
     };
   }
 
@@ -86,11 +92,14 @@ export function createFakeClubs(context: FakeContext): FakeResource<'clubs'> {
     listManagedClubs: () => ({ items: context.requireUser().managedClubIds.map(getClub) }),
     createClub: (input) =>
       insertClub(database, { ...input, status: 'pending', createdBy: context.requireUser().id }),
-    updateClub(clubId, input) {
+    updateClub(clubId, { removeHoursNote, ...input }) {
       if (context.requireUser().role !== 'moderator') {
         context.requireManager(clubId);
       }
-      Object.assign(context.requireClub(clubId), input);
+      const club = Object.assign(context.requireClub(clubId), input);
+      if (removeHoursNote || club.hours.length > 0) {
+        club.hoursNote = '';
+      }
       return getClub(clubId);
     },
     recommendClub: (clubId) => ({ pointsAwarded: awardPoints(context, 'recommend', clubId) }),

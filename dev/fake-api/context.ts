@@ -64,6 +64,13 @@ export class FakeContext {
     return requireItem(this.database.clubs.filter(isVisible), clubId);
   }
 
+  isOwnRatingRemoved(clubId: string): boolean {
+    const userId = this.findUser()?.id;
+    return this.database.ratingRemovals.some(
+      (removal) => removal.clubId === clubId && removal.userId === userId,
+    );
+  }
+
   /** Returns the ratings or photos of a club that the caller can see. */
   listVisible<Item extends { clubId: string; author: PublicUser; hidden: boolean }>(
     items: Item[],

@@ -48,6 +48,8 @@ export class FakeDatabase {
   users: StoredUser[] = [];
   clubs: StoredClub[] = [];
   ratings: Rating[] = [];
+  /** Outlives the rating, so that a repost is removed too. */
+  ratingRemovals: { clubId: string; userId: string }[] = [];
   photos: (Photo & { idempotencyKey?: string })[] = [];
   events: ClubEvent[] = [];
   pointEntries: (PointEntry & { userId: string; sourceId?: string })[] = [];

@@ -102,9 +102,16 @@ export function insertRating(database: FakeDatabase, fields: Contribution<Rating
   return rating;
 }
 
+/** Hides `rating` and takes its stars out of the club's counters, as an upheld report does. */
+export function removeRating(database: FakeDatabase, rating: Rating): void {
+  Object.assign(rating, { hidden: true, isRemoved: true });
+  database.ratingRemovals.push({ clubId: rating.clubId, userId: rating.author.id });
+  recountRatings(database, rating.clubId);
+}
+
 export function recountRatings(database: FakeDatabase, clubId: string): void {
   const stars = database.ratings
-    .filter((rating) => rating.clubId === clubId)
+    .filter((rating) => rating.clubId === clubId && !rating.isRemoved)
     .map((rating) => rating.stars);
   const starSum = stars.reduce((sum, value) => sum + value, 0);
   Object.assign(database.clubs.find((club) => club.id === clubId) ?? {}, {

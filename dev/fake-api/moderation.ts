@@ -4,17 +4,22 @@ import type { Report, ReportedItem, ReportStatus } from '@/lib/api/schema';
 import { listDuplicates } from './clubs';
 import { requireItem, type FakeContext, type FakeResource } from './context';
 import type { FakeDatabase } from './database';
-import { toPublicUser } from './factories';
+import { removeRating, toPublicUser } from './factories';
 
 export function createFakeModeration({ database }: FakeContext): FakeResource<'moderation'> {
   const listPendingClubs = () => database.clubs.filter((club) => club.status === 'pending');
   const listOpenClaims = () => database.claims.filter((claim) => claim.status === 'open');
+  const listManagers = (clubId: string) =>
+    database.users.filter((user) => user.managedClubIds.includes(clubId)).map(toPublicUser);
 
   function decideReports(reportId: string, status: ReportStatus) {
-    const { targetId } = changeStatus(database.reports, reportId, 'open', { status });
+    const { targetType, targetId } = changeStatus(database.reports, reportId, 'open', { status });
     listOpenReports(database, targetId).forEach((report) => Object.assign(report, { status }));
     const content = [...database.ratings, ...database.photos].find((item) => item.id === targetId);
     Object.assign(content ?? {}, { hidden: status === 'upheld' });
+    if (targetType === 'rating' && status === 'upheld') {
+      removeRating(database, requireItem(database.ratings, targetId));
+    }
   }
 
   return {
@@ -30,16 +35,14 @@ export function createFakeModeration({ database }: FakeContext): FakeResource<'m
         duplicates: listDuplicates(database.clubs, club),
       })),
     }),
-    listOpenClaims: () => ({ items: listOpenClaims() }),
+    listOpenClaims: () => ({
+      items: listOpenClaims().map((claim) => ({ ...claim, managers: listManagers(claim.club.id) })),
+    }),
     listReportedItems: () => ({ items: listReportedItems(database) }),
     listSuspendedUsers: () => ({
       items: database.users.filter((user) => user.isSuspended).map(toPublicUser),
     }),
-    listClubManagers: (clubId) => ({
-      items: database.users
-        .filter((user) => user.managedClubIds.includes(clubId))
-        .map(toPublicUser),
-    }),
+    listClubManagers: (clubId) => ({ items: listManagers(clubId) }),
     approveClub: (id) => void changeStatus(database.clubs, id, 'pending', { status: 'approved' }),
     rejectClub: (id, rejectionReason) =>
       void changeStatus(database.clubs, id, 'pending', { status: 'rejected', rejectionReason }),
@@ -97,6 +100,7 @@ function listReportedItems(database: FakeDatabase): ReportedItem[] {
     const rating = database.ratings.find((item) => item.id === targetId);
     const photo = database.photos.find((item) => item.id === targetId);
     const content = rating ?? photo;
+    const user = database.users.find((item) => item.id === (content?.author.id ?? targetId));
     return {
       id,
       targetType,
@@ -111,8 +115,8 @@ function listReportedItems(database: FakeDatabase): ReportedItem[] {
       rating,
       photo,
       club: database.clubs.find((club) => club.id === (content?.clubId ?? targetId)),
-      user:
-        content?.author ?? database.users.map(toPublicUser).find((user) => user.id === targetId),
+      user: user && toPublicUser(user),
+      isUserSuspended: user?.isSuspended,
     };
   });
 }

@@ -24,7 +24,23 @@ export function createFakePoints(context: FakeContext): FakeResource<'points'> {
   };
 }
 
-/** Returns the points awarded. Every test runs within one day, so a daily limit never resets. */
+/** Every test runs within one day, so a daily limit never resets. */
+export function computeAvailablePoints(
+  context: FakeContext,
+  action: PointAction,
+  clubId: string,
+): number {
+  const userId = context.findUser()?.id;
+  const { points = 0, dailyLimit = 1 } =
+    POINT_RULES.actions.find((rule) => rule.action === action) ?? {};
+  const earlierEntries = context.database.pointEntries.filter(
+    (entry) => entry.userId === userId && entry.action === action && entry.clubId === clubId,
+  );
+  const isRemovedRating = action === 'rate' && context.isOwnRatingRemoved(clubId);
+  return earlierEntries.length >= dailyLimit || isRemovedRating ? 0 : points;
+}
+
+/** Returns the points awarded. */
 export function awardPoints(
   context: FakeContext,
   action: PointAction,
@@ -33,12 +49,8 @@ export function awardPoints(
 ): number {
   const { database } = context;
   const user = context.requireUser();
-  const { points = 0, dailyLimit = 1 } =
-    POINT_RULES.actions.find((rule) => rule.action === action) ?? {};
-  const earlierEntries = listOwnEntries(context).filter(
-    (entry) => entry.action === action && entry.clubId === clubId,
-  );
-  if (earlierEntries.length >= dailyLimit) {
+  const points = computeAvailablePoints(context, action, clubId);
+  if (points === 0) {
     return 0;
   }
   const clubName = context.requireClub(clubId).name;

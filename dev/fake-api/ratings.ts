@@ -1,5 +1,5 @@
 import type { FakeContext, FakeResource } from './context';
-import { insertRating, recountRatings } from './factories';
+import { insertRating, recountRatings, removeRating } from './factories';
 import { awardPoints, revokePoints } from './points';
 
 export function createFakeRatings(context: FakeContext): FakeResource<'ratings'> {
@@ -19,6 +19,9 @@ export function createFakeRatings(context: FakeContext): FakeResource<'ratings'>
       const rating =
         findOwnRating(clubId) ?? insertRating(database, { clubId, author: context.requireUser() });
       Object.assign(rating, input);
+      if (context.isOwnRatingRemoved(clubId)) {
+        removeRating(database, rating);
+      }
       recountRatings(database, clubId);
       return { ...rating, pointsAwarded: awardPoints(context, 'rate', clubId, rating.id) };
     },

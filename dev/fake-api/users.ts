@@ -4,7 +4,18 @@ export function createFakeUsers(context: FakeContext): FakeResource<'users'> {
   const { database } = context;
 
   return {
-    getUser: () => context.requireUser(),
+    getUser() {
+      const user = context.requireUser();
+      return {
+        ...user,
+        openClaimClubIds: database.claims
+          .filter((claim) => claim.claimant.id === user.id && claim.status === 'open')
+          .map((claim) => claim.club.id),
+        pendingClubCount: database.clubs.filter(
+          (club) => club.createdBy === user.id && club.status === 'pending',
+        ).length,
+      };
+    },
     updateUser(input, token) {
       const user = context.requireUser(token);
       return Object.assign(user, input, {

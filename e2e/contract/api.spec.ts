@@ -117,6 +117,51 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       expect(await member.users.getUser()).toMatchObject({ points: 0 });
     });
 
+    test('a rating that replaces a removed one is removed too, and earns nothing', async () => {
+      const { id } = await createClub();
+      const { id: targetId } = await member.ratings.saveRating(id, { stars: 1 });
+      const reporter = await backend.createMember();
+      const report = await reporter.reports.createReport({
+        targetType: 'rating',
+        targetId,
+        reason: 'Spam',
+      });
+      await moderator.moderation.upholdReport(report.id);
+
+      await member.ratings.deleteRating(id);
+
+      expect(await member.clubs.getClub(id)).toMatchObject({
+        isOwnRatingRemoved: true,
+        availablePoints: { rate: 0 },
+      });
+      expect(await member.ratings.saveRating(id, { stars: 2 })).toMatchObject({
+        isRemoved: true,
+        pointsAwarded: 0,
+      });
+    });
+
+    test('no photo points are available after three photos', async () => {
+      const { id: clubId } = await createClub();
+
+      for (const caption of ['First', 'Second', 'Third']) {
+        await member.photos.uploadPhoto({ clubId, caption, file });
+      }
+
+      expect((await member.clubs.getClub(clubId)).availablePoints).toEqual({ rate: 10, photo: 0 });
+    });
+
+    test('the profile has the submissions that await review', async () => {
+      const { id: clubId } = await createClub();
+      await member.claims.createClaim({ clubId, note: 'I run it.' });
+      await submitClub();
+
+      const user = await member.users.getUser();
+      // Takes both out of the moderation queue, which parallel tests share.
+      await member.users.deleteUser();
+
+      expect(user).toMatchObject({ openClaimClubIds: [clubId], pendingClubCount: 1 });
+    });
+
     test('only the first follow earns points', async () => {
       const { id } = await createClub();
       await member.follows.addClub(id);
