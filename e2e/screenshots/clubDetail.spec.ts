@@ -99,6 +99,30 @@ test('a hidden rating, as its author', async ({ page }) => {
   await account.api.users.deleteUser();
 });
 
+test('a removed rating, as its author', async ({ page }) => {
+  const [club, account, reporter, moderator] = await Promise.all([
+    createApprovedClub(),
+    createMember('Kevin T.'),
+    createMember(),
+    signInToDemoAccount('moderator'),
+  ]);
+  const { id } = await account.api.ratings.saveRating(club.id, { stars: 1, text: 'Never again.' });
+  const report = await reporter.api.reports.createReport({
+    targetType: 'rating',
+    targetId: id,
+    reason: 'Offensive',
+  });
+  await moderator.api.moderation.upholdReport(report.id);
+  await launchForScreenshots(page, { path: `/clubs/${club.id}`, account });
+  await scrollToCentre(page.getByText(/^Removed by a moderator/));
+  await captureScreen(page, 'club-removed-rating');
+  await pressButton(page, 'Options for your rating');
+  await pressButton(page, 'Edit your rating');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWhenVisible(page.getByText(/stays hidden/), 'rate-removed');
+  await account.api.users.deleteUser();
+});
+
 test('a club that has not loaded', async ({ page }) => {
   const { id } = await findDemoClub('Kesselraum');
   await stallRequests(page, /^\/clubs/);

@@ -47,6 +47,19 @@ test('add photo', async ({ page }) => {
   await captureScreen(page, 'add-photo-discard-draft');
 });
 
+test('add photo after the day’s photo points', async ({ page }) => {
+  const { club, account } = await openDemoClub(page);
+  await serveJson(page, `/clubs/${club.id}`, {
+    ...(await account.api.clubs.getClub(club.id)),
+    availablePoints: { rate: 0, photo: 0 },
+  });
+  await page.reload();
+  await pressButton(page, 'Add photo');
+  await expect(page.getByRole('button', { name: 'Choose from library' })).toBeVisible();
+  await expect(page.getByText('+5 points')).toBeHidden();
+  await captureScreen(page, 'add-photo-without-points');
+});
+
 test('photo viewer', async ({ page }) => {
   await openDemoClub(page);
   await pressButton(page, /^Photo 1 of/);

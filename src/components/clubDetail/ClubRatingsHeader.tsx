@@ -22,6 +22,10 @@ export function ClubRatingsHeader({ club }: { club: Club }) {
       </View>
     );
   }
+  // A removed rating does not count, but its author still sees its card below.
+  if (club.ownRating) {
+    return <SectionHeader title={t('ratings.title')} />;
+  }
   if (club.status !== 'approved') {
     return null;
   }

@@ -11,7 +11,6 @@ import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Club } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
-import { useActionPoints } from '@/lib/hooks/account/usePointRules';
 
 const CONTRIBUTIONS = {
   photo: { icon: CameraIcon, actionType: 'addPhoto' },
@@ -21,16 +20,18 @@ const CONTRIBUTIONS = {
 /** Asks for the first photo and the first rating. Renders nothing once the club has both. */
 export function ContributionInvitation({ club }: { club: Club }) {
   const { t } = useTranslation('clubDetail');
+  const canAddFirstPhoto = club.photoCount === 0;
+  const canGiveFirstRating = club.ratingCount === 0 && !club.isOwnRatingRemoved;
 
-  if (club.photoCount > 0 && club.ratingCount > 0) {
+  if (!canAddFirstPhoto && !canGiveFirstRating) {
     return null;
   }
   return (
     <View>
       <SectionHeader title={t('invitation.title')} />
       <View style={styles.tiles}>
-        {club.photoCount === 0 && <InvitationTile club={club} contribution="photo" />}
-        {club.ratingCount === 0 && <InvitationTile club={club} contribution="rate" />}
+        {canAddFirstPhoto && <InvitationTile club={club} contribution="photo" />}
+        {canGiveFirstRating && <InvitationTile club={club} contribution="rate" />}
       </View>
     </View>
   );
@@ -45,7 +46,7 @@ function InvitationTile({ club, contribution }: InvitationTileProps) {
   const { colors } = useTheme();
   const { t } = useTranslation(['clubDetail', 'common']);
   const { performAction } = useMemberActions();
-  const points = useActionPoints(contribution);
+  const points = club.availablePoints?.[contribution] ?? 0;
   const { icon, actionType } = CONTRIBUTIONS[contribution];
   const label = t(`invitation.${contribution}`);
 
@@ -57,7 +58,7 @@ function InvitationTile({ club, contribution }: InvitationTileProps) {
     >
       <View style={styles.reward}>
         <IconCircle icon={icon} size={36} color="onAccent" background="accent" />
-        {points !== undefined && (
+        {points > 0 && (
           <Text variant="detailStrong" color="accentText">
             {t('common:pointsEarned', { count: points })}
           </Text>

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 
 import { Tag } from '@/components/ui/Tag';
-import type { PointAction } from '@/lib/api/schema';
-import { useActionPoints } from '@/lib/hooks/account/usePointRules';
 
-/** "+10 points": what `action` will earn. */
-export function PointsTag({ action }: { action: PointAction }) {
+/** "+10 points": what an action will earn. Renders nothing when `points` is 0 or unknown. */
+export function PointsTag({ points }: { points: number | undefined }) {
   const { t } = useTranslation();
-  const points = useActionPoints(action);
 
-  if (points === undefined) {
+  if (!points) {
     return null;
   }
   return (

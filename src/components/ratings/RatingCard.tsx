@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import EyeSlashIcon from 'react-native-heroicons/outline/EyeSlashIcon';
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import MusicalNoteIcon from 'react-native-heroicons/solid/MusicalNoteIcon';
 
 import { ClubCover } from '@/components/clubs/ClubCover';
@@ -66,7 +67,7 @@ export function RatingCard({ rating, club, accessory, style }: RatingCardProps) 
           </Text>
         </View>
       )}
-      {rating.hidden && <Notice icon={EyeSlashIcon} iconColor="warning" message={t('hidden')} />}
+      {rating.hidden && <HiddenNotice rating={rating} />}
     </Card>
   );
 }
@@ -98,6 +99,16 @@ function ClubLink({ club, detail }: { club: ClubSummary; detail: string }) {
         detail={detail}
       />
     </PressableSurface>
+  );
+}
+
+function HiddenNotice({ rating }: { rating: Rating }) {
+  const { t } = useTranslation('ratings');
+
+  return rating.isRemoved ? (
+    <Notice icon={NoSymbolIcon} iconColor="danger" message={t('removed')} />
+  ) : (
+    <Notice icon={EyeSlashIcon} iconColor="warning" message={t('hidden')} />
   );
 }
 

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { Controller, useForm, useFormState, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 
 import { DressCodeChips } from '@/components/clubs/DressCodeChips';
 import { GenreChips } from '@/components/clubs/GenreChips';
@@ -11,6 +12,7 @@ import { PointsTag } from '@/components/points/PointsTag';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
 import { textRules } from '@/constants/textRules';
 import { spacing } from '@/constants/theme';
 import type { Club, Rating, RatingInput } from '@/lib/api/schema';
@@ -75,10 +77,13 @@ export function RatingForm({ club }: { club: Club }) {
 
   return (
     <FormScreen
-      header={{ trailing: !club.ownRating && <PointsTag action="rate" /> }}
+      header={{ trailing: <PointsTag points={club.availablePoints?.rate} /> }}
       footer={footer}
       scrollRef={scrollRef}
     >
+      {club.isOwnRatingRemoved && (
+        <Notice icon={NoSymbolIcon} iconColor="danger" message={t('form.removed')} />
+      )}
       <RatingFormHeading club={club}>
         <Controller
           control={control}

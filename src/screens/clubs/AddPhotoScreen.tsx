@@ -25,7 +25,8 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
   const { clubId } = route.params;
   const { t } = useTranslation('photos');
   const cachedClub = useCachedClubSummary(clubId);
-  const clubName = (useClub(clubId).data ?? cachedClub)?.name ?? '';
+  const { data: club } = useClub(clubId);
+  const clubName = (club ?? cachedClub)?.name ?? '';
   const { image, isPreparing, startPick, initialCaption } = useClubImagePick(clubId);
   const form = useForm({ defaultValues: { caption: initialCaption } });
   const caption = useWatch({ control: form.control, name: 'caption' }).trim();
@@ -56,7 +57,7 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
 
   return (
     <FormScreen
-      header={{ trailing: <PointsTag action="photo" /> }}
+      header={{ trailing: <PointsTag points={club?.availablePoints?.photo} /> }}
       footer={
         image && !isPreparing ? (
           <PostActions

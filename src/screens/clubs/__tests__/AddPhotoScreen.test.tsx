@@ -55,6 +55,30 @@ async function restartOnProfile(app: TestApp) {
   await findHeading('Photo drafts');
 }
 
+describe('the announced points', () => {
+  test('are those of a photo', async () => {
+    await openAddPhoto();
+    await findButton('Choose from library');
+
+    expect(screen.getByText('+5 points')).toBeOnTheScreen();
+  });
+
+  test('are left out for the fourth photo of the day', async () => {
+    await openAddPhoto();
+
+    for (const caption of ['First', 'Second', 'Third']) {
+      await choosePhoto(caption);
+      await pressControl('Post photo');
+      await screen.findByRole('alert');
+      await pressControl('Add photo');
+    }
+    await findButton('Choose from library');
+
+    // The third photo's toast has the same text until it closes.
+    await waitFor(() => expect(screen.queryByText(/^\+\d+ points/)).not.toBeOnTheScreen());
+  });
+});
+
 describe('picking', () => {
   test('a refused camera offers the settings', async () => {
     const { services } = await openAddPhoto();

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import type { Rating } from '@/lib/api/schema';
-import { insertPhoto, insertRating, insertUser } from '@dev/fake-api/factories';
+import { insertPhoto, insertRating, insertUser, removeRating } from '@dev/fake-api/factories';
 import { findButton, findHeading, pressControl } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
@@ -21,8 +21,19 @@ function createAppWithRating(fields: Partial<Rating> = {}) {
 
 function createAppWithOwnRating(fields: Partial<Rating> = {}) {
   const app = createClubTestApp();
-  insertRating(app.database, { clubId: app.club.id, author: app.signInAsMember(), ...fields });
-  return app;
+  const rating = insertRating(app.database, {
+    clubId: app.club.id,
+    author: app.signInAsMember(),
+    ...fields,
+  });
+  return { ...app, rating };
+}
+
+async function launchWithRemovedRating() {
+  const { database, rating, launchOnClub } = createAppWithOwnRating();
+  removeRating(database, rating);
+  await launchOnClub();
+  await findButton('Options for your rating');
 }
 
 async function blockJonas() {
@@ -83,7 +94,22 @@ describe('the author', () => {
   test('sees that the rating is hidden', async () => {
     await createAppWithOwnRating({ hidden: true }).launchOnClub();
 
-    expect(await screen.findByText('Hidden from other members after reports.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Hidden after reports, until a moderator has reviewed it.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('sees that a moderator removed the rating', async () => {
+    await launchWithRemovedRating();
+
+    expect(screen.getByText(/^Removed by a moderator/)).toBeOnTheScreen();
+  });
+
+  test('of a removed rating is not asked for the first one', async () => {
+    await launchWithRemovedRating();
+
+    expect(screen.queryByText('No ratings yet')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Give the first rating')).not.toBeOnTheScreen();
   });
 
   test('edits the rating from its menu', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import type { Rating } from '@/lib/api/schema';
-import { insertRating, insertUser } from '@dev/fake-api/factories';
+import { insertRating, insertUser, removeRating } from '@dev/fake-api/factories';
 import { fillField, findButton, pressControl, signInWithPassword } from '@dev/testing/testApp';
 
 import { createClubTestApp, findGroup } from './clubTestApp';
@@ -69,6 +69,30 @@ describe('a first rating', () => {
     await submitRating(4);
 
     expect(await screen.findByRole('alert', { name: '+10 points' })).toBeOnTheScreen();
+  });
+});
+
+describe('a rating after the deletion of a removed one', () => {
+  async function openFormAfterRemoval() {
+    const app = createClubTestApp();
+    const author = app.signInAsMember();
+    removeRating(app.database, insertRating(app.database, { clubId: app.club.id, author }));
+    app.database.ratings = [];
+    await app.launchOnClub();
+    await pressControl('Rate');
+    await screen.findByRole('adjustable', { name: 'Your rating' });
+  }
+
+  test('announces no points', async () => {
+    await openFormAfterRemoval();
+
+    expect(screen.queryByText(/^\+\d+ points/)).not.toBeOnTheScreen();
+  });
+
+  test('says that it stays hidden', async () => {
+    await openFormAfterRemoval();
+
+    expect(screen.getByText(/stays hidden and earns no points/)).toBeOnTheScreen();
   });
 });
 
