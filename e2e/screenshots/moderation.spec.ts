@@ -44,6 +44,38 @@ test('moderation queue', async ({ page }) => {
   await captureScreen(page, 'suspended-users');
 });
 
+test('queue items after a related decision', async ({ page }) => {
+  const [club, account, manager] = await Promise.all([
+    findDemoClub('Kesselraum'),
+    signInToDemoAccount('moderator'),
+    signInToDemoAccount('manager'),
+  ]);
+  const { items: claims } = await account.api.moderation.listOpenClaims();
+  const { items: reportedItems } = await account.api.moderation.listReportedItems();
+  const clubItem = reportedItems.find((item) => item.targetType === 'club');
+  const userItem = reportedItems.find((item) => item.targetType === 'user');
+  await serveJson(page, '/moderation/claims', {
+    items: [{ ...claims[0], club, managers: [manager.user] }],
+  });
+  await serveJson(page, '/moderation/reports', {
+    items: [
+      { ...userItem, isUserSuspended: true },
+      { ...clubItem, club: { ...clubItem?.club, status: 'closed' } },
+    ],
+  });
+  await launchForScreenshots(page, { path: '/profile', account });
+  await openQueue(page, 'Claims');
+  await expect(page.getByText(/^Already managed by/)).toBeVisible();
+  await captureScreen(page, 'moderation-claims-managed');
+
+  await selectOption(page, /^Reports/);
+  await expect(page.getByText('Suspended', { exact: true })).toBeVisible();
+  await captureScreen(page, 'moderation-reports-suspended');
+
+  await page.getByRole('button', { name: 'Mark as fixed' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-reports-closed');
+});
+
 test('moderate club', async ({ page }) => {
   const [club, account] = await Promise.all([
     findDemoClub('Kesselraum'),

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 
 import { ClubHeading } from '@/components/clubs/ClubHeading';
 import { UserRow } from '@/components/profile/UserRow';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Claim } from '@/lib/api/schema';
 import { useNow } from '@/lib/hooks/useNow';
@@ -14,7 +16,7 @@ import { Quote } from './Quote';
 import { useSubmissionChoices } from './useSubmissionChoices';
 
 export function OpenClaimCard({ item: claim }: { item: Claim }) {
-  const { id, club, claimant } = claim;
+  const { id, club, claimant, managers = [] } = claim;
   const navigation = useNavigation();
   const { t } = useTranslation(['moderation', 'common']);
   const names = { claimant: claimant.displayName, club: club.name };
@@ -24,6 +26,7 @@ export function OpenClaimCard({ item: claim }: { item: Claim }) {
     t(`common:levels.${claimant.level}`),
     formatTimeAgo(claim.createdAt, useNow()),
   ]);
+  const managerNames = managers.map((manager) => manager.displayName).join(', ');
 
   return (
     <DecisionCard accessibilityLabel={name} choices={choices}>
@@ -31,6 +34,13 @@ export function OpenClaimCard({ item: claim }: { item: Claim }) {
         club={club}
         onPress={() => navigation.navigate('ModerateClub', { clubId: club.id })}
       />
+      {managers.length > 0 && (
+        <Notice
+          icon={KeyIcon}
+          iconColor="warning"
+          message={t('claims.managedBy', { names: managerNames })}
+        />
+      )}
       <Quote>
         <UserRow user={claimant} detail={detail} />
         <Text selectable>{claim.note}</Text>

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClubHeading } from '@/components/clubs/ClubHeading';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { UserRow } from '@/components/profile/UserRow';
+import { SubmissionStatusTag } from '@/components/submissions/SubmissionStatusTag';
 import { Button } from '@/components/ui/Button';
 import { Stars } from '@/components/ui/Stars';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { radii } from '@/constants/theme';
@@ -24,6 +26,11 @@ export function ReportedContent({ item }: { item: ReportedItem }) {
     return (
       <Quote>
         <ClubHeading club={club} />
+        {club.status === 'closed' && (
+          <View style={styles.status}>
+            <SubmissionStatusTag status={club.status} />
+          </View>
+        )}
         <Button
           size="small"
           variant="secondary"
@@ -39,7 +46,13 @@ export function ReportedContent({ item }: { item: ReportedItem }) {
         <UserRow
           user={user}
           detail={club && t('reports.postedOn', { name: club.name })}
-          accessory={<SuspendButton user={user} />}
+          accessory={
+            item.isUserSuspended ? (
+              <Tag color="textMuted" label={t('suspension.status')} />
+            ) : (
+              <SuspendButton user={user} />
+            )
+          }
         />
       )}
       {rating && <Stars value={rating.stars} />}
@@ -73,5 +86,6 @@ function SuspendButton({ user: { id, displayName } }: { user: PublicUser }) {
 }
 
 const styles = StyleSheet.create({
+  status: { flexDirection: 'row' },
   photo: { width: '100%', borderRadius: radii.md },
 });

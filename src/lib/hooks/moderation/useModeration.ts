@@ -25,6 +25,7 @@ export function useRemoveClubManager(clubId: string) {
     write: (userId: string) => api.moderation.removeClubManager(clubId, userId),
     invalidates: [
       moderationKeys.managers(clubId),
+      moderationKeys.queue('claims'),
       clubKeys.detail(clubId),
       clubKeys.managed,
       userKeys.profile,
@@ -39,7 +40,7 @@ export function useSuspendUser(user: Pick<PublicUser, 'id' | 'displayName'>) {
 
   return useWrite({
     write: (reason: string) => api.moderation.suspendUser(user.id, reason),
-    invalidates: [moderationKeys.queue('users')],
+    invalidates: [moderationKeys.queue('users'), moderationKeys.queue('reports')],
     onSuccess: () => showToast('success', t('suspension.done', { name: user.displayName })),
   });
 }

@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import type { Page } from '@/lib/api/types';
 import { usePagedQuery } from '@/lib/hooks/usePagedQuery';
 import { useWrite } from '@/lib/hooks/useWrite';
+import { addClaimantToManagers } from '@/lib/query/cachedClaims';
 import {
   clubKeys,
   CONTENT_DEPENDENT_KEYS,
@@ -24,7 +25,7 @@ const DEPENDENT_KEYS: Record<QueueName, QueryKey[]> = {
   clubs: [clubKeys.all, geoKeys.hotspots, userKeys.activity],
   claims: [clubKeys.details, clubKeys.managed, userKeys.all],
   reports: [...CONTENT_DEPENDENT_KEYS, clubKeys.pinLists, userKeys.all],
-  users: [],
+  users: [moderationKeys.queue('reports')],
 };
 
 interface Decision {
@@ -51,8 +52,16 @@ export function useSuspendedUsers() {
 
 export function useApproveSubmission(queue: 'clubs' | 'claims') {
   const { moderation } = useServices().api;
+  const queryClient = useQueryClient();
   const approve = queue === 'clubs' ? moderation.approveClub : moderation.approveClaim;
-  return useDecision(queue, ({ id }) => approve(id));
+
+  function updateOtherItems({ id }: Decision) {
+    if (queue === 'claims') {
+      addClaimantToManagers(queryClient, id);
+    }
+  }
+
+  return useDecision(queue, ({ id }) => approve(id), updateOtherItems);
 }
 
 export function useRejectSubmission(queue: 'clubs' | 'claims') {
@@ -96,6 +105,7 @@ function useQueue<Item>(queue: QueueName, fetchPage: (cursor?: string) => Promis
 function useDecision<Input extends Decision = Decision>(
   queue: QueueName,
   sendDecision: (input: Input) => Promise<void>,
+  onApplied?: (input: Input) => void,
 ) {
   const queryClient = useQueryClient();
   const { t } = useTranslation('moderation');
@@ -114,18 +124,19 @@ function useDecision<Input extends Decision = Decision>(
       }
     },
     invalidates: [moderationKeys.counts, ...DEPENDENT_KEYS[queue]],
-    onSuccess: async ({ isApplied }, { id, successMessage }) => {
+    onSuccess: async ({ isApplied }, input) => {
       // A further page in flight would be appended to the old pages, and bring the item back.
       await queryClient.cancelQueries({
         queryKey,
         predicate: ({ state }) => state.data !== undefined,
       });
-      removePagedItems<{ id: string }>(queryClient, queryKey, (item) => item.id === id);
       if (isApplied) {
-        showToast('success', successMessage);
+        onApplied?.(input);
+        showToast('success', input.successMessage);
       } else {
         showToast('error', t('alreadyDecided'));
       }
+      removePagedItems<{ id: string }>(queryClient, queryKey, (item) => item.id === input.id);
     },
   });
 }

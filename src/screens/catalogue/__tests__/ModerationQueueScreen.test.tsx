@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import type { ClaimList, ReportTargetType } from '@/lib/api/schema';
@@ -141,6 +141,51 @@ describe('claims', () => {
     expect(member.managedClubIds).toEqual([club.id]);
   });
 
+  test('a card names the managers that its club already has', async () => {
+    const { app, club, member } = createModeratorApp();
+    insertUser(app.database, { displayName: 'Priya', managedClubIds: [club.id] });
+    insertUser(app.database, { displayName: 'Tomasz', managedClubIds: [club.id] });
+    insertClaim(app.database, { club, claimant: member });
+
+    await openQueue(app, /^Claims/);
+
+    expect(await screen.findByText('Already managed by Priya, Tomasz')).toBeOnTheScreen();
+  });
+
+  test('an approval names the new manager on the other claims of that club only', async () => {
+    const { app, club, member } = createModeratorApp();
+    const claimant = insertUser(app.database, { displayName: 'Priya' });
+    insertClaim(app.database, { club, claimant: member });
+    insertClaim(app.database, { club, claimant });
+    insertClaim(app.database, { club: insertClub(app.database, { name: 'Prisma' }), claimant });
+    await openQueue(app, /^Claims/);
+    const findCard = async (name: string) => within(await screen.findByLabelText(name));
+
+    fireEvent.press(
+      (await findCard('Kevin for Tresor Berlin')).getByRole('button', { name: 'Approve claim' }),
+    );
+
+    expect(
+      await (await findCard('Priya for Tresor Berlin')).findByText('Already managed by Kevin'),
+    ).toBeOnTheScreen();
+    expect((await findCard('Priya for Prisma')).queryByText(/^Already managed/)).toBeNull();
+  });
+
+  test('a manager who is removed leaves the card', async () => {
+    const { app, club, member } = createModeratorApp();
+    insertUser(app.database, { displayName: 'Priya', managedClubIds: [club.id] });
+    insertClaim(app.database, { club, claimant: member });
+    await openQueue(app, /^Claims/);
+    await pressControl(/^Tresor Berlin, /);
+
+    await pressControl('Remove Priya');
+    await screen.findByText('Nobody manages this club');
+    await pressControl('Back');
+
+    await findButton('Approve claim');
+    expect(screen.queryByText(/^Already managed/)).toBeNull();
+  });
+
   test('a page that arrives after a decision does not bring the card back', async () => {
     const { app, club, member } = createModeratorApp();
     const firstClaim = insertClaim(app.database, { club, claimant: member, note: 'First page' });
@@ -175,6 +220,13 @@ describe('reports', () => {
     return { app, rating, member };
   }
 
+  async function suspendAuthor() {
+    await pressControl('Suspend Kevin');
+    await pressControl('Fake ratings.', 'radio');
+    await pressControl('Suspend member');
+    await screen.findByText('Kevin is suspended');
+  }
+
   test('a card shows the text, its reasons and its visibility', async () => {
     await openReportedRating();
 
@@ -204,12 +256,30 @@ describe('reports', () => {
   test('the author can be suspended with a reason', async () => {
     const { member } = await openReportedRating();
 
-    await pressControl('Suspend Kevin');
-    await pressControl('Fake ratings.', 'radio');
-    await pressControl('Suspend member');
+    await suspendAuthor();
 
-    await screen.findByText('Kevin is suspended');
     expect(member.isSuspended).toBe(true);
+  });
+
+  test('"Suspended" replaces "Suspend" after a suspension', async () => {
+    await openReportedRating();
+
+    await suspendAuthor();
+
+    expect(await screen.findByText('Suspended')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Suspend Kevin' })).toBeNull();
+  });
+
+  test('"Suspend" returns after a reinstatement', async () => {
+    await openReportedRating();
+    await suspendAuthor();
+    await screen.findByText('Suspended');
+
+    await pressControl('Suspended members');
+    await pressControl('Reinstate Kevin');
+    await pressControl('Back');
+
+    expect(await findButton('Suspend Kevin')).toBeOnTheScreen();
   });
 
   test('"Restore photo" shows a hidden photo again', async () => {
@@ -232,6 +302,19 @@ describe('reports', () => {
     await pressControl('Edit or close club');
 
     expect(await findButton('Close permanently')).toBeOnTheScreen();
+  });
+
+  test('a card shows that its club has just been closed', async () => {
+    const { app, club } = createModeratorApp();
+    insertReport(app, 'club', club.id);
+    await openQueue(app, /^Reports/);
+    await pressControl('Edit or close club');
+
+    await pressControl('Close permanently');
+    await pressControl('Back');
+
+    await findButton('Mark as fixed');
+    expect(await screen.findByText('Permanently closed')).toBeOnTheScreen();
   });
 });
 
