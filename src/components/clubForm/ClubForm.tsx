@@ -123,7 +123,7 @@ export function ClubForm({
         // Leaves room for the suggestions above the keyboard.
         onAddressFocus={scrollToLocation}
       />
-      <HoursField control={control} />
+      <HoursField control={control} note={club?.hoursNote} />
       <AttributeFields control={control} club={club} />
       <FormTextField
         control={control}

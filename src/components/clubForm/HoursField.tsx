@@ -12,9 +12,16 @@ import {
   type HoursRange,
 } from '@/lib/utils/hoursRanges';
 
+import { HoursNoteField } from './HoursNoteField';
 import { HoursRangeCard } from './HoursRangeCard';
 
-export function HoursField({ control }: { control: Control<ClubFormValues> }) {
+interface HoursFieldProps {
+  control: Control<ClubFormValues>;
+  /** The `hoursNote` of the club being edited. */
+  note?: string;
+}
+
+export function HoursField({ control, note = '' }: HoursFieldProps) {
   const { t } = useTranslation('clubForm');
   const {
     field: { value: ranges, onChange },
@@ -32,6 +39,7 @@ export function HoursField({ control }: { control: Control<ClubFormValues> }) {
 
   return (
     <Field label={t('hours.label')} hint={t('hours.hint')} error={fieldState.error?.message}>
+      {note !== '' && <HoursNoteField control={control} note={note} />}
       {ranges.map((range, index) => (
         <HoursRangeCard
           key={index}

@@ -12,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Address, Coordinates } from '@/lib/api/schema';
 import { useReferencePosition } from '@/lib/hooks/location/useReferencePosition';
 import type { ClubFormValues } from '@/lib/utils/clubForm';
+import { joinDetails } from '@/lib/utils/text';
 import { findTextError } from '@/lib/utils/validation';
 
 import { AddressSuggestions } from './AddressSuggestions';
@@ -86,7 +87,8 @@ export function LocationFields({
   function selectSuggestion({ lat, lng, isApproximate, ...suggestion }: Address) {
     closeSuggestions();
     setAddress(suggestion.address);
-    setPosition({ lat, lng, isApproximate });
+    const area = joinDetails([suggestion.city, suggestion.countryName], ', ');
+    setPosition({ lat, lng, isApproximate, area });
   }
 
   function openMap() {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import BuildingOffice2Icon from 'react-native-heroicons/outline/BuildingOffice2Icon';
 import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import MapPinIcon from 'react-native-heroicons/outline/MapPinIcon';
 import ViewfinderCircleIcon from 'react-native-heroicons/outline/ViewfinderCircleIcon';
@@ -24,11 +25,15 @@ export function PositionCard({ position, onOpenMap, onLocated }: PositionCardPro
   const { t } = useTranslation('clubForm');
   const { locateDoor, isLocating } = useLocateDoor(onLocated);
   const precision = getPrecision(position);
+  const areaRow = position?.area !== undefined && (
+    <ListRow icon={BuildingOffice2Icon} label={t('position.area', { area: position.area })} />
+  );
 
   if (!map.isAvailable) {
     const isExact = precision === 'exact';
     return (
       <ListGroup>
+        {areaRow}
         <ListRow
           icon={isExact ? CheckCircleIcon : ViewfinderCircleIcon}
           label={t('position.atDoor')}
@@ -42,6 +47,7 @@ export function PositionCard({ position, onOpenMap, onLocated }: PositionCardPro
   return (
     <ListGroup>
       {position && <PositionMap position={position} />}
+      {areaRow}
       <ListRow
         icon={precision === 'exact' ? CheckCircleIcon : MapPinIcon}
         label={t(`position.${precision}.label`)}

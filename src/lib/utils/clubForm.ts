@@ -5,6 +5,8 @@ import { convertToHours, convertToRanges, type HoursRange } from './hoursRanges'
 export interface ClubPosition extends Coordinates {
   /** True while the coordinates are only those of the area. */
   isApproximate: boolean;
+  /** The city and country of the suggestion that set the coordinates. */
+  area?: string;
 }
 
 export interface ClubFormValues {
@@ -12,6 +14,7 @@ export interface ClubFormValues {
   address: string;
   position: ClubPosition | null;
   hours: HoursRange[];
+  removeHoursNote: boolean;
   genres: Genre[];
   dressCode: DressCode | null;
   priceLevel: number | null;
@@ -24,6 +27,7 @@ export function createBlankClubValues(name = ''): ClubFormValues {
     address: '',
     position: null,
     hours: convertToRanges([]),
+    removeHoursNote: false,
     genres: [],
     dressCode: null,
     priceLevel: null,
@@ -38,6 +42,7 @@ export function convertToClubValues(club: Club): ClubFormValues {
     address: club.address,
     position: { lat: club.lat, lng: club.lng, isApproximate: false },
     hours: convertToRanges(club.hours),
+    removeHoursNote: false,
     genres: club.areGenresFromMembers ? [] : club.genres,
     dressCode: club.isDressCodeFromMembers ? null : club.dressCode,
     priceLevel: club.priceLevel,

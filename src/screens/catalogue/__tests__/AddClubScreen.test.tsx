@@ -70,6 +70,14 @@ test('the searched name and an exact address are enough for a pending club', asy
   });
 });
 
+test('the position card names the city of the picked suggestion', async () => {
+  await openForm(createTestApp());
+
+  await pickAddress();
+
+  expect(screen.getByText('In Berlin, Germany')).toBeOnTheScreen();
+});
+
 test('two taps give Friday and Saturday from 23:00 to 06:00', async () => {
   const app = await openFilledForm();
 

@@ -78,3 +78,41 @@ test('the form starts from the latest details, not from a stale copy', async () 
 
   expect(await screen.findByLabelText('Address')).toHaveDisplayValue('Neues Ufer 2');
 });
+
+describe('an imported hours note', () => {
+  const hoursNote = 'May-Oct Fr,Sa 22:00+';
+
+  test('is shown', async () => {
+    await openForm({ hoursNote });
+
+    expect(await screen.findByText(hoursNote, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('stays when other changes are saved', async () => {
+    const club = await openForm({ hoursNote });
+
+    await fillField('Website', 'tresor.example');
+    await saveChanges();
+
+    expect(club.hoursNote).toBe(hoursNote);
+  });
+
+  test('can be removed', async () => {
+    const club = await openForm({ hoursNote });
+
+    await pressControl('Remove');
+    await saveChanges();
+
+    expect(club.hoursNote).toBe('');
+  });
+
+  test('stays when its removal is undone', async () => {
+    const club = await openForm({ hoursNote });
+
+    await pressControl('Remove');
+    await pressControl('Undo');
+    await saveChanges();
+
+    expect(club.hoursNote).toBe(hoursNote);
+  });
+});
