@@ -22,6 +22,9 @@ test('add club', async ({ page }) => {
   await captureScreen(page, 'add-club-suggestions');
 
   await pressButton(page, /^Köpenicker, Berlin/);
+  await page.getByText('In Berlin, Germany').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'add-club-picked');
+
   await pressButton(page, 'Send for review');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'add-club-invalid');
@@ -66,6 +69,29 @@ test('form without a map', async ({ page }) => {
   await captureScreen(page, 'add-club-without-map');
 });
 
+test('edit a club with imported hours', async ({ page }) => {
+  const [{ id }, account] = await Promise.all([
+    findDemoClub('Kesselraum'),
+    signInToDemoAccount('manager'),
+  ]);
+  await serveJson(page, `/clubs/${id}`, {
+    ...(await account.api.clubs.getClub(id)),
+    hours: [],
+    hoursNote: 'Mar-Dec: Sa,Su,PH 00:00-24:00',
+  });
+  await launchForScreenshots(page, { path: '/profile', account });
+  await pressButton(page, /^Manager console/);
+  await pressButton(page, 'Manage Kesselraum');
+  await pressButton(page, 'Edit details');
+  await page
+    .getByText(/^Imported hours/)
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'edit-club-hours-note');
+
+  await pressButton(page, 'Remove');
+  await captureScreen(page, 'edit-club-hours-note-removed');
+});
+
 test('claims and submissions', async ({ page }) => {
   await launchForScreenshots(page, {
     path: '/profile',
@@ -104,6 +130,27 @@ test('claims and submissions', async ({ page }) => {
   await selectOption(page, 'Claims');
   await expect(page.getByText('Do you run a club?')).toBeVisible();
   await captureScreen(page, 'submissions-empty');
+});
+
+test('open claim', async ({ page }) => {
+  const [club, account] = await Promise.all([
+    findDemoClub('Goldfisch'),
+    signInToDemoAccount('member'),
+  ]);
+  await serveJson(page, '/me', { ...account.user, openClaimClubIds: [club.id] });
+  await launchForScreenshots(page, { path: '/profile', account });
+  await page.getByRole('button', { name: /^Your submissions, / }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-open-submissions');
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Claim a club');
+  await fillField(page, 'Your club’s name', club.name);
+  await expect(getClubRow(page, club.name)).toBeVisible();
+  await captureScreen(page, 'claim-find-open');
+
+  await getClubRow(page, club.name).click();
+  await expect(page.getByRole('heading', { name: 'Your claim is awaiting review' })).toBeVisible();
+  await captureScreen(page, 'claim-open');
 });
 
 test('submissions loading and error', async ({ page }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import BellSlashIcon from 'react-native-heroicons/outline/BellSlashIcon';
 import BuildingStorefrontIcon from 'react-native-heroicons/outline/BuildingStorefrontIcon';
+import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import FlagIcon from 'react-native-heroicons/outline/FlagIcon';
 import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import ShieldCheckIcon from 'react-native-heroicons/outline/ShieldCheckIcon';
@@ -15,7 +16,7 @@ import { isPublicClub } from '@/lib/utils/clubFacts';
 /** Returns the entries of the club's menu that its status and the user's permissions allow. */
 export function useClubMenuActions(club: ClubSummary | undefined): SheetAction[] {
   const navigation = useNavigation();
-  const { t } = useTranslation('clubDetail');
+  const { t } = useTranslation(['clubDetail', 'claims']);
   const user = useCurrentUser();
   const { performAction } = useMemberActions();
 
@@ -24,6 +25,7 @@ export function useClubMenuActions(club: ClubSummary | undefined): SheetAction[]
   }
   const isManager = user?.managedClubIds.includes(club.id) ?? false;
   const isFollower = user?.followedClubIds.includes(club.id) ?? false;
+  const hasOpenClaim = user?.openClaimClubIds?.includes(club.id) ?? false;
   const canClaim = club.status === 'approved' && !isManager;
   // A closed club has no Follow button.
   const canUnfollow = club.status === 'closed' && isFollower;
@@ -41,8 +43,8 @@ export function useClubMenuActions(club: ClubSummary | undefined): SheetAction[]
       onPress: () => navigation.navigate('ModerateClub', { clubId: club.id }),
     },
     canClaim && {
-      label: t('menu.claim'),
-      icon: KeyIcon,
+      label: t(hasOpenClaim ? 'claims:open' : 'menu.claim'),
+      icon: hasOpenClaim ? ClockIcon : KeyIcon,
       onPress: () => performAction({ type: 'claim', club }),
     },
     canUnfollow && {

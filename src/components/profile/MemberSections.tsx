@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
 import { EarningRules } from '@/components/points/EarningRules';
+import { OpenSubmissionsEntry } from '@/components/submissions/OpenSubmissionsEntry';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import type { User } from '@/lib/api/schema';
@@ -24,6 +25,7 @@ export function MemberSections({ user }: { user: User }) {
         <PointsCard user={user} />
       </Entrance>
       <RoleEntries user={user} />
+      <OpenSubmissionsEntry user={user} />
       <PhotoDraftList />
       {isNewMember && (
         <EarningRules

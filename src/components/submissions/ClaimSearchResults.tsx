@@ -27,7 +27,12 @@ export function ClaimSearchResults({ text }: { text: string }) {
         onPress={() => navigation.navigate('ManagedClub', { clubId: club.id })}
       />
     ) : (
-      <ClubRow key={club.id} club={club} onPress={() => performAction({ type: 'claim', club })} />
+      <ClubRow
+        key={club.id}
+        club={club}
+        reason={user?.openClaimClubIds?.includes(club.id) ? t('open') : undefined}
+        onPress={() => performAction({ type: 'claim', club })}
+      />
     );
   }
 

@@ -10,7 +10,6 @@ import { Field } from '@/components/ui/Field';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import type { Claim } from '@/lib/api/schema';
-import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useOwnClaims, useSubmittedClubs } from '@/lib/hooks/clubs/useSubmissions';
 
@@ -71,11 +70,10 @@ function OwnClaimCard({ claim }: { claim: Claim }) {
   const { t } = useTranslation('claims');
   const clubId = claim.club.id;
   const status = claim.status === 'open' ? 'pending' : claim.status;
-  const isManager = useCurrentUser()?.managedClubIds.includes(clubId);
 
   return (
     <SubmissionCard club={claim.club} submission={{ ...claim, status }}>
-      {status === 'approved' && isManager ? (
+      {status === 'approved' ? (
         <Button
           size="small"
           variant="secondary"

@@ -18,11 +18,16 @@ export function SubmissionSentScreen({ navigation, route }: ScreenProps<'Submiss
   const { t } = useTranslation('claims');
   const coverSize = useIsSmallPhone() ? SMALL_PHONE_COVER_SIZE : COVER_SIZE;
 
+  function closeFlow() {
+    const isAboveClaimSearch = navigation.getState().routes.at(-2)?.name === 'FindClubToClaim';
+    navigation.pop(isAboveClaimSearch ? 2 : 1);
+  }
+
   return (
     <FormScreen
       footer={
         <>
-          <Button label={t('sent.done')} onPress={() => navigation.goBack()} />
+          <Button label={t('sent.done')} onPress={closeFlow} />
           <Button
             variant="plain"
             label={t('sent.seeAll')}

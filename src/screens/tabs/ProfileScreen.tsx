@@ -18,8 +18,9 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { usePullToRefresh } from '@/components/ui/usePullToRefresh';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
-import { useRefreshProfile } from '@/lib/hooks/account/useAccount';
+import { PROFILE_TAB_KEYS, useRefreshProfile } from '@/lib/hooks/account/useAccount';
 import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
+import { useRefetchOnFocus } from '@/lib/hooks/useRefetchOnFocus';
 
 export function ProfileScreen() {
   const { isSignedIn } = useSession();
@@ -35,6 +36,7 @@ function MemberProfile() {
   const refreshControl = usePullToRefresh(useRefreshProfile());
   const scrollProps = useTabScroll();
   const user = query.data;
+  useRefetchOnFocus(PROFILE_TAB_KEYS);
 
   return (
     <ScrollContent

@@ -19,7 +19,7 @@ import {
 import { showToast } from '@/lib/utils/toast';
 
 const EXPORT_FILE_NAME = 'nightpin-data.json';
-const PROFILE_TAB_KEYS = [
+export const PROFILE_TAB_KEYS = [
   userKeys.all,
   clubKeys.favourites,
   ratingKeys.own,

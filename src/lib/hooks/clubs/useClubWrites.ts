@@ -15,6 +15,8 @@ import {
 } from '@/lib/query/keys';
 import { showToast } from '@/lib/utils/toast';
 
+import { SUBMISSION_DEPENDENT_KEYS } from './useSubmissions';
+
 /** Every query whose response embeds or counts clubs. */
 const CLUB_DEPENDENT_KEYS = [
   clubKeys.all,
@@ -43,7 +45,7 @@ export function useCreateClub() {
 
   return useWrite({
     write: (input: ClubInput) => api.clubs.createClub(input),
-    invalidates: [clubKeys.submitted, moderationKeys.all],
+    invalidates: [...SUBMISSION_DEPENDENT_KEYS, moderationKeys.all],
   });
 }
 

@@ -6,7 +6,8 @@ import { clubKeys, moderationKeys, userKeys } from '@/lib/query/keys';
 
 export type SubmissionKind = 'clubs' | 'claims';
 
-// No live update announces a moderator's decision, so both lists refetch whenever they open.
+/** What a submission or its decision outdates. No live update announces a decision. */
+export const SUBMISSION_DEPENDENT_KEYS = [clubKeys.submitted, userKeys.claims, userKeys.profile];
 
 export function useSubmittedClubs() {
   const { api } = useServices();
@@ -33,7 +34,7 @@ export function useCreateClaim() {
 
   return useWrite({
     write: (input: ClaimInput) => api.claims.createClaim(input),
-    invalidates: [userKeys.claims, moderationKeys.all],
+    invalidates: [...SUBMISSION_DEPENDENT_KEYS, moderationKeys.all],
     showsErrorInline: true,
   });
 }

@@ -6,6 +6,7 @@ import {
   createTestApp,
   fillField,
   findButton,
+  findHeading,
   pressControl,
   type TestApp,
 } from '@dev/testing/testApp';
@@ -30,10 +31,14 @@ async function searchForClub(app: TestApp, text: string) {
   await fillField('Your club’s name', text);
 }
 
-async function sendClaim(app: TestApp, note: string) {
+async function fillClaimForm(app: TestApp, note: string) {
   await searchForClub(app, 'tres');
   await pressControl(/^Tresor, /);
   await fillField('How are you connected?', note);
+}
+
+async function sendClaim(app: TestApp, note: string) {
+  await fillClaimForm(app, note);
   await pressControl('Send claim');
 }
 
@@ -52,11 +57,45 @@ test('a claim needs a note', async () => {
   expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
 });
 
-test('a second claim shows the refusal', async () => {
+test('"Done" returns to the screen before the claim search', async () => {
+  await sendClaim(createMemberApp().app, 'I own it.');
+
+  await pressControl('Done');
+
+  expect(await findHeading('Settings')).toBeOnTheScreen();
+});
+
+test('a club’s menu says that the claim just sent from it is open', async () => {
+  const { app, club } = createMemberApp();
+  await app.launch(`clubs/${club.id}`);
+  await pressControl('More options');
+  await pressControl('Claim this club');
+  await fillField('How are you connected?', 'I own it.');
+  await pressControl('Send claim');
+
+  await pressControl('Done');
+  await pressControl('More options');
+
+  expect(await findButton('Your claim is awaiting review')).toBeOnTheScreen();
+});
+
+test('an open claim replaces the claim form', async () => {
   const { app, club, claimant } = createMemberApp();
   insertClaim(app.database, { club, claimant });
+  await searchForClub(app, 'tres');
 
-  await sendClaim(app, 'I own it.');
+  await pressControl(/^Tresor, /);
+
+  expect(await findHeading('Your claim is awaiting review')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send claim' })).toBeNull();
+});
+
+test('a second claim shows the refusal when the first came from another device', async () => {
+  const { app, club, claimant } = createMemberApp();
+  await fillClaimForm(app, 'I own it.');
+  insertClaim(app.database, { club, claimant });
+
+  await pressControl('Send claim');
 
   expect(await screen.findByText('You have already claimed this club.')).toBeOnTheScreen();
 });
@@ -116,4 +155,58 @@ test('a claim approved while the app is open leads to the console', async () => 
   await pressControl('Manage club');
 
   expect(await findButton('New party')).toBeOnTheScreen();
+});
+
+test('a claim approved while Your submissions is open leads to the console', async () => {
+  const { app, club, claimant } = createMemberApp();
+  await openSettings(app);
+  await pressControl('Your submissions');
+  await screen.findByText('Know a club we don’t?');
+  insertClaim(app.database, { club, claimant, status: 'approved' });
+  claimant.managedClubIds = [club.id];
+
+  await pressControl('Claims', 'radio');
+  await pressControl('Manage club');
+
+  expect(await findButton('New party')).toBeOnTheScreen();
+});
+
+test('Your submissions shows a decision when it comes back into view', async () => {
+  const { app, club, claimant } = createMemberApp();
+  const claim = insertClaim(app.database, { club, claimant });
+  await app.launch('profile');
+  await pressControl('Your submissions, 1 awaiting review');
+  await pressControl(/^Tresor, /);
+  claim.status = 'rejected';
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Not approved')).toBeOnTheScreen();
+});
+
+describe('Profile', () => {
+  test('counts the clubs and claims that await review', async () => {
+    const { app, club, claimant } = createMemberApp();
+    insertClaim(app.database, { club, claimant });
+    insertClub(app.database, { status: 'pending', createdBy: claimant.id });
+
+    await app.launch('profile');
+
+    expect(await findButton('Your submissions, 2 awaiting review')).toBeOnTheScreen();
+  });
+
+  test('shows an approval when it comes back into view', async () => {
+    const { app, club, claimant } = createMemberApp();
+    const claim = insertClaim(app.database, { club, claimant });
+    await app.launch('profile');
+    await screen.findByText('1 awaiting review');
+    await pressControl('Feed', 'tab');
+    claim.status = 'approved';
+    claimant.managedClubIds = [club.id];
+
+    await pressControl('Profile', 'tab');
+
+    expect(await findButton('Manager console, 1 club')).toBeOnTheScreen();
+    expect(screen.queryByText('Your submissions')).toBeNull();
+  });
 });
