@@ -30,17 +30,17 @@ func (s *Service) ListRecommendedClubs(ctx context.Context, actor access.Actor, 
 	if err != nil {
 		return api.RecommendedClubList{}, err
 	}
-	taste, err := s.loadTaste(ctx, actor)
+	preferences, err := s.loadPreferences(ctx, actor)
 	if err != nil {
 		return api.RecommendedClubList{}, err
 	}
 	now := s.now()
 	params := db.RankClubsByScoreParams{
 		Lat: query.Centre.Lat, Lng: query.Centre.Lng, RadiusKm: recommendationRadiusKm, RowLimit: maxListLength,
-		LikedGenres: taste.LikedGenres, ExcludedClubs: []uuid.UUID{}, Filters: filters, ViewerID: actor.UserID, Now: now,
+		LikedGenres: preferences.LikedGenres, ExcludedClubs: []uuid.UUID{}, Filters: filters, ViewerID: actor.UserID, Now: now,
 	}
 	if query.NewToMe {
-		params.ExcludedClubs = taste.KnownClubs
+		params.ExcludedClubs = preferences.KnownClubs
 	}
 	rows, err := s.store.RankClubsByScore(ctx, params)
 	if err != nil {
@@ -53,22 +53,22 @@ func (s *Service) ListRecommendedClubs(ctx context.Context, actor access.Actor, 
 	}
 
 	scoresByID := lo.SliceToMap(rows, func(row db.RankClubsByScoreRow) (uuid.UUID, float64) { return row.ID, row.Score })
-	isLiked := func(genre api.Genre, _ int) bool { return slices.Contains(taste.LikedGenres, string(genre)) }
+	isLiked := func(genre api.Genre, _ int) bool { return slices.Contains(preferences.LikedGenres, string(genre)) }
 	items := lo.Map(list.Items, func(summary api.ClubSummary, _ int) api.RecommendedClub {
 		return api.RecommendedClub{ClubSummary: summary, Score: scoresByID[summary.ID], MatchingGenres: lo.Filter(summary.Genres, isLiked)}
 	})
-	return api.RecommendedClubList{Items: items, IsPersonalised: len(taste.KnownClubs) > 0}, nil
+	return api.RecommendedClubList{Items: items, IsPersonalised: len(preferences.KnownClubs) > 0}, nil
 }
 
-// loadTaste returns the genres of the clubs that the actor follows or favourited, and those clubs
+// loadPreferences returns the genres of the clubs that the actor follows or favourited, and those clubs
 // together with the rated ones. Neither slice is nil, which a query would read as NULL.
-func (s *Service) loadTaste(ctx context.Context, actor access.Actor) (db.GetUserTasteRow, error) {
+func (s *Service) loadPreferences(ctx context.Context, actor access.Actor) (db.GetUserPreferencesRow, error) {
 	if actor.IsGuest() {
-		return db.GetUserTasteRow{LikedGenres: []string{}, KnownClubs: []uuid.UUID{}}, nil
+		return db.GetUserPreferencesRow{LikedGenres: []string{}, KnownClubs: []uuid.UUID{}}, nil
 	}
-	taste, err := s.store.GetUserTaste(ctx, actor.UserID)
+	preferences, err := s.store.GetUserPreferences(ctx, actor.UserID)
 	if err != nil {
-		return db.GetUserTasteRow{}, fmt.Errorf("load taste of user %s: %w", actor.UserID, err)
+		return db.GetUserPreferencesRow{}, fmt.Errorf("load preferences of user %s: %w", actor.UserID, err)
 	}
-	return taste, nil
+	return preferences, nil
 }

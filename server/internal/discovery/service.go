@@ -1,4 +1,4 @@
-// Package discovery finds clubs: by position, by name and by the user's taste.
+// Package discovery finds clubs: by position, by name and by the user's preferences.
 package discovery
 
 import (

@@ -15,17 +15,17 @@ import (
 	"nightpin.app/server/internal/db/dbtest"
 )
 
-// tasteStatements insert each kind of row that tells a user's taste.
-var tasteStatements = map[string]string{
+// preferenceStatements insert each kind of row that tells a user's preferences.
+var preferenceStatements = map[string]string{
 	"follow":    `INSERT INTO follows (user_id, club_id, created_at) VALUES ($1, $2, $3)`,
 	"favourite": `INSERT INTO favourites (user_id, club_id, created_at) VALUES ($1, $2, $3)`,
 	"rating":    `INSERT INTO ratings (id, user_id, club_id, stars, created_at, updated_at) VALUES (gen_random_uuid(), $1, $2, 5, $3, $3)`,
 }
 
-func signInWithTaste(t *testing.T, server *apitest.Server, kind string, clubID uuid.UUID) *apitest.Client {
+func signInWithPreference(t *testing.T, server *apitest.Server, kind string, clubID uuid.UUID) *apitest.Client {
 	t.Helper()
 	member := server.SignInAsMember()
-	dbtest.Execute(t, server.Store, tasteStatements[kind], member.UserID, clubID, dbtest.StartTime)
+	dbtest.Execute(t, server.Store, preferenceStatements[kind], member.UserID, clubID, dbtest.StartTime)
 	return member
 }
 
@@ -42,7 +42,7 @@ func TestScoreWeighsAverageGenreMatchAndDistance(t *testing.T) {
 	})
 
 	for _, kind := range []string{"follow", "favourite"} {
-		items := listRecommended(signInWithTaste(t, server, kind, likedID)).Items
+		items := listRecommended(signInWithPreference(t, server, kind, likedID)).Items
 
 		require.Len(t, items, 1, kind)
 		assert.InDelta(t, 0.5*4.4/5+0.3*1/2+0.2*(1-5.0/25), items[0].Score, 1e-9, kind)
@@ -56,13 +56,13 @@ func TestMissingAverageAndGenresAddNothingToTheScore(t *testing.T) {
 	likedID := server.CreateClub(dbtest.Club{Genres: []api.Genre{api.GenreTechno}, Position: moveNorthOfBerlin(500)})
 	server.CreateClub(dbtest.Club{})
 
-	assert.InDelta(t, 0.2, listRecommended(signInWithTaste(t, server, "follow", likedID)).Items[0].Score, 1e-9)
+	assert.InDelta(t, 0.2, listRecommended(signInWithPreference(t, server, "follow", likedID)).Items[0].Score, 1e-9)
 }
 
 func TestGenresOfARatedClubDoNotMatch(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	member := signInWithTaste(t, server, "rating", server.CreateClub(dbtest.Club{Genres: []api.Genre{api.GenreTechno}}))
+	member := signInWithPreference(t, server, "rating", server.CreateClub(dbtest.Club{Genres: []api.Genre{api.GenreTechno}}))
 
 	assert.Empty(t, listRecommended(member).Items[0].MatchingGenres)
 }
@@ -90,12 +90,12 @@ func TestEqualScoresAtOneDistanceAscendByID(t *testing.T) {
 	}
 	slices.Sort(expected)
 
-	items := listRecommended(signInWithTaste(t, server, "follow", likedID)).Items
+	items := listRecommended(signInWithPreference(t, server, "follow", likedID)).Items
 
 	assert.Equal(t, expected, lo.Map(items, func(club api.RecommendedClub, _ int) string { return club.ID.String() }))
 }
 
-func TestCallerWithoutTasteGetsTheNearestTopRatedClubs(t *testing.T) {
+func TestCallerWithoutPreferencesGetsTheNearestTopRatedClubs(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateClub(dbtest.Club{Name: "Near and poor", RatingSum: 2, RatingCount: 1})
@@ -113,8 +113,8 @@ func TestFollowFavouriteOrRatingPersonalisesRecommended(t *testing.T) {
 	server := apitest.NewServer(t)
 	clubID := server.CreateClub(dbtest.Club{})
 
-	for kind := range tasteStatements {
-		assert.True(t, listRecommended(signInWithTaste(t, server, kind, clubID)).IsPersonalised, kind)
+	for kind := range preferenceStatements {
+		assert.True(t, listRecommended(signInWithPreference(t, server, kind, clubID)).IsPersonalised, kind)
 	}
 }
 
@@ -124,8 +124,8 @@ func TestNewToMeLeavesOutTheClubsThatTheCallerKnows(t *testing.T) {
 	knownID := server.CreateClub(dbtest.Club{Name: "Known"})
 	server.CreateClub(dbtest.Club{Name: "New"})
 
-	for kind := range tasteStatements {
-		member := signInWithTaste(t, server, kind, knownID)
+	for kind := range preferenceStatements {
+		member := signInWithPreference(t, server, kind, knownID)
 		assert.Equal(t, []string{"New"}, listFoundNames(member, "/recommended?newToMe=true&"+berlinQuery), kind)
 	}
 }

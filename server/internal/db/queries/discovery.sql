@@ -15,7 +15,7 @@ SELECT search_clubs(
     sqlc.arg(filters), sqlc.arg(viewer_id), sqlc.arg(now)
 )::uuid[];
 
--- name: GetUserTaste :one
+-- name: GetUserPreferences :one
 WITH liked AS (
     SELECT club_id FROM follows WHERE follows.user_id = sqlc.arg(user_id)
     UNION
