@@ -13,6 +13,9 @@ import (
 // the zero-width joiners, which emoji and Persian need.
 var invisibleMarkPattern = regexp.MustCompile("[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 
+// blankLinesPattern matches three or more line breaks with nothing visible between them.
+var blankLinesPattern = regexp.MustCompile(`\n(?:[\t\p{Z}\p{Cf}]*\n){2,}`)
+
 var lineBreakReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
 // CleanLine trims text, replaces each run of white space or control characters with one space, and
@@ -22,9 +25,9 @@ func CleanLine(text string) string {
 	return strings.Join(strings.FieldsFunc(invisibleMarkPattern.ReplaceAllString(text, ""), isSeparator), " ")
 }
 
-// CleanParagraphs trims text and normalizes its line breaks.
+// CleanParagraphs trims text, normalizes its line breaks, and reduces consecutive blank lines to one.
 func CleanParagraphs(text string) string {
-	return strings.TrimSpace(NormalizeLineBreaks(text))
+	return strings.TrimSpace(blankLinesPattern.ReplaceAllString(NormalizeLineBreaks(text), "\n\n"))
 }
 
 // NormalizeLineBreaks writes each line break of text as "\n".

@@ -45,3 +45,10 @@ func TestCleanParagraphsKeepsInnerLineBreaks(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, "Great night.\n\nLong queue.", CleanParagraphs("\n Great night.\r\n\r\nLong queue. "))
 }
+
+func TestCleanParagraphsReducesBlankLinesToOne(t *testing.T) {
+	t.Parallel()
+	for _, separator := range []string{"\n\n\n", "\n\n\n\n\n\n\n", "\r\n\r\n\r\n", "\n \n\t\n\u00a0\u200b\n"} {
+		assert.Equal(t, "Great night.\n\nLong queue.", CleanParagraphs("Great night."+separator+"Long queue."), "%q", separator)
+	}
+}
