@@ -3,6 +3,7 @@ package clubs
 import (
 	"cmp"
 	"net/url"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -16,6 +17,9 @@ import (
 
 // maxWebsiteLength is the limit of ClubInput.website, which a stored value must keep to be saved again.
 const maxWebsiteLength = 200
+
+// domainPattern matches two or more labels, in any script.
+var domainPattern = regexp.MustCompile(`^[\pL\pM\pN_-]+(\.[\pL\pM\pN_-]+)+\.?$`)
 
 var errInvalidWebsite = apperror.NewInvalidField("website", "Enter a web address, such as example.com.")
 
@@ -50,16 +54,23 @@ func CleanWebsite(website string) (string, error) {
 		return "", errInvalidWebsite
 	}
 	isHTTP := parsedURL.Scheme == "http" || parsedURL.Scheme == "https"
-	hasDomain := strings.Contains(strings.Trim(parsedURL.Hostname(), "."), ".")
 	// An e-mail address parses as a host with user information.
-	if !isHTTP || !hasDomain || parsedURL.User != nil {
+	if !isHTTP || !domainPattern.MatchString(parsedURL.Hostname()) || parsedURL.User != nil {
 		return "", errInvalidWebsite
 	}
-	parsedURL.Host = strings.ToLower(parsedURL.Host)
-	if utf8.RuneCountInString(parsedURL.String()) > maxWebsiteLength {
+	website = formatWebsite(*parsedURL)
+	if utf8.RuneCountInString(website) > maxWebsiteLength {
 		return "", apperror.NewInvalidField("website", "That web address is too long.")
 	}
-	return parsedURL.String(), nil
+	return website, nil
+}
+
+// formatWebsite writes the host in lower case and unescaped. URL.String would percent-encode müller.de.
+func formatWebsite(website url.URL) string {
+	origin := website.Scheme + "://" + strings.ToLower(website.Host)
+	path := website.EscapedPath()
+	queryAndFragment := url.URL{RawQuery: website.RawQuery, Fragment: website.Fragment, RawFragment: website.RawFragment}
+	return origin + path + queryAndFragment.String()
 }
 
 // cleanHours sorts hours and removes repeated entries.
