@@ -84,8 +84,8 @@ func (e *entry) readOptionalValues(source record) {
 	e.priceLevel = parseOptional(e, source.getOptionalText(priceLevelField), parsePriceLevel)
 
 	hoursText := e.limitLength("opening_hours", source.getOptionalText(hoursField), maxTagLength)
-	if hours, err := openinghours.Parse(hoursText, country); err == nil {
-		e.hours = hours
+	if schedule, err := openinghours.Parse(hoursText, country); err == nil {
+		e.hours, e.hoursNote = schedule.Hours, schedule.HolidayNote
 	} else {
 		e.hoursNote = hoursText
 	}

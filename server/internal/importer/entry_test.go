@@ -96,3 +96,11 @@ func TestUncertainHoursAreKeptAsWritten(t *testing.T) {
 	assert.Empty(t, club.hours)
 	assert.Equal(t, "Sa[1] 23:00-06:00", club.hoursNote)
 }
+
+func TestWeeklyHoursAreKeptBesideTheirHolidayNote(t *testing.T) {
+	t.Parallel()
+	club := readRow(t, "opening_hours", "Fr 23:00-06:00; PH off")
+
+	assert.Equal(t, []api.OpeningHours{{Weekday: 5, Open: "23:00", Close: new("06:00")}}, club.hours)
+	assert.Equal(t, "Public holidays: closed", club.hoursNote)
+}

@@ -31,7 +31,7 @@ type Report struct {
 	Skipped map[SkipReason][]string
 	// IgnoredValues describes each invalid optional value, whose club was imported without it.
 	IgnoredValues []string
-	// HoursNotes describes each opening_hours value that was kept as a note.
+	// HoursNotes describes each opening_hours value that gave no hours, and was kept as a note.
 	HoursNotes []string
 }
 
@@ -72,7 +72,7 @@ func (r *Report) addValueWarnings(club *entry) {
 	for _, err := range club.ignoredValues {
 		r.IgnoredValues = append(r.IgnoredValues, describeEntry(club, err.Error()))
 	}
-	if club.hoursNote != "" {
+	if club.hoursNote != "" && len(club.hours) == 0 {
 		r.HoursNotes = append(r.HoursNotes, describeEntry(club, club.hoursNote))
 	}
 }

@@ -21,9 +21,9 @@ const (
 
 func parseHours(t *testing.T, value string) []api.OpeningHours {
 	t.Helper()
-	hours, err := openinghours.Parse(value, "DE")
+	schedule, err := openinghours.Parse(value, "DE")
 	require.NoError(t, err)
-	return hours
+	return schedule.Hours
 }
 
 func resolveInBerlin(t *testing.T, value, localTime string) []api.OpeningInterval {

@@ -36,13 +36,19 @@ var certainValues = map[string]struct{ value, expected string }{
 	"no space before a time": {"Sa23:00-05:00", "Sa 23:00-05:00"},
 	"12-hour clock":          {"Fri 10:30pm to 4 am", "Fr 22:30-04:00"},
 	"12-hour noon, midnight": {"Sun 12pm-12am", "Su 12:00-00:00"},
+	"public holidays too":    {"Fr,Sa,PH 20:00-05:00", "Fr 20:00-05:00, Sa 20:00-05:00"},
+	"public holidays off":    {"Sa 23:00-06:00; PH off", "Sa 23:00-06:00"},
+	"eve of a holiday":       {"Fr-Sa, PH-1 day 23:00-05:00;Su-Th off", "Fr 23:00-05:00, Sa 23:00-05:00"},
 }
 
 var uncertainValues = map[string]string{
 	"empty":                       "",
 	"comment":                     `"during events"`,
 	"comment after a rule":        `Fr 23:00-06:00 "summer only"`,
-	"public holiday":              "Fr,Sa,PH 20:00-05:00",
+	"only public holidays":        "PH 20:00-05:00",
+	"holidays that are Saturdays": "PH Sa 20:00-05:00",
+	"range to a holiday":          "Fr-PH 20:00-05:00",
+	"school holidays":             "Fr 20:00-05:00; SH off",
 	"months":                      "May-Oct Fr 23:00-06:00",
 	"months without weekdays":     "Mar-Dec 23:00-06:00",
 	"first Saturday":              "Sa[1] 23:00-06:00",
@@ -71,10 +77,10 @@ func formatHours(hours []api.OpeningHours) string {
 func TestParseConvertsWeeklyValues(t *testing.T) {
 	t.Parallel()
 	for name, example := range certainValues {
-		hours, err := openinghours.Parse(example.value, "GB")
+		schedule, err := openinghours.Parse(example.value, "GB")
 
 		require.NoError(t, err, name)
-		assert.Equal(t, example.expected, formatHours(hours), name)
+		assert.Equal(t, example.expected, formatHours(schedule.Hours), name)
 	}
 }
 
@@ -87,12 +93,38 @@ func TestParseRejectsUncertainValues(t *testing.T) {
 	}
 }
 
-func TestGermanWeekdaysAreParsedInGermany(t *testing.T) {
+func TestHolidayRulesAreDescribedInWords(t *testing.T) {
 	t.Parallel()
-	hours, err := openinghours.Parse("Do,So 22:00-04:00", "DE")
+	for value, expected := range map[string]string{
+		"Fr,Sa 20:00-05:00":           "",
+		"Fr,Sa,PH 20:00-05:00":        "Public holidays: 20:00 – 05:00",
+		"Sa,PH 24:00-05:00":           "Public holidays: 24:00 – 05:00",
+		"Mo-Su,PH 00:00-00:00":        "Public holidays: open 24 hours",
+		"Sa,PH -1 day 23:00+; PH off": "The day before a public holiday: 23:00 – late. Public holidays: closed",
+	} {
+		schedule, err := openinghours.Parse(value, "GB")
+
+		require.NoError(t, err, value)
+		assert.Equal(t, expected, schedule.HolidayNote, value)
+	}
+}
+
+func TestHolidayRuleThatALaterRuleMayOverrideIsKeptAsWritten(t *testing.T) {
+	t.Parallel()
+	const value = "PH off; Fr 23:00-05:00"
+
+	schedule, err := openinghours.Parse(value, "GB")
 
 	require.NoError(t, err)
-	assert.Equal(t, "Su 22:00-04:00, Th 22:00-04:00", formatHours(hours))
+	assert.Equal(t, value, schedule.HolidayNote)
+}
+
+func TestGermanWeekdaysAreParsedInGermany(t *testing.T) {
+	t.Parallel()
+	schedule, err := openinghours.Parse("Do,So 22:00-04:00", "DE")
+
+	require.NoError(t, err)
+	assert.Equal(t, "Su 22:00-04:00, Th 22:00-04:00", formatHours(schedule.Hours))
 }
 
 func TestSpanishSundayIsNotReadAsGermanThursday(t *testing.T) {
@@ -115,9 +147,9 @@ func FuzzParsedHoursSurviveARoundTrip(f *testing.F) {
 			return
 		}
 
-		actual, err := openinghours.Parse(formatHours(expected), "DE")
+		actual, err := openinghours.Parse(formatHours(expected.Hours), "DE")
 
 		require.NoError(t, err)
-		assert.Equal(t, openinghours.ListMinuteRanges(expected), openinghours.ListMinuteRanges(actual))
+		assert.Equal(t, openinghours.ListMinuteRanges(expected.Hours), openinghours.ListMinuteRanges(actual.Hours))
 	})
 }

@@ -17,13 +17,17 @@ var (
 	germanSpeakingCountries = []string{"DE", "AT", "LI"}
 )
 
-// parseWeekdays parses a list such as "mo,fr-su". Empty text means every day.
-func parseWeekdays(text, country string) ([]int, error) {
+// parseDays parses a list of weekdays and holidays, such as "mo,fr-su,ph". Empty text means every weekday.
+func parseDays(text, country string) ([]int, error) {
 	if text == "" || text == "daily" {
 		return lo.Range(daysPerWeek), nil
 	}
-	var weekdays []int
+	var days []int
 	for item := range strings.SplitSeq(text, ",") {
+		if holiday, ok := holidaysByName[item]; ok {
+			days = append(days, holiday)
+			continue
+		}
 		firstName, lastName, isRange := strings.Cut(item, "-")
 		if !isRange {
 			lastName = firstName
@@ -37,11 +41,11 @@ func parseWeekdays(text, country string) ([]int, error) {
 			return nil, fmt.Errorf("range %q may mean one day or the whole week", item)
 		}
 		for weekday := first; weekday != last; weekday = (weekday + 1) % daysPerWeek {
-			weekdays = append(weekdays, weekday)
+			days = append(days, weekday)
 		}
-		weekdays = append(weekdays, last)
+		days = append(days, last)
 	}
-	return lo.Uniq(weekdays), nil
+	return lo.Uniq(days), nil
 }
 
 // parseWeekday accepts a name, or an abbreviation of at least two letters.
