@@ -6,9 +6,11 @@ import (
 	"slices"
 
 	"github.com/paulmach/orb"
+	"github.com/samber/lo"
 
 	"nightpin.app/server/api"
 	"nightpin.app/server/internal/geo"
+	"nightpin.app/server/internal/searchtext"
 )
 
 const (
@@ -37,7 +39,27 @@ func (t *Table) Locate(position api.Coordinates) Location {
 	named := slices.MinFunc(domestic, func(a, b neighbour) int {
 		return cmp.Compare(a.computeWeightedDistance(), b.computeWeightedDistance())
 	})
-	return Location{City: cmp.Or(named.parentName, named.Name), Country: nearest.Country, TimeZone: nearest.TimeZone}
+	return Location{City: named.getDisplayName(), Country: nearest.Country, TimeZone: nearest.TimeZone}
+}
+
+// ResolveCityName returns the name that Locate uses for the city or district near position that has
+// name in any language: The Hague for 's-Gravenhage, Berlin for Kreuzberg. It is "" if there is none.
+func (t *Table) ResolveCityName(name string, position api.Coordinates) string {
+	if city, ok := lo.Find(t.FindCities(name, nil), func(city Match) bool { return city.IsNear(position) }); ok {
+		return city.getDisplayName()
+	}
+	// The name index has no districts.
+	text := searchtext.Normalize(name)
+	for _, district := range t.listNeighbours(position) {
+		if district.IsNear(position) && searchtext.Normalize(district.Name) == text {
+			return district.getDisplayName()
+		}
+	}
+	return ""
+}
+
+func (c *City) getDisplayName() string {
+	return cmp.Or(c.ParentName, c.Name)
 }
 
 // computeWeightedDistance accounts for a larger city extending further from its centre.

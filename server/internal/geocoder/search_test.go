@@ -51,6 +51,22 @@ func TestRegionOrCountryNarrowsTheSearch(t *testing.T) {
 	}
 }
 
+func TestOwnNameRanksAboveALargerCitysAlternateName(t *testing.T) {
+	t.Parallel()
+	for _, name := range []string{"Manchester", "Brooklyn", "San Antonio"} {
+		for _, label := range searchCityLabels(t, name)[:6] {
+			assert.Contains(t, label, name)
+		}
+	}
+}
+
+func TestLocalNameOfALargeCityRanksAboveASmallNamesake(t *testing.T) {
+	t.Parallel()
+	for query, expected := range map[string]string{"Roma": "Rome, Lazio", "Genova": "Genoa, Liguria"} {
+		assert.Equal(t, expected, searchCityLabels(t, query)[0])
+	}
+}
+
 func TestSearchListsACityOnceThoughSeveralNamesMatch(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, 1, lo.Count(searchCityLabels(t, "lond"), "London, England"))

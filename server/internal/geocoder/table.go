@@ -15,7 +15,11 @@ import (
 	"github.com/paulmach/orb/quadtree"
 
 	"nightpin.app/server/api"
+	"nightpin.app/server/internal/geo"
 )
+
+// CityRadiusKm is the distance from a city's centre up to which an address can name that city.
+const CityRadiusKm = 30
 
 var (
 	//go:embed data/cities.tsv.zst
@@ -34,6 +38,8 @@ type Table struct {
 	// primaryNames is names without the alternate ones.
 	primaryNames nameIndex
 	positions    *quadtree.Quadtree
+	// countriesByName maps normalized names to ISO 3166 codes.
+	countriesByName map[string]string
 }
 
 // City is an entry of the table. Callers must not modify it.
@@ -43,13 +49,18 @@ type City struct {
 	Name       string
 	Position   api.Coordinates
 	Population int
-	// parentName is the name of the larger city that this one is part of, if any.
-	parentName string
+	// ParentName is the name of the larger city that this one is part of, if any.
+	ParentName string
 }
 
 // Point implements orb.Pointer.
 func (c *City) Point() orb.Point {
 	return orb.Point{c.Position.Lng, c.Position.Lat}
+}
+
+// IsNear reports whether position is within CityRadiusKm of the city.
+func (c *City) IsNear(position api.Coordinates) bool {
+	return geo.ComputeDistanceKm(c.Position, position) <= CityRadiusKm
 }
 
 // Load returns the table, which is built on the first call.
@@ -74,7 +85,10 @@ func newTable() (*Table, error) {
 		}
 	}
 	names := newNameIndex(nameLines)
-	return &Table{cities: cities, names: names, primaryNames: names.omitAlternateNames(), positions: positions}, nil
+	return &Table{
+		cities: cities, names: names, primaryNames: names.omitAlternateNames(), positions: positions,
+		countriesByName: indexCountries(cities),
+	}, nil
 }
 
 func decompressText(compressed []byte) (string, error) {
@@ -105,7 +119,7 @@ func parseCities(text string) ([]City, error) {
 			Name:       strings.Clone(fields[1]),
 			Position:   api.Coordinates{Lat: lat, Lng: lng},
 			Population: population,
-			parentName: strings.Clone(fields[2]),
+			ParentName: strings.Clone(fields[2]),
 		})
 	}
 	return cities, nil
