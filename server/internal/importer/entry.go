@@ -38,6 +38,7 @@ func convertRecords(records []record, cities *geocoder.Table, report *Report) []
 		}
 		club.location = cities.Locate(club.position)
 		club.readOptionalValues(source)
+		club.city = resolveCity(club.city, club.position, cities)
 		entries = append(entries, club)
 	}
 	return entries

@@ -104,3 +104,25 @@ func TestWeeklyHoursAreKeptBesideTheirHolidayNote(t *testing.T) {
 	assert.Equal(t, []api.OpeningHours{{Weekday: 5, Open: "23:00", Close: new("06:00")}}, club.hours)
 	assert.Equal(t, "Public holidays: closed", club.hoursNote)
 }
+
+func TestStatedCityTakesTheNameOfTheCityTable(t *testing.T) {
+	t.Parallel()
+	for cells, expected := range map[string]string{
+		"40.64,22.94,Θεσσαλονίκη":        "Thessaloníki",
+		"52.08,4.31,'s-Gravenhage":       "The Hague",
+		"50.85,4.35,Bruxelles - Brussel": "Brussels",
+		"52.51,13.42,BERLIN":             "Berlin",
+		"52.51,13.42,Berlin-Mitte":       "Berlin",
+		"52.50,13.41,Kreuzberg":          "Berlin",
+		"40.71,-73.92,Brooklyn":          "New York",
+	} {
+		assert.Equal(t, expected, readOnlyEntry(t, "name,lat,lng,addr:city\nA,"+cells).city, cells)
+	}
+}
+
+func TestStatedCityThatNamesNoNearbyCityIsKeptAsWritten(t *testing.T) {
+	t.Parallel()
+	for _, expected := range []string{"Klein-Musterdorf", "München"} {
+		assert.Equal(t, expected, readRow(t, "city", expected).city)
+	}
+}

@@ -99,6 +99,18 @@ func TestStatedCityAndCountryOverrideTheCityTable(t *testing.T) {
 	assert.Equal(t, "Dinxperlo NL", club.City+" "+club.Country)
 }
 
+func TestImportingAgainCorrectsAnAlternateCityName(t *testing.T) {
+	t.Parallel()
+	const table = "name,lat,lng,city\nA,52.08,4.31,Den Haag\n"
+	f := newFixture(t)
+	f.importClubs(table)
+	dbtest.Execute(t, f.store, `UPDATE clubs SET city = 'Den Haag'`)
+
+	f.importClubs(table)
+
+	assert.Equal(t, "The Hague", f.getOnlyClub().City)
+}
+
 func TestImportingAgainChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -40,6 +40,9 @@ var (
 	priceNumberPattern  = regexp.MustCompile(`^[1-4]([.,]0+)?$`)
 	priceSymbolsPattern = regexp.MustCompile(`^\p{Sc}{1,4}$`)
 
+	// citySuffixPattern matches a second name, a district or a region: "Bruxelles - Brussel", "Berlin-Mitte".
+	citySuffixPattern = regexp.MustCompile(`[-–/,;(].*`)
+
 	genresByAlias = map[string]api.Genre{
 		"hiphop": "hip_hop", "rb": "rnb", "randb": "rnb", "afrobeat": "afrobeats",
 		"dnb": "drum_and_bass", "drumbass": "drum_and_bass", "drumnbass": "drum_and_bass",
@@ -76,6 +79,20 @@ func parseCountry(text, nearestCountry string) (string, error) {
 		return "", fmt.Errorf("country %q is not an ISO 3166 code such as %s", text, nearestCountry)
 	}
 	return region.Canonicalize().String(), nil
+}
+
+// resolveCity returns the city table's name for a city near position, so that all its clubs share one
+// name. Any other text stays as written.
+func resolveCity(text string, position api.Coordinates, cities *geocoder.Table) string {
+	if text == "" {
+		return ""
+	}
+	for _, name := range []string{text, citySuffixPattern.ReplaceAllString(text, "")} {
+		if resolved := cities.ResolveCityName(name, position); resolved != "" {
+			return resolved
+		}
+	}
+	return text
 }
 
 // parseWebsite reads the first address of text. OpenStreetMap separates several with ";".
