@@ -1,31 +1,12 @@
 package geosearch
 
 import (
-	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/samber/lo"
 
-	"nightpin.app/server/api"
-	"nightpin.app/server/internal/geo"
 	"nightpin.app/server/internal/geocoder"
-)
-
-const (
-	cityRadiusKm = 30
-	// Smaller towns too often share a name with a street: Rivoli, Broadway, Street.
-	minWellKnownPopulation = 100_000
-)
-
-var (
-	// postcodePattern matches 10179, 01305-000, 1200-109, 150-0043, 1017 SG and EC1M 6HJ.
-	postcodePattern = regexp.MustCompile(
-		`[ ,]+(\d{5,6}(-\d{3,4})?|\d{4}-\d{3}|\d{3}-\d{4}|\d{4} ?[A-Z]{2}|(?i:[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}))([ ,]+|$)`)
-	// Four digits are a postcode only after a house number.
-	shortPostcodePattern = regexp.MustCompile(`(\d[a-zA-Z]?)[ ,]+\d{4}([ ,]+|$)`)
-	commaPattern         = regexp.MustCompile(` *,[ ,]*`)
 )
 
 // addressQuery is typed text, divided into a street and a city.
@@ -39,81 +20,138 @@ type addressQuery struct {
 	isCityCertain bool
 }
 
-// addressParser holds what tells a city's name from a street's.
-type addressParser struct {
-	cities     *geocoder.Table
-	hotspotIDs []int
-	// origin is the position that the user is looking at, or nil.
-	origin *api.Coordinates
+// hasWholeCity reports whether the query certainly holds a whole name of a city.
+func (q addressQuery) hasWholeCity() bool {
+	return q.isCityCertain && q.cities[0].IsExact
 }
 
-// parseQuery finds the longest end of query that names a city, or else a city before its first comma.
-func (p addressParser) parseQuery(query string) addressQuery {
+// parseAddress divides query into a street and the cities that it may name.
+func parseAddress(query string, finder cityFinder) addressQuery {
 	words := splitAddressWords(query)
-	text := strings.Join(words, " ")
+	var parsed addressQuery
+	if start, country := findTrailingCountry(words, finder); country != "" {
+		finder.country = country
+		parsed = parseCountryLast(words[:start], joinWords(words[start:]), finder)
+	} else {
+		parsed = selectBest(
+			parseCountryFirst(words, finder), parseCityLast(words, finder), parseInnerCity(words, finder), parseCityFirst(words, finder),
+		)
+	}
+	parsed = narrowToTown(parsed, finder)
+	parsed.text = joinWords(words)
+	return parsed
+}
+
+// selectBest returns the first of candidates with a whole city, or else the first with any.
+func selectBest(candidates ...addressQuery) addressQuery {
+	candidates = slices.DeleteFunc(candidates, func(candidate addressQuery) bool { return len(candidate.cities) == 0 })
+	return lo.FindOrElse(candidates, lo.FirstOrEmpty(candidates), addressQuery.hasWholeCity)
+}
+
+// findTrailingCountry returns the country whose name ends words, or "", and the index of that name.
+func findTrailingCountry(words []string, finder cityFinder) (start int, country string) {
+	for start = 1; start < len(words); start++ {
+		if country = finder.table.FindCountry(joinWords(words[start:])); country == "" {
+			continue
+		}
+		// In "Port of Spain" and "Athens, Georgia" the name is a part of the city's, or its region.
+		if parsed := parseCityLast(words, finder); parsed.hasWholeCity() && len(parsed.street) < len(joinWords(words[:start])) {
+			return 0, ""
+		}
+		return start, country
+	}
+	return 0, ""
+}
+
+// parseCountryLast finds a whole city in the words before countryName. Failing that, countryName may be
+// a city too, as Singapore is.
+func parseCountryLast(words []string, countryName string, finder cityFinder) addressQuery {
+	parsed := selectBest(parseCityLast(words, finder), parseInnerCity(words, finder), parseCityFirst(words, finder))
+	if parsed.hasWholeCity() {
+		return parsed
+	}
+	cities := finder.findCities(countryName)
+	return addressQuery{street: joinWords(words), cities: cities, isCityCertain: len(cities) > 0 && endsSegment(lo.LastOrEmpty(words))}
+}
+
+// parseCountryFirst reads "Japan, Tokyo, Shibuya, Maruyamacho, 2-16".
+func parseCountryFirst(words []string, finder cityFinder) addressQuery {
+	countryWords, rest := cutSegment(words)
+	if finder.country = finder.table.FindCountry(joinWords(countryWords)); finder.country == "" {
+		return addressQuery{}
+	}
+	return parseCityFirst(rest, finder)
+}
+
+// parseCityLast finds the longest end of words that names a city, or starts its name.
+func parseCityLast(words []string, finder cityFinder) addressQuery {
 	for start := range words {
-		if cities, isCertain := p.matchCities(words[:start], words[start:]); len(cities) > 0 {
-			street := strings.TrimSuffix(strings.Join(words[:start], " "), ",")
-			return addressQuery{text: text, street: street, cities: cities, isCityCertain: isCertain}
+		if start > 0 && !slices.ContainsFunc(words[:start], isStreetWord) {
+			continue
+		}
+		parsed := addressQuery{street: joinWords(words[:start]), cities: finder.searchCities(joinWords(words[start:]))}
+		previousWord := lo.LastOrEmpty(words[:start])
+		switch {
+		case len(parsed.cities) == 0:
+			continue
+		case endsSegment(previousWord):
+			parsed.isCityCertain = true
+		case !isStreetWord(previousWord):
+			parsed.isCityCertain = slices.ContainsFunc(parsed.cities, finder.isWellKnown)
+		case parsed.cities[0].IsExact:
+			// "Oxford Street London" and "Rue de Paris" have the same form.
+			parsed.isCityCertain = finder.isNearOrigin(parsed.cities[0]) || (finder.country != "" && finder.isMajor(parsed.cities[0]))
+		default:
+			// "Köpenicker Str" does not end in the start of Strasbourg.
+			continue
+		}
+		return parsed
+	}
+	return addressQuery{}
+}
+
+// parseInnerCity finds the last whole name of a city that follows a comma or a number, and skips the
+// unknown words after it: "Av. 8 d'Agost, Eivissa, Illes Balears".
+func parseInnerCity(words []string, finder cityFinder) addressQuery {
+	for start := len(words) - 1; start > 0 && slices.ContainsFunc(words[:start], isStreetWord); start-- {
+		if previousWord := words[start-1]; isStreetWord(previousWord) && !endsSegment(previousWord) {
+			continue
+		}
+		segment, _ := cutSegment(words[start:])
+		for end := len(segment); end > 0; end-- {
+			if cities := finder.findCities(joinWords(segment[:end])); len(cities) > 0 {
+				return addressQuery{street: joinWords(words[:start]), cities: cities, isCityCertain: finder.isWellKnown(cities[0])}
+			}
+			// "Unit 4, Oxford Road" is not in Oxford. An address with a country has a city.
+			if !isCode(segment[end-1]) && finder.country == "" {
+				break
+			}
 		}
 	}
-	if cityName, street, hasComma := strings.Cut(text, ", "); hasComma {
-		if cities := p.searchCities(cityName); slices.ContainsFunc(cities, p.isWellKnown) {
-			return addressQuery{text: text, street: street, cities: cities, isCityCertain: p.isNearOrigin(cities[0])}
+	return addressQuery{}
+}
+
+// parseCityFirst reads "Berlin, Torstraße 1".
+func parseCityFirst(words []string, finder cityFinder) addressQuery {
+	cityWords, streetWords := cutSegment(words)
+	cities := finder.findCities(joinWords(cityWords))
+	if !slices.ContainsFunc(cities, finder.isWellKnown) {
+		return addressQuery{}
+	}
+	return addressQuery{street: joinWords(streetWords), cities: cities, isCityCertain: finder.isExpected(cities[0])}
+}
+
+// narrowToTown corrects a query whose city is the name of a province or an island, as in "Carrer
+// Major 1, Sitges, Barcelona".
+func narrowToTown(query addressQuery, finder cityFinder) addressQuery {
+	commaIndex := strings.LastIndex(query.street, ",")
+	if commaIndex < 0 || !query.hasWholeCity() {
+		return query
+	}
+	for _, town := range finder.findCities(query.street[commaIndex+1:]) {
+		if town.Area == query.cities[0].Area && town.ParentName == "" {
+			return addressQuery{street: query.street[:commaIndex], cities: []geocoder.Match{town}, isCityCertain: true}
 		}
 	}
-	return addressQuery{text: text}
-}
-
-// matchCities returns the cities that cityWords can name when they follow streetWords.
-func (p addressParser) matchCities(streetWords, cityWords []string) (cities []geocoder.Match, isCertain bool) {
-	if len(streetWords) > 0 && !slices.ContainsFunc(streetWords, isStreetWord) {
-		return nil, false
-	}
-	cities = p.searchCities(strings.Join(cityWords, " "))
-	previousWord := lo.LastOrEmpty(streetWords)
-	switch {
-	case strings.HasSuffix(previousWord, ","):
-		return cities, true
-	case !isStreetWord(previousWord):
-		return cities, slices.ContainsFunc(cities, p.isWellKnown)
-	case len(cities) > 0 && cities[0].IsExact:
-		// "Oxford Street London" and "Rue de Paris" have the same form.
-		return cities, p.isNearOrigin(cities[0])
-	default:
-		// "Köpenicker Str" does not end in the start of Strasbourg.
-		return nil, false
-	}
-}
-
-// searchCities puts the cities near the origin first. Once the best match is typed in full, it
-// drops the partial ones, such as New Berlin.
-func (p addressParser) searchCities(name string) []geocoder.Match {
-	cities := p.cities.SearchCities(name, p.hotspotIDs, resultLimit)
-	if len(cities) > 0 && cities[0].IsExact {
-		cities = slices.DeleteFunc(cities, func(city geocoder.Match) bool { return !city.IsExact })
-	}
-	near, far := lo.FilterReject(cities, func(city geocoder.Match, _ int) bool { return p.isNearOrigin(city) })
-	return slices.Concat(near, far)
-}
-
-func (p addressParser) isWellKnown(city geocoder.Match) bool {
-	return city.IsExact &&
-		(city.Population >= minWellKnownPopulation || slices.Contains(p.hotspotIDs, city.GeoNamesID) || p.isNearOrigin(city))
-}
-
-func (p addressParser) isNearOrigin(city geocoder.Match) bool {
-	return p.origin != nil && geo.ComputeDistanceKm(*p.origin, city.Position) <= cityRadiusKm
-}
-
-// splitAddressWords replaces a postcode with a comma. Each comma stays on the word before it.
-func splitAddressWords(query string) []string {
-	text := postcodePattern.ReplaceAllString(strings.Join(strings.Fields(query), " "), ",")
-	text = shortPostcodePattern.ReplaceAllString(text, "$1,")
-	return strings.Fields(strings.Trim(commaPattern.ReplaceAllString(text, ", "), ", "))
-}
-
-// isStreetWord is false for house numbers, such as 70 and 12a, and for punctuation.
-func isStreetWord(word string) bool {
-	return strings.ContainsFunc(word, unicode.IsLetter) && strings.IndexFunc(word, unicode.IsDigit) != 0
+	return query
 }

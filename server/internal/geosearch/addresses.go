@@ -26,7 +26,7 @@ const (
 )
 
 // SearchAddresses suggests the matching addresses of approved clubs, and then the typed street in
-// each city that the query may name. If it names none, the city at params.Lat and params.Lng is used.
+// each city that the query may name and in the city at params.Lat and params.Lng.
 func (s *Service) SearchAddresses(ctx context.Context, params api.SearchAddressesParams) (api.AddressList, error) {
 	if searchtext.Normalize(params.Q) == "" {
 		return api.AddressList{Items: []api.Address{}}, nil
@@ -39,7 +39,7 @@ func (s *Service) SearchAddresses(ctx context.Context, params api.SearchAddresse
 	if params.Lat != nil && params.Lng != nil {
 		origin = &api.Coordinates{Lat: *params.Lat, Lng: *params.Lng}
 	}
-	query := addressParser{cities: s.cities, hotspotIDs: listGeoNamesIDs(hotspots), origin: origin}.parseQuery(params.Q)
+	query := parseAddress(params.Q, cityFinder{table: s.cities, hotspotIDs: listGeoNamesIDs(hotspots), origin: origin})
 
 	street, centre := query.text, origin
 	if query.isCityCertain {
@@ -49,15 +49,11 @@ func (s *Service) SearchAddresses(ctx context.Context, params api.SearchAddresse
 	if err != nil {
 		return api.AddressList{}, err
 	}
-	addresses = append(addresses, s.listApproximateAddresses(query, origin)...)
-	// An Address has no region, so two entries with the same text could not be told apart.
-	addresses = lo.UniqBy(addresses, func(address api.Address) [3]string {
-		return [3]string{searchtext.Normalize(address.Address), address.City, address.Country}
-	})
-	return api.AddressList{Items: addresses[:min(len(addresses), resultLimit)]}, nil
+	addresses = append(addresses, s.listApproximateAddresses(query, origin, resultLimit-len(addresses))...)
+	return api.AddressList{Items: removeDuplicateAddresses(addresses)}, nil
 }
 
-// searchClubAddresses searches within cityRadiusKm of centre, or everywhere if centre is nil.
+// searchClubAddresses searches within geocoder.CityRadiusKm of centre, or everywhere if centre is nil.
 func (s *Service) searchClubAddresses(ctx context.Context, street string, centre *api.Coordinates) ([]api.Address, error) {
 	searchStreet := searchtext.Normalize(removeDistrict(street))
 	if searchStreet == "" {
@@ -65,7 +61,7 @@ func (s *Service) searchClubAddresses(ctx context.Context, street string, centre
 	}
 	box, candidateLimit := geo.WorldBox, worldCandidateLimit
 	if centre != nil {
-		box, candidateLimit = geo.ComputeBoundingBox(*centre, cityRadiusKm), cityCandidateLimit
+		box, candidateLimit = geo.ComputeBoundingBox(*centre, geocoder.CityRadiusKm), cityCandidateLimit
 	}
 	rows, err := s.store.SearchClubAddresses(ctx, db.SearchClubAddressesParams{
 		Street:           searchStreet,
@@ -98,16 +94,35 @@ func removeDistrict(street string) string {
 	return strings.Join(lo.Filter(parts, func(part string, index int) bool { return index == nameIndex || !hasName(part) }), " ")
 }
 
-func (s *Service) listApproximateAddresses(query addressQuery, origin *api.Coordinates) []api.Address {
-	var addresses []api.Address
-	if origin != nil && !query.isCityCertain {
-		location := s.cities.Locate(*origin)
-		addresses = append(addresses, newApproximateAddress(query.text, location.City, location.Country, *origin))
+// listApproximateAddresses returns at most limit addresses, of which one is in the city at origin
+// unless origin is nil. That one is first unless the query certainly names a city.
+func (s *Service) listApproximateAddresses(query addressQuery, origin *api.Coordinates, limit int) []api.Address {
+	addresses := lo.Map(query.cities, func(city geocoder.Match, _ int) api.Address {
+		return newApproximateAddress(query.street, city.Name, city.Country, city.Position)
+	})
+	addresses = removeDuplicateAddresses(addresses)
+	if origin == nil {
+		return lo.Slice(addresses, 0, limit)
 	}
-	for _, city := range query.cities {
-		addresses = append(addresses, newApproximateAddress(query.street, city.Name, city.Country, city.Position))
+	addresses = lo.Slice(addresses, 0, limit-1)
+
+	location := s.cities.Locate(*origin)
+	atOrigin := newApproximateAddress(query.text, location.City, location.Country, *origin)
+	if !query.isCityCertain {
+		return slices.Insert(addresses, 0, atOrigin)
 	}
-	return addresses
+	if query.cities[0].IsNear(*origin) {
+		atOrigin.Address = query.street
+	}
+	return append(addresses, atOrigin)
+}
+
+// removeDuplicateAddresses keeps the first of the entries that read the same. An Address has no region
+// to tell them apart.
+func removeDuplicateAddresses(addresses []api.Address) []api.Address {
+	return lo.UniqBy(addresses, func(address api.Address) [3]string {
+		return [3]string{searchtext.Normalize(address.Address), address.City, address.Country}
+	})
 }
 
 func newApproximateAddress(street, city, country string, position api.Coordinates) api.Address {

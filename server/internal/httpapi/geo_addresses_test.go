@@ -13,6 +13,8 @@ import (
 	"nightpin.app/server/internal/db/dbtest"
 )
 
+var lisbon = api.Coordinates{Lat: 38.71, Lng: -9.14}
+
 var clubOnKoepenickerStrasse = dbtest.Club{Address: "Köpenicker Straße 70", Position: api.Coordinates{Lat: 52.5109, Lng: 13.4195}}
 
 func searchAddresses(server *apitest.Server, query string, origin *api.Coordinates) []api.Address {
@@ -32,7 +34,6 @@ func formatAddresses(addresses []api.Address) []string {
 func TestTypedAddressIsDividedIntoStreetAndCity(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	lisbon := &api.Coordinates{Lat: 38.71, Lng: -9.14}
 	for query, expected := range map[string]string{
 		"Köpenicker Str. 70, Berlin":                 "Köpenicker Str. 70|Berlin DE",
 		"Köpenicker Str. 70 10179 Berlin":            "Köpenicker Str. 70|Berlin DE",
@@ -46,7 +47,87 @@ func TestTypedAddressIsDividedIntoStreetAndCity(t *testing.T) {
 		"3799 S Las Vegas Blvd, Las Vegas, NV 89109": "3799 S Las Vegas Blvd|Las Vegas US",
 		"Rua Augusta, 1500, São Paulo":               "Rua Augusta, 1500|São Paulo BR",
 	} {
-		assert.Equal(t, expected, lo.FirstOrEmpty(formatAddresses(searchAddresses(server, query, lisbon))), query)
+		assert.Equal(t, expected, lo.FirstOrEmpty(formatAddresses(searchAddresses(server, query, &lisbon))), query)
+	}
+}
+
+func TestAddressCopiedFromAMapAppIsPlacedInItsCity(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, example := range [][2]string{
+		{"Av. 8 d'Agost, 07800 Eivissa, Illes Balears, Spain", "Av. 8 d'Agost|Ibiza ES"},
+		{"Av. 8 d'Agost, 07800 Eivissa, Illes Balears", "Av. 8 d'Agost|Ibiza ES"},
+		{"Av. 8 d'Agost 07800 Eivissa Illes Balears Spanien", "Av. 8 d'Agost|Ibiza ES"},
+		{"Platja d'en Bossa, s/n, 07817 Sant Josep de sa Talaia, Illes Balears, Spain", "Platja d'en Bossa, s/n|Sant Josep de sa Talaia ES"},
+		{"Carrer de Bonaire, 15, 08870 Sitges, Barcelona, Spain", "Carrer de Bonaire, 15|Sitges ES"},
+		{"Torstraße 1\nBerlin\nGermany", "Torstraße 1|Berlin DE"},
+		{"103 Gaunt Street London SE1 6DP England", "103 Gaunt Street|London GB"},
+		{"Via Gargano, 15, 20139 Milano MI, Italy", "Via Gargano, 15|Milan IT"},
+		{"Paradise Beach, Mikonos 846 00, Greece", "Paradise Beach|Mykonos GR"},
+		{"2 Akaki Tsereteli Ave, T'bilisi 0112, Georgia", "2 Akaki Tsereteli Ave|Tbilisi GE"},
+		{"794 Bathurst St, Toronto, ON M5R 3G1, Canada", "794 Bathurst St|Toronto CA"},
+		{"Blvd. Kukulcan 9, 77500 Cancún, Q.R., Mexico", "Blvd. Kukulcan 9|Cancún MX"},
+		{"R. Augusta, 765 - Consolação, São Paulo - SP, 01305-100", "R. Augusta, 765 - Consolação|São Paulo BR"},
+		{"Niceto Vega 5510, C1414BFD Cdad. Autónoma de Buenos Aires, Argentina", "Niceto Vega 5510|Buenos Aires AR"},
+		{"136 Long St, Cape Town, WC, 8001, South Africa", "136 Long St|Cape Town ZA"},
+		{"Sheikh Zayed Rd - Dubai - United Arab Emirates", "Sheikh Zayed Rd|Dubai AE"},
+		{"Japan, 〒150-0044 Tokyo, Shibuya, Maruyamacho, 2−16", "Shibuya, Maruyamacho, 2−16|Tokyo JP"},
+	} {
+		query, expected := example[0], example[1]
+
+		assert.Equal(t, expected, lo.FirstOrEmpty(formatAddresses(searchAddresses(server, query, &lisbon))), query)
+	}
+}
+
+func TestCityOrRegionMayHaveACountrysName(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for query, expected := range map[string]string{
+		"1 Main St, Port of Spain":        "1 Main St|Port of Spain TT",
+		"1 Main St, Athens, Georgia":      "1 Main St|Athens US",
+		"1 Main St, Santa Fe, New Mexico": "1 Main St|Santa Fe US",
+		"1 Main St, Singapore 179022":     "1 Main St|Singapore SG",
+	} {
+		assert.Equal(t, expected, lo.FirstOrEmpty(formatAddresses(searchAddresses(server, query, &lisbon))), query)
+	}
+}
+
+func TestNoCityOutsideTheStatedCountryIsSuggested(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, query := range []string{"Camí Vell 1, Spain", "Camí Vell 1, 07816 San Rafael, Illes Balears, Spain"} {
+		assert.Empty(t, searchAddresses(server, query, nil), query)
+	}
+}
+
+func TestStreetThatHoldsACitysNameIsKeptWhole(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, street := range []string{"Unit 4, Oxford Road", "Avenida de Lisboa, 5", "Avenida de Portugal"} {
+		assert.Equal(t, []string{street + "|Lisbon PT"}, formatAddresses(searchAddresses(server, street, &lisbon)))
+	}
+}
+
+func TestCityAtTheGivenPositionIsAlwaysSuggested(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, query := range []string{"Rua Nova 1, Tokyo", "Rua Nova 1, Sant"} {
+		addresses := formatAddresses(searchAddresses(server, query, &lisbon))
+
+		assert.Equal(t, query+"|Lisbon PT", lo.LastOrEmpty(addresses))
+		assert.LessOrEqual(t, len(addresses), 8)
+	}
+}
+
+func TestDistantNamesakesOfANearbyCityAreNotSuggested(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	hamburg := api.Coordinates{Lat: 53.55, Lng: 9.99}
+	for origin, expected := range map[api.Coordinates][]string{
+		dbtest.Berlin: {"Torstraße 1|Berlin DE"},
+		hamburg:       {"Torstraße 1|Berlin DE", "Torstraße 1, Berlin|Hamburg DE"},
+	} {
+		assert.Equal(t, expected, formatAddresses(searchAddresses(server, "Torstraße 1, 10119 Berlin", &origin)))
 	}
 }
 
