@@ -41,7 +41,7 @@ func NewServices(dependencies Dependencies, publisher live.Publisher) httpapi.Se
 		ClubDetail: clubdetail.NewService(store, now),
 		ClubLists:  clublists.NewService(store, publisher, now),
 		Clubs:      clubs.NewService(store, cities, publisher, now),
-		Discovery:  discovery.NewService(store, now),
+		Discovery:  discovery.NewService(store, cities, now),
 		Events:     events.NewService(store, publisher, now),
 		GeoSearch:  geosearch.NewService(store, cities),
 		Moderation: moderation.NewService(store, publisher, now),

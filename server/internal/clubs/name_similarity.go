@@ -12,11 +12,6 @@ import (
 // minSubstringLength keeps a short name, such as "Ava", from matching inside "Havanna".
 const minSubstringLength = 4
 
-// genericWords name a kind of club, and do not distinguish one from another.
-var genericWords = []string{
-	"the", "club", "klub", "nightclub", "nachtclub", "disco", "discotheque", "discoteca", "diskothek", "bar", "lounge",
-}
-
 // areNamesSimilar reports whether two names probably mean the same club. Apart from generic words,
 // one has all the words of the other, or contains it when spaces are ignored.
 func areNamesSimilar(firstName, secondName string) bool {
@@ -36,5 +31,5 @@ func containsName(outerWords, innerWords []string) bool {
 // listDistinctiveWords returns all the words of a name that has only generic ones, such as "The Club".
 func listDistinctiveWords(name string) []string {
 	words := strings.Fields(searchtext.Normalize(name))
-	return lo.CoalesceSliceOrEmpty(lo.Without(words, genericWords...), words)
+	return lo.CoalesceSliceOrEmpty(searchtext.RemoveGenericWords(words), words)
 }

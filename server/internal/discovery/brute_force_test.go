@@ -19,6 +19,7 @@ import (
 	"nightpin.app/server/internal/db/dbtest"
 	"nightpin.app/server/internal/discovery"
 	"nightpin.app/server/internal/geo"
+	"nightpin.app/server/internal/geocoder"
 )
 
 const (
@@ -46,10 +47,17 @@ type fixture struct {
 	clubs   []storedClub
 }
 
+func newService(t *testing.T, store *db.Store) *discovery.Service {
+	t.Helper()
+	cities, err := geocoder.Load()
+	require.NoError(t, err)
+	return discovery.NewService(store, cities, func() time.Time { return dbtest.StartTime })
+}
+
 func newFixture(t *testing.T, seed uint64) *fixture {
 	t.Helper()
 	f := &fixture{random: rand.New(rand.NewPCG(seed, 0)), store: dbtest.NewStore(t)}
-	f.service = discovery.NewService(f.store, func() time.Time { return dbtest.StartTime })
+	f.service = newService(t, f.store)
 	for index := range randomClubCount {
 		club := dbtest.Club{Name: f.drawName(), Position: f.drawPosition(), Genres: f.drawGenres(), RatingCount: f.random.IntN(5)}
 		club.RatingSum = club.RatingCount + f.random.IntN(4*club.RatingCount+1)
@@ -150,9 +158,11 @@ func TestNameSearchEqualsABruteForceRanking(t *testing.T) {
 	for range probeCount {
 		name, centre := lo.SampleBy(f.clubs, f.random.IntN).Name, f.drawPosition()
 		text := strings.TrimSpace(name[:1+f.random.IntN(len(name))])
+		bareName := strings.Join(lo.Without(strings.Fields(text), "club", "bar"), " ")
 		expected := f.rankClubs(centre, math.Inf(1), func(club storedClub, _ float64) (float64, bool) {
 			hasEveryWord := lo.EveryBy(strings.Fields(text), func(word string) bool { return strings.Contains(" "+club.Name, " "+word) })
-			return float64(lo.Count([]bool{club.Name == text, strings.HasPrefix(club.Name, text)}, true)), hasEveryWord
+			quality := lo.Count([]bool{club.Name == text, strings.HasPrefix(club.Name, text), hasEveryWord}, true)
+			return float64(quality), hasEveryWord || strings.HasPrefix(club.Name+" ", bareName+" ")
 		})
 
 		actual, err := f.service.SearchClubs(t.Context(), access.Actor{}, discovery.NameQuery{Text: text, Centre: &centre})

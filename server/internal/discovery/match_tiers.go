@@ -1,28 +1,22 @@
 package discovery
 
 import (
+	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/samber/lo"
+
+	"nightpin.app/server/internal/searchtext"
 )
 
 const (
-	// Below minTypoLength, one edit turns a text into the start of almost any name.
-	minTypoLength = 4
-	// maxTypoLength bounds the number of variants, each of which is an index lookup.
-	maxTypoLength = 40
 	// A common prefix such as "club" fills the list from within regionRadiusKm, which spares
 	// sorting its matches in the rest of the world.
 	regionRadiusKm = 500
+	// Unless it is generic, a word of minRareWordLength has too few matches for that to save time.
+	minRareWordLength = 5
 )
-
-// alphabets hold the characters that a typo may have replaced or dropped.
-var alphabets = []string{
-	"abcdefghijklmnopqrstuvwxyz",
-	"0123456789",
-	"αβγδεζηθικλμνξοπρστυφχψω",
-	"абвгдежзиіјклмнопрстуфхцчшщъыьэєюя",
-}
 
 // matchTier is one level of match quality, as the SQL function search_clubs reads it.
 type matchTier struct {
@@ -36,47 +30,58 @@ type matchTier struct {
 	IsFallback bool `json:"isFallback"`
 }
 
-// buildMatchTiers returns the ways in which a name can match text, best first: the whole name, its
-// start, the starts of its words in any order, and one typo. text is normalised, so it holds no
-// anchor or LIKE wildcard.
-func buildMatchTiers(text string) []matchTier {
-	words := strings.Fields(text)
-	if len(words) == 0 {
-		return []matchTier{}
-	}
-	// The longest word is likely to match the fewest keys.
-	longestWord := lo.MaxBy(words, func(word, longest string) bool { return len(word) >= len(longest) })
-	wordPatterns := lo.Map(words, func(word string, _ int) string { return "% " + word + "%" })
-	return []matchTier{
+// buildMatchTiers returns the ways in which a name can match words, best first. docs/performance.md
+// lists them. words are normalised, so they hold no anchor or LIKE wildcard.
+func buildMatchTiers(words []string) []matchTier {
+	text := strings.Join(words, " ")
+	wordStarts := buildWordStartsTier(words)
+	tiers := []matchTier{
 		{Prefixes: []string{"^" + text + "$"}},
 		{Prefixes: []string{"^" + text}, RadiusKm: regionRadiusKm},
 		{Prefixes: []string{"^" + text}},
-		{Prefixes: []string{longestWord}, Patterns: wordPatterns, RadiusKm: regionRadiusKm},
-		{Prefixes: []string{longestWord}, Patterns: wordPatterns},
-		{Prefixes: listTypoVariants(text), IsFallback: true},
+		{Prefixes: listSpacingVariants(text)},
+		{Prefixes: wordStarts.Prefixes, Patterns: wordStarts.Patterns, RadiusKm: regionRadiusKm},
+		wordStarts,
+		{Prefixes: listBareNamePrefixes(words)},
+		{Prefixes: listMisspellings(text), IsFallback: true},
+	}
+	tiers = append(tiers, buildBareNameFallbacks(words)...)
+	hasRareWord := slices.ContainsFunc(words, isRareWord)
+	return slices.DeleteFunc(tiers, func(tier matchTier) bool { return len(tier.Prefixes) == 0 || (tier.RadiusKm > 0 && hasRareWord) })
+}
+
+func isRareWord(word string) bool {
+	return utf8.RuneCountInString(word) >= minRareWordLength && !searchtext.StartsGenericWord(word)
+}
+
+// buildWordStartsTier matches the names in which each of words starts a word.
+func buildWordStartsTier(words []string) matchTier {
+	// The longest word is likely to match the fewest keys.
+	longestWord := lo.MaxBy(words, func(word, longest string) bool { return len(word) >= len(longest) })
+	return matchTier{
+		Prefixes: []string{longestWord},
+		Patterns: lo.Map(words, func(word string, _ int) string { return "% " + word + "%" }),
 	}
 }
 
-// listTypoVariants returns the texts that are one deletion, transposition, substitution or
-// insertion away from text. It inserts spaces, and the characters of the alphabets that text uses.
-func listTypoVariants(text string) []string {
-	characters := strings.Split(text, "")
-	if len(characters) < minTypoLength || len(characters) > maxTypoLength {
+// listBareNamePrefixes matches the names that start with the bare name: words without its generic ones,
+// if it has any. Only whole words match, so that "club be" does not list Berghain.
+func listBareNamePrefixes(words []string) []string {
+	bareWords := searchtext.RemoveGenericWords(words)
+	bareName := strings.Join(bareWords, " ")
+	if len(bareName) <= 1 || len(bareWords) == len(words) {
 		return nil
 	}
-	usedAlphabets := lo.Filter(alphabets, func(alphabet string, _ int) bool { return strings.ContainsAny(text, alphabet) })
-	insertions := strings.Split(" "+strings.Join(usedAlphabets, ""), "")
+	return []string{"^" + bareName + "$", "^" + bareName + " "}
+}
 
-	// Variants are prefixes, so deleting the last character covers every other edit of it.
-	lastIndex := len(characters) - 1
-	variants := []string{strings.Join(characters[:lastIndex], "")}
-	for index := range lastIndex {
-		head, tail := strings.Join(characters[:index], ""), strings.Join(characters[index+2:], "")
-		current, next := characters[index], characters[index+1]
-		variants = append(variants, head+next+tail, head+next+current+tail)
-		for _, inserted := range insertions {
-			variants = append(variants, head+inserted+next+tail, head+inserted+current+next+tail)
-		}
+// buildBareNameFallbacks matches words without the generic ones, of which the last may be incomplete.
+func buildBareNameFallbacks(words []string) []matchTier {
+	bareWords := searchtext.RemoveGenericWords(lo.DropRightWhile(words, searchtext.StartsGenericWord))
+	if len(bareWords) == 0 || len(bareWords) == len(words) {
+		return nil
 	}
-	return lo.Uniq(variants)
+	wordStarts := buildWordStartsTier(bareWords)
+	wordStarts.IsFallback = true
+	return []matchTier{wordStarts, {Prefixes: listMisspellings(strings.Join(bareWords, " ")), IsFallback: true}}
 }

@@ -2,7 +2,6 @@ package discovery_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -24,7 +23,7 @@ func createPromotion(t *testing.T, store *db.Store, clubID uuid.UUID, dayOffset 
 // assertHasPromotion checks the summary and the pin of the only club at dbtest.StartTime.
 func assertHasPromotion(t *testing.T, store *db.Store, expected bool) {
 	t.Helper()
-	service, query := discovery.NewService(store, func() time.Time { return dbtest.StartTime }), discovery.AreaQuery{Centre: dbtest.Berlin}
+	service, query := newService(t, store), discovery.AreaQuery{Centre: dbtest.Berlin}
 	list, err := service.ListNearbyClubs(t.Context(), access.Actor{}, query)
 	require.NoError(t, err)
 	pins, err := service.ListPins(t.Context(), access.Actor{}, query)

@@ -5,17 +5,19 @@ import (
 	"time"
 
 	"nightpin.app/server/internal/db"
+	"nightpin.app/server/internal/geocoder"
 )
 
 const maxListLength = 20
 
 // Service holds the dependencies of the package's operations.
 type Service struct {
-	store *db.Store
-	now   func() time.Time
+	store  *db.Store
+	cities *geocoder.Table
+	now    func() time.Time
 }
 
 // NewService returns a Service.
-func NewService(store *db.Store, now func() time.Time) *Service {
-	return &Service{store: store, now: now}
+func NewService(store *db.Store, cities *geocoder.Table, now func() time.Time) *Service {
+	return &Service{store: store, cities: cities, now: now}
 }

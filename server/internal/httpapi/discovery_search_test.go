@@ -60,6 +60,52 @@ func TestClubSearchToleratesATypoInGreek(t *testing.T) {
 	assertSearchFinds(t, "Παράδεισος", "παραδισος", "ΠΕΡΑΔΕΙΣΟΣ")
 }
 
+func TestClubSearchIgnoresGenericWordsThatTheNameLacks(t *testing.T) {
+	t.Parallel()
+	assertSearchFinds(t, "Tresor", "tresor club", "club tresor", "the tresor", "tresor cl", "club tres", "tresr club")
+}
+
+func TestClubSearchAcceptsTheCityBesideTheName(t *testing.T) {
+	t.Parallel()
+	assertSearchFinds(t, "Berghain",
+		"berghain berlin", "berghain be", "Berlin Berghain", "berghain in berlin", "Berghain, Berlin, Germany", "berghain берлин",
+		"bergain berlin", "berghain club berlin")
+}
+
+func TestClubSearchIsNarrowedToTheNamedCity(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateClub(dbtest.Club{Name: "Pacha"})
+	expectedID := server.CreateClub(dbtest.Club{Name: "Pacha", Position: api.Coordinates{Lat: 40.76, Lng: -73.99}})
+
+	assert.Equal(t, expectedID, requireOneClub(t, server.NewGuest(), "/clubs/search?q=pacha+new+york&"+berlinQuery).ID)
+}
+
+func TestRadiusAppliesToTheClubsOfANamedCity(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateClub(dbtest.Club{Name: "Berghain", Position: moveNorthOfBerlin(3)})
+
+	assert.Empty(t, listFoundNames(server.NewGuest(), "/clubs/search?q=berghain+berlin&radius=2&"+berlinQuery))
+}
+
+func TestClubThatMatchesLiterallyDoesNotHideAnotherSpelling(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createClubsByDistance(server, "Afterhour @KitKat Club Berlin", "Kit Kat Club", "Neuer Tresor Club", "Tresor", "Bar 36 Soho", "SO36")
+
+	for text, expected := range map[string][]string{
+		"kitkat":        {"Kit Kat Club", "Afterhour @KitKat Club Berlin"},
+		"kitkat club":   {"Kit Kat Club", "Afterhour @KitKat Club Berlin"},
+		"kitkatclub":    {"Afterhour @KitKat Club Berlin", "Kit Kat Club"},
+		"kitkat berlin": {"Afterhour @KitKat Club Berlin", "Kit Kat Club"},
+		"tresor club":   {"Neuer Tresor Club", "Tresor"},
+		"so 36":         {"SO36", "Bar 36 Soho"},
+	} {
+		assert.Equal(t, expected, searchClubNames(server.NewGuest(), text), text)
+	}
+}
+
 func TestClubSearchFindsANameThatNormalisationLengthens(t *testing.T) {
 	t.Parallel()
 	assertSearchFinds(t, strings.Repeat("ﷺ", 80), "ﷺ")
@@ -71,7 +117,8 @@ func TestClubSearchFindsNothingForOtherText(t *testing.T) {
 	server.CreateClub(dbtest.Club{Name: "Berghain"})
 
 	for text, reason := range map[string]string{
-		"hain": "the middle of a word", "barghein": "two typos", "bar": "a typo in three letters", "berghain lounge": "another word",
+		"hain": "the middle of a word", "barghein": "two typos", "bar": "a typo in three letters", "berghain kantine": "another word",
+		"berghain london": "another city", "the club": "only generic words", "club berlin": "a generic word and the city",
 		"%": "a wildcard", "b%n": "a wildcard", "_": "a wildcard", `\`: "an escape", "^": "an anchor", "🪩": "an emoji",
 	} {
 		assert.Empty(t, searchClubNames(server.NewGuest(), text), "%s: %s", reason, text)
