@@ -105,3 +105,8 @@ func BenchmarkSearchCitiesByOneLetter(b *testing.B) {
 		table.SearchCities("s", nil, 8)
 	}
 }
+
+func TestSearchMatchesANameWithAnAbbreviation(t *testing.T) {
+	t.Parallel()
+	assert.Contains(t, searchCityLabels(t, "Bad Homburg v.d. Höhe"), "Bad Homburg vor der Höhe, Hesse")
+}

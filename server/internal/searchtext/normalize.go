@@ -22,7 +22,7 @@ var apostropheRemover = strings.NewReplacer("'", "", "’", "", "‘", "", "ʼ",
 var abbreviationPattern = regexp.MustCompile(`\b[a-z](?:\.[a-z]\b)+`)
 
 // Normalize returns the words of text in lower case, without accents or punctuation, separated by
-// single spaces.
+// single spaces. The city table stores its results, so a change here needs cmd/build-cities.
 func Normalize(text string) string {
 	decomposed := strings.ToLower(norm.NFKD.String(apostropheRemover.Replace(text)))
 	unaccented := letterReplacer.Replace(strings.Map(dropAccent, decomposed))
