@@ -96,10 +96,11 @@ export function createFakeClubs(context: FakeContext): FakeResource<'clubs'> {
       if (context.requireUser().role !== 'moderator') {
         context.requireManager(clubId);
       }
-      const club = Object.assign(context.requireClub(clubId), input);
-      if (removeHoursNote || club.hours.length > 0) {
+      const club = context.requireClub(clubId);
+      if (removeHoursNote || (club.hours.length === 0 && input.hours?.length)) {
         club.hoursNote = '';
       }
+      Object.assign(club, input);
       return getClub(clubId);
     },
     recommendClub: (clubId) => ({ pointsAwarded: awardPoints(context, 'recommend', clubId) }),

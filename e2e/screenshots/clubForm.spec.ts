@@ -84,7 +84,7 @@ test('edit a club with imported hours', async ({ page }) => {
   await pressButton(page, 'Manage Kesselraum');
   await pressButton(page, 'Edit details');
   await page
-    .getByText(/^Imported hours/)
+    .getByText(/^Imported note/)
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'edit-club-hours-note');
 

@@ -1132,8 +1132,7 @@ components:
               { type: string, description: "Of the club's country, for the price level." }
             website: { type: string }
             hours: { type: array, items: { $ref: '#/components/schemas/OpeningHours' } }
-            hoursNote:
-              { type: string, description: 'Imported hours that are not weekly, as written.' }
+            hoursNote: { type: string, description: Imported hours that are not weekly. }
             areGenresFromMembers: { type: boolean }
             isDressCodeFromMembers: { type: boolean }
             ratingHistogram:
@@ -1181,7 +1180,7 @@ components:
           items: { $ref: '#/components/schemas/OpeningHours' }
           x-go-type-skip-optional-pointer: true
         removeHoursNote:
-          description: Clears the club's `hoursNote`, as any entry in `hours` does.
+          description: Clears the club's `hoursNote`. So does giving `hours` to a club that had none.
           type: boolean
           x-go-type-skip-optional-pointer: true
     ClubIdInput:

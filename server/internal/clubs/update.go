@@ -55,7 +55,9 @@ func (s *Service) buildUpdate(club db.Club, input api.ClubInput) db.UpdateClubDe
 		location.City, location.Country = club.City, club.Country
 	}
 	hoursNote := club.HoursNote
-	if input.RemoveHoursNote || len(input.Hours) > 0 {
+	// A note without hours stands in for them. One beside hours is about public holidays, and stays.
+	isNoteReplaced := len(club.Hours) == 0 && len(input.Hours) > 0
+	if input.RemoveHoursNote || isNoteReplaced {
 		hoursNote = ""
 	}
 	return db.UpdateClubDetailsParams{

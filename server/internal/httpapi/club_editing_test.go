@@ -174,6 +174,19 @@ func TestImportedHoursNoteStaysUntilHoursAreSaved(t *testing.T) {
 	assert.Empty(t, editClub(manager, clubID, input).HoursNote)
 }
 
+func TestEditKeepsAnImportedNoteBesideWeeklyHours(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	input := newClubInput("Prisma")
+	input.Hours = []api.OpeningHours{{Weekday: 5, Open: "23:00"}}
+	clubID := server.CreateClub(dbtest.Club{Hours: input.Hours})
+	dbtest.Execute(t, server.Store, `UPDATE clubs SET hours_note = 'Public holidays: closed'`)
+
+	actual := editClub(server.SignInAsManager(clubID), clubID, input)
+
+	assert.Equal(t, "Public holidays: closed", actual.HoursNote)
+}
+
 func TestImportedHoursNoteCanBeRemovedWithoutSavingHours(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

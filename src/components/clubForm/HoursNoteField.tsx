@@ -10,7 +10,7 @@ interface HoursNoteFieldProps {
   note: string;
 }
 
-/** Shows a club's imported hours, and lets the editor remove them. */
+/** Shows a club's imported hours note, and lets the editor remove it. */
 export function HoursNoteField({ control, note }: HoursNoteFieldProps) {
   const { t } = useTranslation('clubForm');
   const {
