@@ -38,14 +38,14 @@ export function PickActions({ isDisabled, onPick }: PickActionsProps) {
   );
 }
 
-interface PostActionsProps {
+interface UploadActionsProps {
   activeUpload: ActiveUpload | undefined;
   /** True after an attempt that failed or was cancelled. */
   hasDraft: boolean;
   onPost: () => void;
 }
 
-export function PostActions({ activeUpload, hasDraft, onPost }: PostActionsProps) {
+export function UploadActions({ activeUpload, hasDraft, onPost }: UploadActionsProps) {
   const { t } = useTranslation(['photos', 'common']);
 
   if (activeUpload) {

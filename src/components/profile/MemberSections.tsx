@@ -4,7 +4,7 @@ import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
 import { EarningRules } from '@/components/points/EarningRules';
 import { OpenSubmissionsEntry } from '@/components/submissions/OpenSubmissionsEntry';
 import { Button } from '@/components/ui/Button';
-import { Entrance } from '@/components/ui/Entrance';
+import { SlideInView } from '@/components/ui/SlideInView';
 import type { User } from '@/lib/api/schema';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
@@ -21,9 +21,9 @@ export function MemberSections({ user }: { user: User }) {
 
   return (
     <>
-      <Entrance>
+      <SlideInView>
         <PointsCard user={user} />
-      </Entrance>
+      </SlideInView>
       <RoleEntries user={user} />
       <OpenSubmissionsEntry user={user} />
       <PhotoDraftList />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import HandRaisedIcon from 'react-native-heroicons/outline/HandRaisedIcon';
 
 import { FormScreen } from '@/components/layout/FormScreen';
-import { PickActions, PostActions } from '@/components/photos/AddPhotoActions';
+import { PickActions, UploadActions } from '@/components/photos/AddPhotoActions';
 import { PhotoDraftList } from '@/components/photos/PhotoDraftList';
 import { PhotoPreview } from '@/components/photos/PhotoPreview';
 import { PointsTag } from '@/components/points/PointsTag';
@@ -60,7 +60,7 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
       header={{ trailing: <PointsTag points={club?.availablePoints?.photo} /> }}
       footer={
         image && !isPreparing ? (
-          <PostActions
+          <UploadActions
             activeUpload={activeUpload}
             hasDraft={savedDraft !== undefined && !isPending}
             onPost={submitForm}

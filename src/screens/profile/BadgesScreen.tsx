@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { ProfileGlow } from '@/components/profile/ProfileGlow';
 import { Card } from '@/components/ui/Card';
-import { Entrance } from '@/components/ui/Entrance';
+import { SlideInView } from '@/components/ui/SlideInView';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -63,10 +63,10 @@ function BadgeCollection({ badges }: { badges: Badge[] }) {
         </Text>
       </Card>
       {sections.map((section, index) => (
-        <Entrance key={section.title} index={index}>
+        <SlideInView key={section.title} index={index}>
           <SectionHeader title={section.title} />
           <BadgeGrid badges={section.badges} columnCount={COLUMN_COUNT} />
-        </Entrance>
+        </SlideInView>
       ))}
     </View>
   );

@@ -12,13 +12,13 @@ const RISE_DISTANCE = 16;
 const RISE_DURATION_MS = 400;
 const STAGGER_MS = 60;
 
-interface EntranceProps extends ViewProps {
+interface SlideInViewProps extends ViewProps {
   /** Delays the rise, so that siblings arrive one after another. */
   index?: number;
 }
 
 /** Rises into position when mounted. It does not fade, because a transparent parent disables glass. */
-export function Entrance({ index = 0, style, ...props }: EntranceProps) {
+export function SlideInView({ index = 0, style, ...props }: SlideInViewProps) {
   const offset = useSharedValue(RISE_DISTANCE);
   const riseStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
