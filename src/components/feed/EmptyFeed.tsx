@@ -17,9 +17,15 @@ export function EmptyFeed({ kind }: { kind: EventKind | undefined }) {
   return (
     <View>
       {hasNoFollows ? (
-        <EmptyState icon={BellIcon} title={t('noFollows.title')} message={t('noFollows.message')} />
+        <EmptyState
+          isSection
+          icon={BellIcon}
+          title={t('noFollows.title')}
+          message={t('noFollows.message')}
+        />
       ) : (
         <EmptyState
+          isSection
           icon={kind === 'promotion' ? TicketIcon : CalendarDaysIcon}
           title={t(`noEvents.${kind ?? 'all'}`)}
           message={t('noEvents.message')}

@@ -13,11 +13,13 @@ export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
   const { filters, setFilters } = useDiscovery();
   const formatDistance = useFormatDistance();
   const { t } = useTranslation('map');
-  const marginTop = useIsSmallPhone() ? 0 : spacing.md;
+  const isSmallPhone = useIsSmallPhone();
+  const marginTop = isSmallPhone ? 0 : spacing.md;
 
   if (countActiveFilters(filters) === 0) {
     return (
       <EmptyState
+        isCondensed={isSmallPhone}
         title={t('noClubs.title')}
         message={t('noClubs.message')}
         action={{ label: t('noClubs.action'), onPress: onAddClub }}
@@ -26,6 +28,7 @@ export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
   }
   return (
     <EmptyState
+      isCondensed={isSmallPhone}
       title={t('noMatch.title')}
       message={t('noMatch.message', { radius: formatDistance(filters.radius ?? MAX_RADIUS_KM) })}
     >

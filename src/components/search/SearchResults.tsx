@@ -80,6 +80,7 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
       {genres.length > 0 && <GenreResults genres={genres} onChoose={onChooseGenre} />}
       {hasNoResults && (
         <EmptyState
+          isSection
           icon={MagnifyingGlassIcon}
           title={t(`${emptyTextKey}.title`)}
           message={t(`${emptyTextKey}.message`, { text })}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { radii, spacing } from '@/constants/theme';
@@ -11,9 +11,12 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 const ICON_COLORS = {
-  accent: { color: 'onAccent', background: 'accent' },
+  accent: { color: 'accentText', background: 'accentBackground' },
   warning: { color: 'warning', background: 'controlBackground' },
 } as const;
+
+/** The space above and below a state that is alone on its screen, as a share of the window. */
+const SCREEN_PADDING_SHARE = 0.13;
 
 interface EmptyStateProps {
   /** Left out where space is short. */
@@ -23,6 +26,10 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
+  /** For a state that other content follows. One without an icon always is a section. */
+  isSection?: boolean;
+  /** Leaves the message out, which would push the action out of a small phone's half-open sheet. */
+  isCondensed?: boolean;
   /** Further actions, below the first. */
   children?: ReactNode;
 }
@@ -34,15 +41,18 @@ export function EmptyState({
   title,
   message,
   action,
+  isSection = !icon,
+  isCondensed = false,
   children,
 }: EmptyStateProps) {
   const { colors } = useTheme();
   const isSmallPhone = useIsSmallPhone();
-  // In a small phone's half-open sheet, the message would push the action under the tab bar.
-  const isCondensed = isSmallPhone && !icon && Boolean(action ?? children);
+  const { height: windowHeight } = useWindowDimensions();
+  const paddingVertical =
+    isSection || isSmallPhone ? spacing.xxl : windowHeight * SCREEN_PADDING_SHARE;
 
   return (
-    <View style={[styles.container, icon && styles.spacious, isCondensed && styles.condensed]}>
+    <View style={[styles.container, icon && { paddingVertical }, isCondensed && styles.condensed]}>
       {icon && (
         <View style={[styles.ring, styles.outerRing, { borderColor: colors.highlight }]}>
           <View style={[styles.ring, { borderColor: colors.track }]}>
@@ -61,7 +71,7 @@ export function EmptyState({
       {action && (
         <Button
           size="small"
-          variant="secondary"
+          variant={isSection ? 'secondary' : 'primary'}
           style={[styles.action, !isCondensed && styles.belowMessage]}
           {...action}
         />
@@ -73,11 +83,10 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
-  spacious: { paddingVertical: spacing.xxl },
   condensed: { padding: 0, paddingTop: spacing.xxs },
   ring: { padding: 10, borderWidth: 1, borderRadius: radii.capsule },
   outerRing: { marginBottom: spacing.md },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 310 },
   action: { paddingHorizontal: spacing.xl },
   belowMessage: { marginTop: spacing.md },
 });

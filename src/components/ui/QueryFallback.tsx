@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/lib/api/errors';
 import { useIsOnline } from '@/lib/hooks/useConnectivity';
@@ -26,6 +27,7 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton, isCompact = false }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isSmallPhone = useIsSmallPhone();
 
   if (!isOnline) {
     return (
@@ -42,6 +44,7 @@ export function QueryFallback({ query, skeleton, isCompact = false }: QueryFallb
       <EmptyState
         icon={isCompact ? undefined : ExclamationTriangleIcon}
         tone="warning"
+        isCondensed={isCompact && isSmallPhone}
         title={t('errors.loadTitle')}
         message={getErrorMessage(query.error)}
         action={{ label: t('actions.retry'), onPress: () => query.refetch() }}

@@ -81,6 +81,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
         >
           <TextButton
             variant="bodyStrong"
+            color="textMuted"
             label={t('link.switch')}
             onPress={() => verifySignIn({ token })}
           />
