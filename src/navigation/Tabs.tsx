@@ -25,7 +25,7 @@ export function Tabs() {
     return IS_MATERIAL ? (
       <DockedTabBar items={items} />
     ) : (
-      <FloatingTabBar items={items} isShrunk={isTabBarShrunk} />
+      <FloatingTabBar items={items} shouldShrink={isTabBarShrunk} />
     );
   }
 

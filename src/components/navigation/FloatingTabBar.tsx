@@ -24,24 +24,23 @@ const HIGHLIGHT_STRETCH = 1.25;
 
 interface FloatingTabBarProps {
   items: TabItem[];
-  isShrunk: boolean;
+  shouldShrink: boolean;
 }
 
 /** The iOS tab bar: a glass capsule whose highlight springs to the selected tab. */
-export function FloatingTabBar({ items, isShrunk }: FloatingTabBarProps) {
+export function FloatingTabBar({ items, shouldShrink }: FloatingTabBarProps) {
   const { colors } = useTheme();
   const bottom = useTabBarOffset();
   const [framesByIndex, setFramesByIndex] = useState<Record<number, LayoutRectangle>>({});
   const selectedFrame = framesByIndex[items.findIndex((item) => item.isSelected)];
+  const isSmallPhone = useIsSmallPhone();
+  const margin = isSmallPhone ? spacing.sm : SCREEN_MARGIN;
   // On a small phone, shrunk tabs would be narrower than `MIN_TOUCH_TARGET`.
-  const canShrink = !useIsSmallPhone();
-  const shrinkProgress = useDerivedValue<number>(() =>
-    withSpring(isShrunk && canShrink ? 1 : 0, springs.sheet),
-  );
+  const isShrunk = shouldShrink && !isSmallPhone;
   // Glass flickers when its layout changes, so the bar is scaled instead.
   const shrinkStyle = useAnimatedStyle(() => ({
     transform: [
-      { scale: interpolate(shrinkProgress.get(), [0, 1], [1, SHRUNK_HEIGHT / TAB_BAR_HEIGHT]) },
+      { scale: withSpring(isShrunk ? SHRUNK_HEIGHT / TAB_BAR_HEIGHT : 1, springs.sheet) },
     ],
   }));
 
@@ -54,7 +53,7 @@ export function FloatingTabBar({ items, isShrunk }: FloatingTabBarProps) {
       />
       <Animated.View
         accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
-        style={[styles.bar, { bottom }, shrinkStyle]}
+        style={[styles.bar, { bottom, left: margin, right: margin }, shrinkStyle]}
       >
         <FloatingBackground />
         {selectedFrame && <Highlight x={selectedFrame.x} width={selectedFrame.width} />}
@@ -62,7 +61,7 @@ export function FloatingTabBar({ items, isShrunk }: FloatingTabBarProps) {
           <TabButton
             key={item.label}
             item={item}
-            shrinkProgress={shrinkProgress}
+            isShrunk={isShrunk}
             onLayout={({ nativeEvent: { layout } }) =>
               setFramesByIndex((frames) => ({ ...frames, [index]: layout }))
             }
@@ -102,8 +101,6 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     padding: spacing.xs,

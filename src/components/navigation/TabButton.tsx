@@ -1,9 +1,10 @@
 import { StyleSheet, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
+import { springs } from '@/constants/motion';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 
@@ -13,18 +14,20 @@ const LABEL_SPACE = textVariants.tab.lineHeight + spacing.xxs;
 
 interface TabButtonProps {
   item: TabItem;
-  /** From 0 to 1. At 1 the label has faded out and the icon is centred. */
-  shrinkProgress?: DerivedValue<number>;
+  /** Fades the label out, centres the icon and gives every tab the same width. */
+  isShrunk?: boolean;
   iconStyle?: StyleProp<ViewStyle>;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function TabButton({ item, shrinkProgress, iconStyle, onLayout }: TabButtonProps) {
+export function TabButton({ item, isShrunk = false, iconStyle, onLayout }: TabButtonProps) {
   const color = item.isSelected ? 'accentText' : 'textMuted';
   const centringStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: ((shrinkProgress?.get() ?? 0) * LABEL_SPACE) / 2 }],
+    transform: [{ translateY: withSpring(isShrunk ? LABEL_SPACE / 2 : 0, springs.sheet) }],
   }));
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - (shrinkProgress?.get() ?? 0) }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withSpring(isShrunk ? 0 : 1, springs.sheet),
+  }));
 
   return (
     <PressableSurface
@@ -35,7 +38,7 @@ export function TabButton({ item, shrinkProgress, iconStyle, onLayout }: TabButt
       accessibilityLabel={item.label}
       onPress={item.onPress}
       onLayout={onLayout}
-      style={styles.tab}
+      style={[styles.tab, isShrunk && styles.equalWidth]}
     >
       <Animated.View style={[iconStyle, centringStyle]}>
         <Icon icon={item.icon} size={24} color={color} />
@@ -45,6 +48,7 @@ export function TabButton({ item, shrinkProgress, iconStyle, onLayout }: TabButt
           variant="tab"
           color={color}
           align="center"
+          numberOfLines={1}
           maxFontSizeMultiplier={1.1}
           style={styles.label}
         >
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     borderRadius: radii.lg,
   },
+  equalWidth: { flexBasis: 0 },
   label: { minWidth: MIN_TOUCH_TARGET },
 });
