@@ -48,10 +48,8 @@ export function ToastHost() {
 
 function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
   const { colors } = useTheme();
-  // A confirmation lies between the header's buttons, because Back often follows it.
-  const isFailure = kind === 'error' || kind === 'offline';
-  const margin = isFailure ? SCREEN_MARGIN : HEADER_BUTTON_CLEARANCE;
-  const width = useWindowDimensions().width - 2 * margin;
+  // Covers all that lies between a header's buttons, and neither of them.
+  const width = useWindowDimensions().width - 2 * HEADER_BUTTON_CLEARANCE;
   const backgroundColor = kind === 'points' ? colors.accent : colors.text;
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
