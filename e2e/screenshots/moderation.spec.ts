@@ -36,6 +36,7 @@ test('moderation queue', async ({ page }) => {
 
   await memberCard.getByRole('button', { name: /^Suspend/ }).click();
   await pressButton(page, 'Suspend member');
+  await expect(page.getByText('This can’t be empty.')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'suspend-user-invalid');
 
   await pressButton(page, 'Close');

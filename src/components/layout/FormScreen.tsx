@@ -6,7 +6,7 @@ import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 
 import { FooterFade } from './FooterFade';
 import { Screen } from './Screen';
-import type { ScreenHeaderProps } from './ScreenHeader';
+import { SCREEN_HEADER_HEIGHT, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 import { FormViewportContext } from './useFieldReveal';
 
@@ -29,10 +29,14 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
   useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
 
   function revealField(field: View) {
-    const footerTop = footerRef.current?.getBoundingClientRect().top ?? Infinity;
-    const overlap = field.getBoundingClientRect().bottom + FADE_HEIGHT - footerTop;
-    if (overlap > 0) {
-      contentRef.current?.scrollTo({ y: scrollOffset.current + overlap });
+    const { top, bottom } = field.getBoundingClientRect();
+    const viewportTop = insets.top + SCREEN_HEADER_HEIGHT;
+    const viewportBottom =
+      (footerRef.current?.getBoundingClientRect().top ?? Infinity) - FADE_HEIGHT;
+    // The bottom has priority, because the error is there.
+    const distance = Math.max(bottom - viewportBottom, Math.min(top - viewportTop, 0));
+    if (distance !== 0) {
+      contentRef.current?.scrollTo({ y: scrollOffset.current + distance });
     }
   }
 
