@@ -62,7 +62,9 @@ test('filters', async ({ page }) => {
   await launchForScreenshots(page);
   await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Techno' }).click();
+  const countResponse = page.waitForResponse(/genres=house/);
   await page.getByRole('checkbox', { name: 'House' }).click();
+  await countResponse;
   await captureScreen(page, 'filters');
 
   await selectStars(page, 'Minimum rating', 4);

@@ -114,7 +114,7 @@ test('favourite with a long name', async ({ page }) => {
   await captureScreen(page, 'profile-long-name');
 
   await captureSubscreen(page, /^Favourites: See all/, /^Ibiza · House/, 'favourites-long-name');
-  await captureSubscreen(page, /^Open your night map/, 'Yours to rate', 'night-map-long-name');
+  await captureSubscreen(page, /^Open your night map/, 'Not rated yet', 'night-map-long-name');
 });
 
 test('new member', async ({ page }) => {

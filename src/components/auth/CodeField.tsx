@@ -26,6 +26,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useFieldReveal(isFocused, error);
   const idleBorderColor = error ? colors.danger : colors.track;
+  const activeBorderColor = error ? colors.text : colors.accentText;
 
   function handleChange(text: string) {
     const code = extractSignInCode(text, value);
@@ -40,7 +41,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps) {
         <View aria-hidden style={styles.boxes}>
           {BOX_INDEXES.map((index) => {
             const isActive = isFocused && index === value.length;
-            const borderColor = isActive ? colors.accentText : idleBorderColor;
+            const borderColor = isActive ? activeBorderColor : idleBorderColor;
             return (
               <View
                 key={index}

@@ -16,7 +16,12 @@ export function LegalLinks() {
         {t('legal.consent')}
       </Text>
       <View style={styles.links}>
-        <TextButton color="text" label={t('legal.terms')} onPress={() => openServerPage('terms')} />
+        <TextButton
+          color="text"
+          align="flex-end"
+          label={t('legal.terms')}
+          onPress={() => openServerPage('terms')}
+        />
         <Text variant="detail" color="textMuted">
           {t('legal.conjunction')}
         </Text>

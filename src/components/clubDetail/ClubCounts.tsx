@@ -4,6 +4,7 @@ import BellIcon from 'react-native-heroicons/solid/BellIcon';
 import HeartIcon from 'react-native-heroicons/solid/HeartIcon';
 import StarIcon from 'react-native-heroicons/solid/StarIcon';
 
+import { getStarColor } from '@/components/clubs/AverageRating';
 import { Card } from '@/components/ui/Card';
 import { StatStrip } from '@/components/ui/StatStrip';
 import type { ClubSummary } from '@/lib/api/schema';
@@ -21,7 +22,7 @@ export function ClubCounts({ club }: { club: ClubSummary }) {
         stats={[
           {
             icon: StarIcon,
-            iconColor: 'accentGraphic',
+            iconColor: getStarColor(club.averageRating),
             value: formatAverage(club.averageRating),
             label: ratingCountLabel,
             accessibilityLabel: joinDetails(

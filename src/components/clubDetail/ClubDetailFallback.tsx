@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import MapIcon from 'react-native-heroicons/outline/MapIcon';
 
 import { Screen } from '@/components/layout/Screen';
+import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+import { HERO_OVERLAP, useHeroLayout } from './useHeroLayout';
 
 const ACTION_COUNT = 4;
 
@@ -53,11 +56,16 @@ export function SectionsSkeleton() {
 }
 
 function PageSkeleton() {
+  const { height, topInset } = useHeroLayout();
+  const titleBottom = height - topInset - SCREEN_HEADER_HEIGHT - HERO_OVERLAP - spacing.xxl;
+
   return (
     <View style={styles.blocks}>
-      <Skeleton height={160} radius={radii.card} />
-      <Skeleton width="60%" height={36} />
-      <Skeleton width="75%" height={12} />
+      <View style={[styles.title, { height: titleBottom }]}>
+        <Skeleton width="40%" height={32} radius={radii.capsule} />
+        <Skeleton width="60%" height={40} />
+        <Skeleton width="75%" height={12} />
+      </View>
       <Skeleton height={64} radius={radii.card} />
       <View style={styles.actions}>
         {Array.from({ length: ACTION_COUNT }, (_, index) => (
@@ -72,5 +80,6 @@ function PageSkeleton() {
 const styles = StyleSheet.create({
   content: { flex: 1, overflow: 'hidden', padding: spacing.lg },
   blocks: { gap: spacing.lg },
+  title: { justifyContent: 'flex-end', gap: spacing.sm },
   actions: { flexDirection: 'row', justifyContent: 'space-around' },
 });

@@ -18,7 +18,7 @@ export function ClubFooter({ club }: { club: ClubSummary | ClubPin }) {
   const insets = useSafeAreaInsets();
   const openDirections = useDirections();
   const isFavourite = useHasClubRelation('favourites', club.id);
-  const isClosed = 'status' in club && club.status === 'closed';
+  const isUnlisted = 'status' in club && (club.status === 'closed' || club.status === 'rejected');
   // A closed club can still leave the favourites.
   const canToggleFavourite = 'status' in club && (club.status === 'approved' || isFavourite);
 
@@ -26,7 +26,7 @@ export function ClubFooter({ club }: { club: ClubSummary | ClubPin }) {
     <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <FooterFade height={FOOTER_FADE_HEIGHT} />
       <Button
-        variant={isClosed ? 'secondary' : 'primary'}
+        variant={isUnlisted ? 'secondary' : 'primary'}
         icon={NavigateIcon}
         label={t('actions.navigate')}
         onPress={() => openDirections(club)}

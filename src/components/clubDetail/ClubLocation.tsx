@@ -31,16 +31,19 @@ export function ClubLocation({ club, website = '' }: ClubLocationProps) {
   return (
     <View>
       <SectionHeader title={t('location.title')} />
-      <ListGroup>
-        {map.isAvailable && (
-          <PositionMap
-            position={club}
-            accessibilityLabels={{
-              map: t('location.map', { name: club.name }),
-              pin: t('location.pin'),
-            }}
-          />
-        )}
+      <ListGroup
+        picture={
+          map.isAvailable && (
+            <PositionMap
+              position={club}
+              accessibilityLabels={{
+                map: t('location.map', { name: club.name }),
+                pin: t('location.pin'),
+              }}
+            />
+          )
+        }
+      >
         <ListRow
           icon={MapPinIcon}
           label={formatAddress(club)}

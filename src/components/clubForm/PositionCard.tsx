@@ -45,8 +45,7 @@ export function PositionCard({ position, onOpenMap, onLocated }: PositionCardPro
     );
   }
   return (
-    <ListGroup>
-      {position && <PositionMap position={position} />}
+    <ListGroup picture={position && <PositionMap position={position} />}>
       {areaRow}
       <ListRow
         icon={precision === 'exact' ? CheckCircleIcon : MapPinIcon}

@@ -17,10 +17,14 @@ const STAR_COLORS: Record<RatingTier, ColorName> = {
   unrated: 'textMuted',
 };
 
+export function getStarColor(averageRating: number | null): ColorName {
+  return STAR_COLORS[getRatingTier(averageRating)];
+}
+
 export function AverageRating({ value }: { value: number | null }) {
   return (
     <View style={styles.row}>
-      <Icon icon={StarIcon} size={14} color={STAR_COLORS[getRatingTier(value)]} />
+      <Icon icon={StarIcon} size={14} color={getStarColor(value)} />
       <Text variant="bodyStrong">{formatAverage(value)}</Text>
     </View>
   );

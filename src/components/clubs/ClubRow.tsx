@@ -8,7 +8,7 @@ import TicketIcon from 'react-native-heroicons/solid/TicketIcon';
 
 import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { useIsTextLarge } from '@/components/layout/useIsTextLarge';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
@@ -35,13 +35,22 @@ interface ClubRowProps {
   note?: string;
   /** A line of its own on why the club is listed. */
   reason?: string;
+  reasonIcon?: IconComponent;
   /** A control of its own beside the row, such as Navigate. */
   accessory?: ReactNode;
   /** Defaults to opening Club detail. */
   onPress?: () => void;
 }
 
-export function ClubRow({ club, locationLabel, note, reason, accessory, onPress }: ClubRowProps) {
+export function ClubRow({
+  club,
+  locationLabel,
+  note,
+  reason,
+  reasonIcon = SparklesIcon,
+  accessory,
+  onPress,
+}: ClubRowProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { t } = useTranslation('clubs');
@@ -105,7 +114,7 @@ export function ClubRow({ club, locationLabel, note, reason, accessory, onPress 
           )}
           {reason !== undefined && (
             <View style={styles.reason}>
-              <Icon icon={SparklesIcon} size={12} color="accentText" />
+              <Icon icon={reasonIcon} size={12} color="accentText" />
               <Text variant="caption" numberOfLines={lineCount} style={styles.fill}>
                 {reason}
               </Text>

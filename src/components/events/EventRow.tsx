@@ -27,7 +27,7 @@ interface EventRowProps {
   club: ClubSummary;
   /** Names the club, and leaves the month to the heading of the night. */
   isInFeed?: boolean;
-  /** A control that replaces the reminder bell. Null shows nothing. */
+  /** A control that replaces the reminder bell. */
   accessory?: ReactNode;
   onPress: () => void;
 }
@@ -69,7 +69,7 @@ export function EventRow({ event, club, isInFeed = false, accessory, onPress }: 
           </DetailLine>
         </View>
       </PressableSurface>
-      {accessory === undefined ? <ReminderBell event={event} club={club} /> : accessory}
+      {accessory ?? <ReminderBell event={event} club={club} />}
     </Card>
   );
 }

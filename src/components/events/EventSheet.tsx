@@ -56,19 +56,24 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
     ],
     '\n',
   );
+  const tags = (
+    <View style={styles.tags}>
+      <Tag variant="floating" label={t(`kinds.${event.kind}`)} />
+      {getEventPhase(event, nowMs) === 'active' && <OnNowTag />}
+    </View>
+  );
 
   return (
     <Sheet title={event.title} onClose={onClose}>
-      {windowHeight >= MIN_COVER_WINDOW_HEIGHT && (
+      {windowHeight >= MIN_COVER_WINDOW_HEIGHT ? (
         <ThemeProvider scheme="dark">
           <View>
             <ClubCover club={club} height={COVER_HEIGHT} style={styles.cover} />
-            <View style={styles.tags}>
-              <Tag variant="floating" label={t(`kinds.${event.kind}`)} />
-              {getEventPhase(event, nowMs) === 'active' && <OnNowTag />}
-            </View>
+            <View style={styles.coverCorner}>{tags}</View>
           </View>
         </ThemeProvider>
+      ) : (
+        tags
       )}
       {event.description !== '' && <Text>{event.description}</Text>}
       <ListGroup>
@@ -110,13 +115,8 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
 
 const styles = StyleSheet.create({
   cover: { borderRadius: radii.card },
-  tags: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
+  coverCorner: { position: 'absolute', top: spacing.md, left: spacing.md },
+  tags: { flexDirection: 'row', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

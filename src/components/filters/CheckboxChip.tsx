@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getChipFill } from '@/components/ui/Chip';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
-import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, spacing, themeColors } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** The whole chip is the control, so the box inside it takes no touch and no focus. */
@@ -30,7 +30,7 @@ export function CheckboxChip({ label, isChecked, onPress }: CheckboxChipProps) {
       aria-checked={isChecked}
       accessibilityLabel={label}
       onPress={onPress}
-      style={[styles.chip, fill]}
+      style={[styles.chip, fill, isChecked && { backgroundColor: colors.accentBackground }]}
     >
       <View
         {...DECORATION_PROPS}
@@ -38,13 +38,12 @@ export function CheckboxChip({ label, isChecked, onPress }: CheckboxChipProps) {
       >
         <Checkbox
           value={isChecked}
-          color={colors.onAccent}
+          // The library's check mark is white in both themes.
+          color={themeColors.light.accentGraphic}
           style={[styles.box, !isChecked && styles.unchecked]}
         />
       </View>
-      <Text variant="detailStrong" color={isChecked ? 'onAccent' : 'text'}>
-        {label}
-      </Text>
+      <Text variant="detailStrong">{label}</Text>
     </PressableSurface>
   );
 }

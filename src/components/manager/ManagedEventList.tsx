@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import PencilSquareIcon from 'react-native-heroicons/outline/PencilSquareIcon';
 
 import { EventRow, EventRowsSkeleton } from '@/components/events/EventRow';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { spacing } from '@/constants/theme';
@@ -21,13 +23,22 @@ export function ManagedEventList({ club }: { club: Club }) {
   const query = useClubEvents(club.id, period);
 
   function renderEvent({ item: event }: { item: ClubEvent }) {
+    const openForm = () => navigation.navigate('EventForm', { club, kind: event.kind, event });
     return (
       <View style={styles.item}>
         <EventRow
           event={event}
           club={club}
-          accessory={null}
-          onPress={() => navigation.navigate('EventForm', { club, kind: event.kind, event })}
+          accessory={
+            <IconButton
+              variant="plain"
+              color="textMuted"
+              icon={PencilSquareIcon}
+              accessibilityLabel={t(`event.${event.kind}.edit`)}
+              onPress={openForm}
+            />
+          }
+          onPress={openForm}
         />
       </View>
     );

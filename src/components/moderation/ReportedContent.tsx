@@ -34,7 +34,9 @@ export function ReportedContent({ item }: { item: ReportedItem }) {
         <Button
           size="small"
           variant="secondary"
-          label={t('reports.moderateClub')}
+          label={t(
+            club.status === 'closed' ? 'reports.moderateClosedClub' : 'reports.moderateClub',
+          )}
           onPress={() => navigation.navigate('ModerateClub', { clubId: club.id })}
         />
       </Quote>
@@ -46,14 +48,13 @@ export function ReportedContent({ item }: { item: ReportedItem }) {
         <UserRow
           user={user}
           detail={club && t('reports.postedOn', { name: club.name })}
-          accessory={
-            item.isUserSuspended ? (
-              <Tag color="textMuted" label={t('suspension.status')} />
-            ) : (
-              <SuspendButton user={user} />
-            )
-          }
+          accessory={!item.isUserSuspended && <SuspendButton user={user} />}
         />
+      )}
+      {item.isUserSuspended && (
+        <View style={styles.status}>
+          <Tag color="textMuted" label={t('suspension.status')} />
+        </View>
       )}
       {rating && <Stars value={rating.stars} />}
       {photo && (

@@ -40,8 +40,7 @@ export function NightMapSection({ activity }: { activity: Activity }) {
           onPress={() => navigation.navigate('NightMap')}
           style={styles.card}
         >
-          <ListGroup>
-            {map.isAvailable && <StaticCityMap cityGroup={largestCityGroup} />}
+          <ListGroup picture={map.isAvailable && <StaticCityMap cityGroup={largestCityGroup} />}>
             <ListRow
               icon={Logo}
               label={summary}

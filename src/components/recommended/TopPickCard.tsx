@@ -40,7 +40,7 @@ export function TopPickCard({ club, distanceLabel, reason }: Recommendation) {
       onPress={() => navigation.navigate('ClubDetail', { clubId: club.id })}
     >
       <View style={styles.titleLine}>
-        <Text variant="title" numberOfLines={2} style={styles.name}>
+        <Text variant="title" numberOfLines={3} style={styles.name}>
           {club.name}
         </Text>
         <AverageRating value={club.averageRating} />

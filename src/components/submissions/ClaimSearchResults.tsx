@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import MagnifyingGlassIcon from 'react-native-heroicons/outline/MagnifyingGlassIcon';
+import ClockIcon from 'react-native-heroicons/solid/ClockIcon';
+import KeyIcon from 'react-native-heroicons/solid/KeyIcon';
 
 import { ClubRow, ClubRowsSkeleton } from '@/components/clubs/ClubRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,6 +26,7 @@ export function ClaimSearchResults({ text }: { text: string }) {
         key={club.id}
         club={club}
         reason={t('find.managed')}
+        reasonIcon={KeyIcon}
         onPress={() => navigation.navigate('ManagedClub', { clubId: club.id })}
       />
     ) : (
@@ -31,6 +34,7 @@ export function ClaimSearchResults({ text }: { text: string }) {
         key={club.id}
         club={club}
         reason={user?.openClaimClubIds?.includes(club.id) ? t('open') : undefined}
+        reasonIcon={ClockIcon}
         onPress={() => performAction({ type: 'claim', club })}
       />
     );

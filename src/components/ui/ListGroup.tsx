@@ -10,16 +10,19 @@ import { Field } from './Field';
 interface ListGroupProps {
   title?: string;
   footnote?: string;
+  /** A map above the rows, without a divider. */
+  picture?: ReactNode;
   /** `ListRow` and `SwitchRow` elements. */
   children: ReactNode;
 }
 
-export function ListGroup({ title, footnote, children }: ListGroupProps) {
+export function ListGroup({ title, footnote, picture, children }: ListGroupProps) {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
     <Field label={title} hint={footnote}>
       <Card style={styles.card}>
+        {picture}
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider inset={spacing.lg} />}

@@ -24,6 +24,7 @@ export function SectionHeader({ title, detail, onPress }: SectionHeaderProps) {
             label={detail}
             accessibilityLabel={`${title}: ${detail}`}
             color="textMuted"
+            align="flex-end"
             onPress={onPress}
           />
         ) : (

@@ -24,11 +24,12 @@ interface SwitchRowProps {
 
 /** The whole row is the switch, which makes it one large target and one stop for a screen reader. */
 export function SwitchRow({ isOn, isDisabled = false, onChange, ...rowProps }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, springs.sheet) }],
   }));
-  const thumbColor = isOn ? colors.onAccent : colors.textMuted;
+  const offThumbColor = scheme === 'dark' ? colors.text : colors.textMuted;
+  const thumbColor = isOn ? colors.onAccent : offThumbColor;
 
   return (
     <PressableSurface

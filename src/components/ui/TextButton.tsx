@@ -10,6 +10,8 @@ interface TextButtonProps {
   onPress: () => void;
   color?: ColorName;
   variant?: 'detailStrong' | 'bodyStrong';
+  /** Of a label that is narrower than the touch target. */
+  align?: 'center' | 'flex-end';
   accessibilityLabel?: string;
 }
 
@@ -19,6 +21,7 @@ export function TextButton({
   onPress,
   color = 'accentText',
   variant = 'detailStrong',
+  align = 'center',
   accessibilityLabel = label,
 }: TextButtonProps) {
   return (
@@ -26,7 +29,7 @@ export function TextButton({
       shape="chip"
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { alignItems: align }]}
     >
       <Text variant={variant} color={color}>
         {label}
@@ -39,7 +42,6 @@ const styles = StyleSheet.create({
   target: {
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.sm,
   },

@@ -6,6 +6,7 @@ const EQUATOR_KM = 40_075;
 export const TILE_SIZE = 256;
 /** Keeps a framed pin clear of the edges and of the map's buttons. */
 const FRAME_PADDING = { horizontal: 76, vertical: 44 };
+const MIN_FRAMED_HEIGHT = 90;
 const MAX_MERCATOR_LAT = 85;
 
 /** The map view in points. Controls and the list cover `coveredTop` and `coveredBottom` of it. */
@@ -69,9 +70,11 @@ export function framePoints(points: Coordinates[], frame: MapFrame, minWidthKm: 
   ];
 
   const visibleHeight = frame.height - frame.coveredTop - frame.coveredBottom;
+  // On a small phone, the full padding would leave little of the uncovered part.
+  const framedHeight = Math.max(visibleHeight - 2 * FRAME_PADDING.vertical, MIN_FRAMED_HEIGHT);
   const worldSize = Math.min(
     (frame.width - 2 * FRAME_PADDING.horizontal) / (east - west),
-    Math.max(visibleHeight - 2 * FRAME_PADDING.vertical, FRAME_PADDING.vertical) / (south - north),
+    framedHeight / (south - north),
     (frame.width * getWidthKm({ lat: origin.lat, lngDelta: 360 })) / minWidthKm,
   );
   const centreY = (north + south) / 2 - getVisibleOffset(frame) / worldSize;

@@ -26,7 +26,8 @@ export function dropEndedEvents<Item extends EventTimes>(events: Item[], nowMs: 
 export function formatEventTimes(event: EventTimes): string {
   const start = moment.parseZone(event.startsAt);
   const end = moment.parseZone(event.endsAt);
-  return i18n.t('events:timeRange', {
+  const isLong = end.diff(start, 'days') >= MAX_WEEKDAY_SPAN_DAYS;
+  return i18n.t(isLong ? 'events:longTimeRange' : 'events:timeRange', {
     start: start.format('HH:mm'),
     end: end.format(selectTimeFormat(start, end)),
   });
@@ -56,5 +57,5 @@ function selectTimeFormat(start: Moment, end: Moment): string {
   if (spanDays < 1) {
     return 'HH:mm';
   }
-  return spanDays < MAX_WEEKDAY_SPAN_DAYS ? 'ddd HH:mm' : 'D MMM HH:mm';
+  return spanDays < MAX_WEEKDAY_SPAN_DAYS ? 'ddd HH:mm' : 'D MMM, HH:mm';
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { Screen } from '@/components/layout/Screen';
@@ -17,7 +17,6 @@ import { useNow } from '@/lib/hooks/useNow';
 import { formatTimeAgo } from '@/lib/utils/timeAgo';
 
 const CELL_PADDING = 5;
-const SKELETON_TILE_HEIGHT = 170;
 
 export function OwnPhotosScreen() {
   const { t } = useTranslation('profile');
@@ -69,11 +68,13 @@ function PhotoCell({ photo }: { photo: OwnPhoto }) {
 }
 
 function PhotoGridSkeleton() {
+  const tileSize = useWindowDimensions().width / 2 - SCREEN_MARGIN - CELL_PADDING;
+
   return (
     <View style={styles.skeletonGrid}>
       {Array.from({ length: 6 }, (_, index) => (
         <View key={index} style={[styles.cell, styles.skeletonCell]}>
-          <Skeleton height={SKELETON_TILE_HEIGHT} radius={radii.lg} />
+          <Skeleton height={tileSize} radius={radii.lg} />
           <Skeleton width="60%" height={14} />
         </View>
       ))}

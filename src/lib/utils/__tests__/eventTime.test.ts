@@ -16,7 +16,7 @@ test.each([
 test.each([
   ['2027-01-09T06:00:00+01:00', '23:00 – 06:00'],
   ['2027-01-11T08:00:00+01:00', '23:00 – Mon 08:00'],
-  ['2027-01-15T23:00:00+01:00', '23:00 – 15 Jan 23:00'],
+  ['2027-01-15T23:00:00+01:00', '23:00 until 15 Jan, 23:00'],
 ])('an event that ends at %s has the times "%s"', (endsAt, expected) => {
   expect(formatEventTimes({ ...party, endsAt })).toBe(expected);
 });
@@ -31,7 +31,7 @@ test.each([
   ['2027-01-09T05:41+01:00', 'ends in 19 min'],
   ['2027-01-09T05:00+01:00', 'until 06:00'],
   ['2027-01-07T12:00+01:00', 'until Sat 06:00'],
-  ['2027-01-01T12:00+01:00', 'until 9 Jan 06:00'],
+  ['2027-01-01T12:00+01:00', 'until 9 Jan, 06:00'],
 ])('at %s the end reads "%s"', (now, expected) => {
   expect(formatEventEnd(party, Date.parse(now))).toBe(expected);
 });
