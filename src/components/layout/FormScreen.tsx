@@ -1,4 +1,11 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +13,7 @@ import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 
 import { FooterFade } from './FooterFade';
 import { Screen } from './Screen';
-import { SCREEN_HEADER_HEIGHT, type ScreenHeaderProps } from './ScreenHeader';
+import type { ScreenHeaderProps } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 import { FormViewportContext } from './useFieldReveal';
 
@@ -22,40 +29,47 @@ interface FormScreenProps {
 
 export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
-  const contentRef = useRef<ScrollView>(null);
-  const footerRef = useRef<View>(null);
-  const scrollOffset = useRef(0);
+  const viewportRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
-  useImperativeHandle(scrollRef, () => contentRef.current as ScrollView);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current as ScrollView);
 
-  function revealField(field: View) {
-    const { top, bottom } = field.getBoundingClientRect();
-    const viewportTop = insets.top + SCREEN_HEADER_HEIGHT;
-    const viewportBottom =
-      (footerRef.current?.getBoundingClientRect().top ?? Infinity) - FADE_HEIGHT;
+  function revealField(fieldView: View) {
+    const field = fieldView.getBoundingClientRect();
+    const viewport = viewportRef.current?.getBoundingClientRect();
+    const content = contentRef.current?.getBoundingClientRect();
+    if (!viewport || !content) {
+      return;
+    }
     // The bottom has priority, because the error is there.
-    const distance = Math.max(bottom - viewportBottom, Math.min(top - viewportTop, 0));
+    const distance = Math.max(
+      field.bottom + FADE_HEIGHT - viewport.bottom,
+      Math.min(field.top - viewport.top, 0),
+    );
     if (distance !== 0) {
-      contentRef.current?.scrollTo({ y: scrollOffset.current + distance });
+      scrollViewRef.current?.scrollTo({ y: viewport.top - content.top + distance });
     }
   }
 
   return (
     <Screen avoidsKeyboard header={{ dismissKind: 'close', ...header }}>
-      <ScrollContent
-        ref={contentRef}
-        onScroll={({ nativeEvent }) => {
-          scrollOffset.current = nativeEvent.contentOffset.y;
-        }}
+      <View
+        ref={viewportRef}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        scrollEventThrottle={16}
-        contentContainerStyle={styles.content}
+        style={styles.viewport}
       >
-        <FormViewportContext value={{ height: viewportHeight, revealField }}>
-          {children}
-        </FormViewportContext>
-      </ScrollContent>
-      <View ref={footerRef} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        <ScrollContent
+          ref={scrollViewRef}
+          innerViewRef={contentRef as RefObject<View>}
+          contentContainerStyle={styles.content}
+        >
+          <FormViewportContext value={{ height: viewportHeight, revealField }}>
+            {children}
+          </FormViewportContext>
+        </ScrollContent>
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
         <FooterFade height={FADE_HEIGHT} />
         {footer}
       </View>
@@ -64,6 +78,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });
