@@ -80,8 +80,8 @@ test('a field’s error is scrolled clear of the form’s footer', async ({ page
   await page.setViewportSize({ width: 320, height: 568 });
   await launchApp(page, { path: `/clubs/${club.id}`, account });
   await pressButton(page, 'Rate');
-  await selectStars(page, 'Your rating', 4);
   await page.getByRole('textbox', { name: 'Your night' }).fill('a'.repeat(1001));
+  await selectStars(page, 'Your rating', 4);
 
   await pressButton(page, 'Save');
 

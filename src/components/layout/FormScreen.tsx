@@ -1,11 +1,4 @@
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-  type RefObject,
-} from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,15 +24,15 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
   const insets = useSafeAreaInsets();
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const contentTopRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   useImperativeHandle(scrollRef, () => scrollViewRef.current as ScrollView);
 
   function revealField(fieldView: View) {
     const field = fieldView.getBoundingClientRect();
     const viewport = viewportRef.current?.getBoundingClientRect();
-    const content = contentRef.current?.getBoundingClientRect();
-    if (!viewport || !content) {
+    const contentTop = contentTopRef.current?.getBoundingClientRect().top;
+    if (!viewport || contentTop === undefined) {
       return;
     }
     // The bottom has priority, because the error is there.
@@ -48,7 +41,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
       Math.min(field.top - viewport.top, 0),
     );
     if (distance !== 0) {
-      scrollViewRef.current?.scrollTo({ y: viewport.top - content.top + distance });
+      scrollViewRef.current?.scrollTo({ y: viewport.top - contentTop + distance });
     }
   }
 
@@ -61,9 +54,10 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
       >
         <ScrollContent
           ref={scrollViewRef}
-          innerViewRef={contentRef as RefObject<View>}
+
           contentContainerStyle={styles.content}
         >
+          <View ref={contentTopRef} style={styles.contentTop} />
           <FormViewportContext value={{ height: viewportHeight, revealField }}>
             {children}
           </FormViewportContext>
@@ -79,6 +73,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  contentTop: { position: 'absolute', top: 0 },
   content: { flexGrow: 1, paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });
