@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   condensed: { padding: 0, paddingTop: spacing.xxs },
   ring: { padding: 10, borderWidth: 1, borderRadius: radii.capsule },
   outerRing: { marginBottom: spacing.md },
-  message: { maxWidth: 310 },
+  message: { maxWidth: 330 },
   action: { paddingHorizontal: spacing.xl },
   belowMessage: { marginTop: spacing.md },
 });

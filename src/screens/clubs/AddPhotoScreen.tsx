@@ -57,7 +57,7 @@ export function AddPhotoScreen({ navigation, route }: ScreenProps<'AddPhoto'>) {
 
   return (
     <FormScreen
-      header={{ trailing: <PointsTag points={club?.availablePoints?.photo} /> }}
+      header={{ trailing: !savedDraft && <PointsTag points={club?.availablePoints?.photo} /> }}
       footer={
         image && !isPreparing ? (
           <UploadActions
