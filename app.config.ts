@@ -70,7 +70,7 @@ const appConfig: ExpoConfig = {
   name: 'Nightpin',
   slug: 'nightpin',
   scheme: 'nightpin',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Nightpin API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     Lists are `{items, nextCursor?}`. Errors are `{code, message, fields?}`, where `message` is
     written for the user. Times of a club are RFC 3339 with that club's offset. Lengths count
