@@ -15,7 +15,7 @@ async function serveClaimQueue(page: Page, { user }: Account, claimCount: number
   const club = await findDemoClub('Nachtfalter');
   const claims = Array.from({ length: claimCount }, (_, index): Claim => ({
     id: `claim-${index}`,
-    club,
+    club: { ...club, id: `club-${index}` },
     claimant: { ...user, displayName: `Member ${index + 1}` },
     note: 'I run this club.',
     status: 'open',
