@@ -62,11 +62,16 @@ test('the first queue with an item opens', async () => {
 });
 
 describe('clubs', () => {
-  test('a card shows the position and the duplicate candidates', async () => {
+  test('a card shows the position', async () => {
     await openQueue(createModeratorApp().app);
 
     expect(await screen.findByLabelText('Map showing the club’s position')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Tresor Berlin, .* away/ })).toBeOnTheScreen();
+  });
+
+  test('a card shows the duplicate candidates', async () => {
+    await openQueue(createModeratorApp().app);
+
+    expect(await findButton(/^Tresor Berlin, .* away/)).toBeOnTheScreen();
   });
 
   test('an approved club leaves the queue and its count', async () => {

@@ -137,15 +137,23 @@ describe('picking', () => {
 });
 
 describe('posting', () => {
-  test('a posted photo appears in the club’s carousel, with the points toast', async () => {
+  test('a posted photo appears in the club’s carousel', async () => {
     const { database, club } = await openAddPhoto();
     await choosePhoto(' Main floor ');
 
     await pressControl('Post photo');
 
     expect(await findButton('Photo 1 of 1, by Mara')).toBeOnTheScreen();
-    expect(screen.getByRole('alert')).toHaveTextContent('+5 points');
     expect(database.photos).toMatchObject([{ clubId: club.id, caption: 'Main floor' }]);
+  });
+
+  test('a posted photo shows the points toast', async () => {
+    await openAddPhoto();
+    await choosePhoto();
+
+    await pressControl('Post photo');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('+5 points');
   });
 
   test('a caption of over 200 characters is refused', async () => {
@@ -193,17 +201,29 @@ describe('posting', () => {
 });
 
 describe('drafts', () => {
-  test('an interrupted upload is listed after a restart, and is not sent by itself', async () => {
-    const app = await openAddPhoto();
+  async function interruptUpload(app: TestApp) {
     stallUpload(app);
     await choosePhoto('Main floor');
     await pressControl('Post photo');
     await pressControl('Cancel upload');
     await screen.findByText(/saved as a draft/);
+  }
+
+  test('an interrupted upload is listed after a restart', async () => {
+    const app = await openAddPhoto();
+    await interruptUpload(app);
 
     await restartOnProfile(app);
 
     expect(screen.getByText('Main floor')).toBeOnTheScreen();
+  });
+
+  test('a restart does not retry an interrupted upload', async () => {
+    const app = await openAddPhoto();
+    await interruptUpload(app);
+
+    await restartOnProfile(app);
+
     expect(app.services.api.photos.uploadPhoto).toHaveBeenCalledTimes(1);
   });
 

@@ -57,11 +57,17 @@ test('choosing miles changes the distances on the map', async () => {
 });
 
 describe('background location', () => {
-  test('is off by default, and states the battery cost', async () => {
+  test('is off by default', async () => {
     await createProfileApp().openFromProfile('Settings');
 
     const toggle = await screen.findByRole('switch', { name: BACKGROUND_LOCATION });
     expect(toggle).not.toBeChecked();
+  });
+
+  test('states the battery cost', async () => {
+    await createProfileApp().openFromProfile('Settings');
+
+    const toggle = await screen.findByRole('switch', { name: BACKGROUND_LOCATION });
     expect(toggle).toHaveTextContent(/shorten battery life/);
   });
 
