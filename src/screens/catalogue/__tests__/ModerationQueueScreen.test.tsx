@@ -255,6 +255,7 @@ describe('reports', () => {
 
     await pressControl('Remove rating');
 
+    expect(app.services.dialogs.confirm).toHaveBeenCalled();
     expect(app.database.reports[0]?.status).toBe('open');
   });
 

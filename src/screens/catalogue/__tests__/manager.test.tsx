@@ -140,6 +140,7 @@ test('declining the confirmation keeps the event', async () => {
 
   await pressControl('Delete party');
 
+  expect(app.services.dialogs.confirm).toHaveBeenCalled();
   expect(app.database.events).toHaveLength(1);
 });
 

@@ -74,11 +74,12 @@ test('a failed deletion says so and keeps the session', async () => {
 });
 
 test('offline, nothing is asked or deleted', async () => {
-  const { setConnected, services } = await openDeletion();
+  const { database, services, user, setConnected } = await openDeletion();
   await setConnected(false);
 
   await pressControl('Delete my account');
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
   expect(services.dialogs.confirm).not.toHaveBeenCalled();
+  expect(database.users).toEqual([user]);
 });

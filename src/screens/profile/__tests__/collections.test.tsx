@@ -60,6 +60,7 @@ describe('favourites', () => {
 
     await app.openFromProfile(SEE_ALL_FAVOURITES, REMOVE_FAVOURITE);
 
+    expect(app.services.dialogs.confirm).toHaveBeenCalled();
     expect(app.user.favouriteClubIds).toEqual([club.id]);
   });
 

@@ -204,7 +204,7 @@ describe('the empty feed', () => {
     expect(screen.queryByText('Kesselraum')).not.toBeOnTheScreen();
   });
 
-  test('a guest sees the sign-in prompt above the suggestions', async () => {
+  test('a guest sees the sign-in prompt and the suggestions', async () => {
     const { database, launch } = createTestApp();
     insertClub(database, { name: 'Goldfisch' });
 

@@ -41,7 +41,7 @@ test('each pick says why it was picked', async () => {
   expect(screen.getByRole('button', { name: /^Goldfisch, .*Top rated/ })).toBeOnTheScreen();
 });
 
-test('a guest sees the invitation above the top-rated clubs', async () => {
+test('a guest sees the invitation and the top-rated clubs', async () => {
   const { database, launch } = createTestApp();
   insertClub(database, { name: 'Goldfisch', averageRating: 4.6 });
 
@@ -59,6 +59,7 @@ test('clubs without ratings are not called top rated', async () => {
   await launch('recommended');
 
   expect(await screen.findByRole('heading', { name: 'More nearby' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Top rated/ })).toBeNull();
 });
 
 describe('with a distant city on the map', () => {
