@@ -22,8 +22,14 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   function submitCode(completeCode: string) {
     verifySignIn(
       { email, code: completeCode },
-      // After any other failure the code may be right, so it stays for another attempt.
-      { onError: (cause) => hasErrorCode(cause, 'invalid') && setCode('') },
+      {
+        onError: (cause) => {
+          // After any other failure the code may be right, so it stays for another attempt.
+          if (hasErrorCode(cause, 'invalid')) {
+            setCode('');
+          }
+        },
+      },
     );
   }
 

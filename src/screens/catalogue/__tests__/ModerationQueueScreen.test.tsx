@@ -164,16 +164,14 @@ describe('claims', () => {
     insertClaim(app.database, { club, claimant });
     insertClaim(app.database, { club: insertClub(app.database, { name: 'Prisma' }), claimant });
     await openQueue(app, /^Claims/);
-    const findCard = async (name: string) => within(await screen.findByLabelText(name));
+    const approvedCard = within(await screen.findByLabelText('Kevin for Tresor Berlin'));
 
-    fireEvent.press(
-      (await findCard('Kevin for Tresor Berlin')).getByRole('button', { name: 'Approve claim' }),
-    );
+    fireEvent.press(approvedCard.getByRole('button', { name: 'Approve claim' }));
 
-    expect(
-      await (await findCard('Priya for Tresor Berlin')).findByText('Already managed by Kevin'),
-    ).toBeOnTheScreen();
-    expect((await findCard('Priya for Prisma')).queryByText(/^Already managed/)).toBeNull();
+    const sameClubCard = within(await screen.findByLabelText('Priya for Tresor Berlin'));
+    expect(await sameClubCard.findByText('Already managed by Kevin')).toBeOnTheScreen();
+    const otherClubCard = within(screen.getByLabelText('Priya for Prisma'));
+    expect(otherClubCard.queryByText(/^Already managed/)).toBeNull();
   });
 
   test('a manager who is removed leaves the card', async () => {

@@ -48,7 +48,9 @@ describe('the carousel', () => {
   test('counts the shown photo among all of the club’s', async () => {
     const { database, club, launchOnClub } = createClubTestApp();
     const author = insertUser(database);
-    Array.from({ length: 12 }, () => insertPhoto(database, { clubId: club.id, author }));
+    for (let index = 0; index < 12; index += 1) {
+      insertPhoto(database, { clubId: club.id, author });
+    }
     await launchOnClub();
 
     fireEvent(await findButton(/^Photo 1 of 12/), 'progressChange', 1);

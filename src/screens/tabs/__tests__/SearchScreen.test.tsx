@@ -21,7 +21,7 @@ test('the hotspots show before typing', async () => {
 
 test('a hotspot with clubs comes before one without', async () => {
   const app = createTestApp();
-  Object.assign(app.database.hotspots[1]!, { clubCount: 1 });
+  app.database.hotspots[1]!.clubCount = 1;
 
   await app.launch('search');
 
