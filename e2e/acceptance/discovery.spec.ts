@@ -46,7 +46,7 @@ test('3. City search: picking Berlin moves the map and loads its clubs', async (
 });
 
 test('4. Filters: techno with a minimum rating of 4 leaves only such clubs', async ({ page }) => {
-  const [location, critic] = await Promise.all([findEmptyArea(), createMember()]);
+  const [location, author] = await Promise.all([findEmptyArea(), createMember()]);
   const clubs: [name: string, genre: Genre, stars: number][] = [
     ['Good Techno', 'techno', 4],
     ['Poor Techno', 'techno', 3],
@@ -58,7 +58,7 @@ test('4. Filters: techno with a minimum rating of 4 leaves only such clubs', asy
       genres: [genre],
       ...moveEast(location, index - 1),
     });
-    await critic.api.ratings.saveRating(club.id, { stars });
+    await author.api.ratings.saveRating(club.id, { stars });
   }
   await launchApp(page, { location });
 

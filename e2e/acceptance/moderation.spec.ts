@@ -1,17 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
-import { launchApp, pressButton } from '../support/app';
-import {
-  createUniqueName,
-  findQueueCard,
-  openAddClub,
-  openQueue,
-  toggleOption,
-} from '../support/catalogue';
+import { fillField, launchApp, pressButton, toggleOption } from '../support/app';
+import { createUniqueName, findQueueCard, openAddClub, openQueue } from '../support/catalogue';
 import { findEmptyArea } from '../support/clubs';
 import { getClubRow, searchFor } from '../support/map';
-import { fillField } from '../support/signIn';
 
 test('11. New club moderation: another user finds an added club only after approval', async ({
   page,

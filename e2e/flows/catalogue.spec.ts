@@ -1,11 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
-import { launchApp, pressButton } from '../support/app';
+import { fillField, launchApp, pressButton } from '../support/app';
 import { createUniqueName, findQueueCard, openAddClub, openQueue } from '../support/catalogue';
 import { createApprovedClub, createManager } from '../support/clubs';
 import { getClubRow } from '../support/map';
-import { fillField } from '../support/signIn';
 
 test('an approved claimant posts a party that reaches a follower’s Feed', async ({
   page,

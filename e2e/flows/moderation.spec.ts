@@ -4,8 +4,8 @@ import type { Claim } from '@/lib/api/schema';
 
 import { createMember, signInToDemoAccount, type Account } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { launchApp, pressButton } from '../support/app';
-import { createUniqueName, findQueueCard, openQueue, selectOption } from '../support/catalogue';
+import { launchApp, pressButton, selectOption } from '../support/app';
+import { createUniqueName, findQueueCard, openQueue } from '../support/catalogue';
 import { createApprovedClub, findDemoClub } from '../support/clubs';
 
 const PAGE_SIZE = 20;

@@ -4,14 +4,9 @@ import { createApi } from '@/lib/api';
 
 import { createEmail, createMember, readSignInMail } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { launchApp, pressButton } from '../support/app';
+import { fillField, launchApp, pressButton } from '../support/app';
 import { createApprovedClub } from '../support/clubs';
-import {
-  chooseDisplayName,
-  enterMailedCode,
-  fillField,
-  requestSignInLink,
-} from '../support/signIn';
+import { chooseDisplayName, enterMailedCode, requestSignInLink } from '../support/signIn';
 
 const password = 'four on the floor';
 

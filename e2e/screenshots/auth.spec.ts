@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { createEmail, signInToDemoAccount } from '../support/accounts';
-import { failRequests, openTab, pressButton, stallRequests } from '../support/app';
+import { failRequests, fillField, openTab, pressButton, stallRequests } from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
-import { enterMailedCode, fillField, requestSignInLink } from '../support/signIn';
+import { enterMailedCode, requestSignInLink } from '../support/signIn';
 
 const KEYBOARD_HEIGHT = 260;
 

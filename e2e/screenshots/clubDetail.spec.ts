@@ -57,7 +57,7 @@ for (const [name, state, section] of [
   ['Regenwerk', 'weekend', 'Ratings'],
   ['Alte Wäscherei', 'closed', 'Ratings'],
 ] as const) {
-  test(`a club that is ${state}`, async ({ page }) => {
+  test(`a club in the state ${state}`, async ({ page }) => {
     const account = await signInToDemoAccount('member');
     // A closed club is missing from the search, but stays in the favourites.
     const { items: favourites } = await account.api.favourites.listClubs();
@@ -133,7 +133,7 @@ test('a club that has not loaded', async ({ page }) => {
   await captureWhenVisible(page.getByRole('button', { name: 'Retry' }), 'club-error');
 });
 
-test('a club that only a list knows', async ({ page, context }) => {
+test('a club with only a cached summary', async ({ page, context }) => {
   await stallRequests(page, CLUB_REQUEST);
   await launchForScreenshots(page);
   await pressButton(page, /^Kesselraum.*favourites/);

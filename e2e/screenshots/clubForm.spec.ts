@@ -1,12 +1,19 @@
 import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, stallRequests } from '../support/app';
-import { openAddClub, selectOption, serveJson, toggleOption } from '../support/catalogue';
+import {
+  failRequests,
+  fillField,
+  pressButton,
+  selectOption,
+  serveJson,
+  stallRequests,
+  toggleOption,
+} from '../support/app';
+import { openAddClub } from '../support/catalogue';
 import { findDemoClub } from '../support/clubs';
 import { getClubRow } from '../support/map';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
-import { fillField } from '../support/signIn';
 
 test('add club', async ({ page }) => {
   await launchForScreenshots(page, {

@@ -10,7 +10,7 @@ const MINUTE_MS = 60_000;
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
-function getBells(page: Page) {
+function getReminderSwitches(page: Page) {
   return page.getByRole('switch', { name: /^Remind me of/ });
 }
 
@@ -34,7 +34,7 @@ test('feed', async ({ page, context }) => {
   await captureScreen(page, 'feed-promotions');
 
   await page.getByRole('radio', { name: 'All' }).click();
-  await getBells(page).last().click();
+  await getReminderSwitches(page).last().click();
   await pressButton(page, 'Allow');
   await expect(page.getByText(/We’ll remind you/)).toBeVisible();
   await captureScreen(page, 'feed-reminder-set');
@@ -87,7 +87,7 @@ test('events of a club', async ({ page }) => {
   });
   await pressButton(page, 'Upcoming parties: See all');
   await expect(page.getByRole('button', { name: 'Following Kesselraum' })).toBeVisible();
-  await expect(getBells(page).first()).toBeVisible();
+  await expect(getReminderSwitches(page).first()).toBeVisible();
   await captureScreen(page, 'club-events-list');
 
   await page

@@ -1,11 +1,16 @@
 import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, stallRequests } from '../support/app';
-import { selectOption, serveJson } from '../support/catalogue';
+import {
+  failRequests,
+  fillField,
+  pressButton,
+  selectOption,
+  serveJson,
+  stallRequests,
+} from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
-import { fillField } from '../support/signIn';
 
 test('manager console', async ({ page }) => {
   await launchForScreenshots(page, {

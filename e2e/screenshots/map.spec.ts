@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
-import { serveJson } from '../support/catalogue';
+import { failRequests, pressButton, selectStars, serveJson, stallRequests } from '../support/app';
 import { BERLIN, findDemoClub, findEmptyArea } from '../support/clubs';
 import { getClubRow, getMap } from '../support/map';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, stallRequests } from '../support/app';
-import { findQueueCard, openQueue, selectOption, serveJson } from '../support/catalogue';
+import { failRequests, pressButton, selectOption, serveJson, stallRequests } from '../support/app';
+import { findQueueCard, openQueue } from '../support/catalogue';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 

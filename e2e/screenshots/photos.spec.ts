@@ -4,8 +4,7 @@ import type { PhotoList } from '@/lib/api/schema';
 
 import { signInToDemoAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { failRequests, pressButton, stallRequests } from '../support/app';
-import { serveJson } from '../support/catalogue';
+import { failRequests, pressButton, serveJson, stallRequests } from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { choosePhoto } from '../support/photos';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';

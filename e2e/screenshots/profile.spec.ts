@@ -1,8 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
-import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
-import { serveJson } from '../support/catalogue';
+import { failRequests, pressButton, selectStars, serveJson, stallRequests } from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 

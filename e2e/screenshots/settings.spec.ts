@@ -1,11 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
-import { pressButton } from '../support/app';
+import { fillField, pressButton } from '../support/app';
 import { findDemoClub } from '../support/clubs';
 import { choosePhoto } from '../support/photos';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
-import { fillField } from '../support/signIn';
 
 const path = '/profile';
 

@@ -51,12 +51,32 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
+export async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function toggleOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('checkbox', { name, exact: true }).last().click();
+}
+
+export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
 export async function selectStars(page: Page, sliderName: string, stars: number): Promise<void> {
   await page
     .getByRole('slider', { name: sliderName })
     .locator('svg')
     .nth(stars - 1)
     .click({ force: true });
+}
+
+/** Answers the API requests for `path` with `json`, so that they never reach the server. */
+export async function serveJson(page: Page, path: string, json: unknown): Promise<void> {
+  await page.route(
+    (url) => url.origin === API_URL && url.pathname === path,
+    (route) => route.fulfill({ json }),
+  );
 }
 
 /** Makes the matching API requests wait forever. */

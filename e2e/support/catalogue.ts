@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { API_URL } from './addresses';
-import { pressButton } from './app';
+import { pressButton, selectOption } from './app';
 import { searchFor } from './map';
 
 /** Search and the moderation queue are shared by parallel tests, so each needs names of its own. */
@@ -14,14 +13,6 @@ export function createUniqueName(prefix: string): string {
 export async function openAddClub(page: Page, name: string): Promise<void> {
   await searchFor(page, name);
   await pressButton(page, 'Can’t find your club?');
-}
-
-export async function toggleOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('checkbox', { name, exact: true }).last().click();
-}
-
-export async function selectOption(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
 }
 
 /** Starts on the moderator's Profile. */
@@ -45,12 +36,4 @@ export async function findQueueCard(page: Page, name: string): Promise<Locator> 
   }).toPass({ intervals: [0] });
   await card.scrollIntoViewIfNeeded();
   return card;
-}
-
-/** Answers the API requests for `path` with `json`, so that they never reach the server. */
-export async function serveJson(page: Page, path: string, json: unknown): Promise<void> {
-  await page.route(
-    (url) => url.origin === API_URL && url.pathname === path,
-    (route) => route.fulfill({ json }),
-  );
 }

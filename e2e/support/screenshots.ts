@@ -26,7 +26,7 @@ export async function launchForScreenshots(page: Page, options: LaunchOptions = 
 
 /**
  * Writes screenshots/WIDTH-THEME/NAME.png for both themes. It fails on a serious axe violation and
- * on a control that is too small for a thumb.
+ * on a control that is smaller than `MIN_TOUCH_TARGET`.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const width = page.viewportSize()?.width;

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { readSignInMail } from './accounts';
-import { pressButton } from './app';
-
-export async function fillField(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+import { fillField, pressButton } from './app';
 
 export async function requestSignInLink(page: Page, email: string): Promise<void> {
   await fillField(page, 'E-mail address', email);
