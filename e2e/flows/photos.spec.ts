@@ -1,12 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { launchApp, pressButton } from '../support/app';
 import { createApprovedClub } from '../support/clubs';
-import { choosePhoto, dragPhoto, SAMPLE_PHOTO_PATH } from '../support/photos';
+import { choosePhoto, dragPhoto, readSamplePhoto } from '../support/photos';
 
 async function openAddPhoto(page: Page) {
   const [club, account] = await Promise.all([createApprovedClub(), createMember()]);
@@ -18,7 +16,7 @@ async function openAddPhoto(page: Page) {
 /** Opens the newer of two own photos, whose captions are "Newer" and "Older". */
 async function openViewer(page: Page) {
   const [club, account] = await Promise.all([createApprovedClub(), createMember()]);
-  const file = new Blob([readFileSync(SAMPLE_PHOTO_PATH)], { type: 'image/jpeg' });
+  const file = readSamplePhoto();
   await account.api.photos.uploadPhoto({ clubId: club.id, caption: 'Older', file });
   await account.api.photos.uploadPhoto({ clubId: club.id, caption: 'Newer', file });
   await launchApp(page, { path: `/clubs/${club.id}`, account });

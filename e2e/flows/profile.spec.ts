@@ -8,7 +8,7 @@ import { createMember, type Account } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { launchApp, pressButton } from '../support/app';
 import { createApprovedClub } from '../support/clubs';
-import { choosePhoto, SAMPLE_PHOTO_PATH } from '../support/photos';
+import { choosePhoto, readSamplePhoto } from '../support/photos';
 
 async function openSettings(page: Page, account: Account) {
   await launchApp(page, { path: '/profile', account });
@@ -18,7 +18,7 @@ async function openSettings(page: Page, account: Account) {
 /** Returns a new member who has rated, photographed, favourited and followed a new club. */
 async function createActiveMember() {
   const [club, account] = await Promise.all([createApprovedClub(), createMember()]);
-  const file = new Blob([await readFile(SAMPLE_PHOTO_PATH)], { type: 'image/jpeg' });
+  const file = readSamplePhoto();
   await account.api.ratings.saveRating(club.id, { stars: 4, text: 'Worth the trip.' });
   await account.api.favourites.addClub(club.id);
   await account.api.follows.addClub(club.id);

@@ -1,11 +1,17 @@
+import { readFileSync } from 'node:fs';
+
 import type { FileChooser, Page } from '@playwright/test';
 
 import { pressButton } from './app';
 
-export const SAMPLE_PHOTO_PATH = 'dev/seed/photos/club-09.jpg';
+const SAMPLE_PHOTO_PATH = 'dev/seed/photos/club-09.jpg';
 
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_SECONDS = 0.016;
+
+export function readSamplePhoto(): Blob {
+  return new Blob([readFileSync(SAMPLE_PHOTO_PATH)], { type: 'image/jpeg' });
+}
 
 /** Picks `file` on the Add photo screen. */
 export async function choosePhoto(
