@@ -124,7 +124,7 @@ test('deleting in the viewer shows the next photo', async ({ page }) => {
   await expect(page.getByText('Older', { exact: true })).toBeVisible();
 });
 
-test('the carousel shows a newly posted photo before the older ones', async ({ page }) => {
+test('the carousel is on its first slide after a second photo is posted', async ({ page }) => {
   await openAddPhoto(page);
   await choosePhoto(page);
   await pressButton(page, 'Post photo');

@@ -26,11 +26,16 @@ async function createActiveMember() {
   return { club, account, photo };
 }
 
-test('deleting an account corrects the club’s counters and makes its token a 401', async ({
-  page,
-  request,
-}) => {
-  const { club, account, photo } = await createActiveMember();
+async function deleteAccount(page: Page, account: Account) {
+  await openSettings(page, account);
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+}
+
+test('deleting an account corrects the club’s counters', async ({ page }) => {
+  const { club, account } = await createActiveMember();
   const guestApi = createApi(API_URL);
   expect(await guestApi.clubs.getClub(club.id)).toMatchObject({
     ratingCount: 1,
@@ -38,13 +43,9 @@ test('deleting an account corrects the club’s counters and makes its token a 4
     favCount: 1,
     followerCount: 1,
   });
-  await openSettings(page, account);
 
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
-  await pressButton(page, 'Delete');
+  await deleteAccount(page, account);
 
-  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   expect(await guestApi.clubs.getClub(club.id)).toMatchObject({
     averageRating: null,
     ratingCount: 0,
@@ -52,8 +53,22 @@ test('deleting an account corrects the club’s counters and makes its token a 4
     favCount: 0,
     followerCount: 0,
   });
+});
+
+test('the token of a deleted account gets a 401', async ({ page, request }) => {
+  const account = await createMember();
+
+  await deleteAccount(page, account);
+
   const headers = { Authorization: `Bearer ${account.token}` };
   expect((await request.get(`${API_URL}/me`, { headers })).status()).toBe(401);
+});
+
+test('the photo of a deleted account gets a 404', async ({ page, request }) => {
+  const { account, photo } = await createActiveMember();
+
+  await deleteAccount(page, account);
+
   expect((await request.get(photo.url)).status()).toBe(404);
 });
 
