@@ -87,6 +87,14 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       });
     });
 
+    test('a genre filter keeps a club of that genre', async () => {
+      const { id, lat, lng } = await createClub();
+
+      expect(
+        await guest.clubs.listNearbyClubs({ lat, lng, genres: ['latin', 'techno'] }),
+      ).toMatchObject({ items: [{ id }] });
+    });
+
     test('a genre filter leaves other genres out', async () => {
       const { lat, lng } = await createClub();
 

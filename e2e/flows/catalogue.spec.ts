@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
 import { fillField, launchApp, pressButton } from '../support/app';
@@ -51,7 +51,8 @@ test('an approved claimant posts a party that reaches a follower’s Feed', asyn
   await followerPage.close();
 });
 
-test('dragging the map moves a club and leaves its hours unchanged', async ({ page }) => {
+/** Returns a club as it was created, and as it is saved after its manager has dragged the map. */
+async function moveClubEast(page: Page) {
   const club = await createApprovedClub({
     hours: [
       { weekday: 5, open: '23:00', close: '00:00' },
@@ -76,8 +77,18 @@ test('dragging the map moves a club and leaves its hours unchanged', async ({ pa
   await pressButton(page, 'Save changes');
 
   await expect(page.getByRole('button', { name: 'Edit details' })).toBeVisible();
-  const savedClub = await manager.api.clubs.getClub(club.id);
+  return { club, savedClub: await manager.api.clubs.getClub(club.id) };
+}
+
+test('dragging the map moves a club', async ({ page }) => {
+  const { club, savedClub } = await moveClubEast(page);
+
   expect(savedClub.lng).toBeGreaterThan(club.lng);
+});
+
+test('moving a club leaves its hours unchanged', async ({ page }) => {
+  const { club, savedClub } = await moveClubEast(page);
+
   expect(savedClub.hours).toEqual(club.hours);
 });
 

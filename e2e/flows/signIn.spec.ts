@@ -47,7 +47,8 @@ test('an account that is created with a password can sign in with it', async ({ 
   expect(user.displayName).toBe('Aylin');
 });
 
-test('a reset sets the password and ends the account’s other sessions', async ({ page }) => {
+/** Returns the session that the account has on another device. */
+async function resetPassword(page: Page) {
   const otherDevice = await createMember('Aylin');
   const { email } = otherDevice.user;
   const usedMail = await readSignInMail(email);
@@ -57,7 +58,19 @@ test('a reset sets the password and ends the account’s other sessions', async 
   await enterMailedCode(page, email);
 
   await expect(page.getByRole('heading', { name: 'Aylin' })).toBeVisible();
-  await expect(otherDevice.api.users.getUser()).rejects.toMatchObject({ code: 'unauthenticated' });
+  return otherDevice;
+}
+
+test('a reset sets the password', async ({ page }) => {
+  const { id, email } = (await resetPassword(page)).user;
+
   const { user } = await createApi(API_URL).auth.signInWithPassword({ email, password });
-  expect(user.id).toBe(otherDevice.user.id);
+
+  expect(user.id).toBe(id);
+});
+
+test('a reset ends the account’s other sessions', async ({ page }) => {
+  const otherDevice = await resetPassword(page);
+
+  await expect(otherDevice.api.users.getUser()).rejects.toMatchObject({ code: 'unauthenticated' });
 });
