@@ -64,8 +64,10 @@ export async function selectOption(page: Page, name: string | RegExp): Promise<v
 }
 
 export async function selectStars(page: Page, sliderName: string, stars: number): Promise<void> {
-  await page
-    .getByRole('slider', { name: sliderName })
+  const slider = page.getByRole('slider', { name: sliderName });
+  // A forced click does not wait for a sliding sheet to stop.
+  await slider.hover();
+  await slider
     .locator('svg')
     .nth(stars - 1)
     .click({ force: true });
