@@ -46,6 +46,7 @@ export function ClaimSearchResults({ text }: { text: string }) {
   if (clubs.length === 0) {
     return (
       <EmptyState
+        isSection
         icon={MagnifyingGlassIcon}
         title={t('find.emptyTitle')}
         message={t('find.emptyMessage')}

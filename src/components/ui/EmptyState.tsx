@@ -26,7 +26,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
-  /** For a state that other content follows. One without an icon always is a section. */
+  /** For a state above other content or the keyboard. One without an icon always is a section. */
   isSection?: boolean;
   /** Leaves the message out, which would push the action out of a small phone's half-open sheet. */
   isCondensed?: boolean;

@@ -18,6 +18,7 @@ export function FindClubToClaimScreen() {
         <SearchField autoFocus label={t('find.label')} value={text} onChangeText={setText} />
         {text.trim() === '' ? (
           <EmptyState
+            isSection
             icon={KeyIcon}
             title={t('find.promptTitle')}
             message={t('find.promptMessage')}
