@@ -39,3 +39,15 @@ test('loading and error', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'search-error');
 });
+
+test('a genre and its filter', async ({ page }) => {
+  await launchForScreenshots(page);
+  await searchFor(page, 'Techno');
+  await expect(page.getByText('Can’t find your club?')).toBeVisible();
+  await captureScreen(page, 'search-genre');
+
+  await pressButton(page, 'Techno clubs');
+  await searchFor(page, 'Goldfisch');
+  await expect(page.getByText('Nothing fits your filters')).toBeVisible();
+  await captureScreen(page, 'search-filtered-out');
+});
