@@ -42,8 +42,10 @@ function roundToStep(value: number, step: number): number {
   return Math.max(Math.round(value / step), 1) * step;
 }
 
+/** A whole `value` is a radius, which needs no decimal. */
 function formatLongDistance(value: number): string {
-  return value < 9.95 ? value.toFixed(1) : formatNumber(Math.round(value));
+  const hasDecimal = value < 9.95 && !Number.isInteger(value);
+  return hasDecimal ? value.toFixed(1) : formatNumber(Math.round(value));
 }
 
 /** Returns copies of `items` with their `distanceKm` from `origin`, nearest first. */

@@ -10,6 +10,7 @@ test('the distance across the antimeridian is the short way', () => {
 test.each([
   [0.348, 'km', '350 m'],
   [0.998, 'km', '1.0 km'],
+  [3, 'km', '3 km'],
   [9.96, 'km', '10 km'],
   [1234, 'km', '1,234 km'],
   [0.1, 'mi', '350 ft'],
