@@ -204,6 +204,6 @@ describe("the background task's list", () => {
 
     await launch('recommended');
 
-    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+    expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
   });
 });
