@@ -28,16 +28,20 @@ test('search', async ({ page, context }) => {
 });
 
 test('loading and error', async ({ page }) => {
-  const searchPaths = /^\/(clubs\/search|geo)/;
-  await stallRequests(page, searchPaths);
+  await stallRequests(page, /^\/(clubs\/search|geo)/);
   await launchForScreenshots(page);
   await searchFor(page, 'Sol');
   await captureScreen(page, 'search-loading');
 
-  await failRequests(page, searchPaths);
+  await failRequests(page, /^\/clubs\/search/);
   await searchFor(page, 'Sol Negro');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'search-error');
+
+  await failRequests(page, /^\/geo/);
+  await searchFor(page, 'raum');
+  await expect(page.getByText('Clubs saved on your phone')).toBeVisible();
+  await captureScreen(page, 'search-cities-error');
 });
 
 test('a genre and its filter', async ({ page }) => {

@@ -31,10 +31,13 @@ interface SearchResultsProps {
 export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsProps) {
   const { filters, setFilters } = useDiscovery();
   const { performAction } = useMemberActions();
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
   const isOnline = useIsOnline();
-  const { query, clubs, isFromCache } = useClubSearch(text, filters);
-  const { cities, isUnavailable: areCitiesUnavailable } = useCitySearch(text);
+  const { query: cityQuery, cities, isUnavailable: areCitiesUnavailable } = useCitySearch(text);
+  const { query, clubs, isFromCache } = useClubSearch(text, {
+    filters,
+    isCacheOnly: areCitiesUnavailable,
+  });
 
   const hasCities = cities !== undefined && cities.length > 0;
   const hasNoClubs = clubs?.length === 0;
@@ -45,6 +48,7 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
   const unfilteredTextKey = isFromCache ? 'noSavedResults' : 'noResults';
   const emptyTextKey = isFilteredOut ? 'noFilteredResults' : unfilteredTextKey;
   const resetAction = { label: t('resetFilters'), onPress: () => setFilters({}) };
+  const retryAction = { label: t('common:actions.retry'), onPress: () => cityQuery.refetch() };
 
   return (
     <>
@@ -71,10 +75,11 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
         />
       )}
       {hasCities && <CityResults cities={cities} onChoose={onChoose} />}
-      {clubs && areCitiesUnavailable && (
+      {areCitiesUnavailable && (
         <Notice
           icon={SignalSlashIcon}
           message={t(isOnline ? 'citiesFailed' : 'citiesUnavailable')}
+          action={isOnline ? retryAction : undefined}
         />
       )}
       {genres.length > 0 && <GenreResults genres={genres} onChoose={onChooseGenre} />}

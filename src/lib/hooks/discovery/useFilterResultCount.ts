@@ -14,7 +14,7 @@ export function useFilterResultCount(draftFilters: Filters, searchText: string) 
   const filters = useDebouncedValue(draftFilters);
   const area = useMapStore((state) => state.area);
   const pinsQuery = usePinsQuery(searchText ? null : area, filters);
-  const searchQuery = useClubSearch(searchText, filters).query;
+  const searchQuery = useClubSearch(searchText, { filters }).query;
 
   const [query, limit] = searchText ? [searchQuery, LIST_LENGTH] : [pinsQuery, MAX_PIN_COUNT];
   const isOutdated = query.isPlaceholderData && query.isPaused;

@@ -13,29 +13,36 @@ import { matchesSearchText } from '@/lib/utils/searchText';
 // Each text has its own query key, so a late response cannot replace a newer one.
 const SEARCH_OPTIONS = { placeholderData: keepPreviousData, gcTime: TRANSIENT_GC_TIME_MS };
 
+interface ClubSearchOptions {
+  filters?: Filters;
+  /** Searches as it does offline. */
+  isCacheOnly?: boolean;
+}
+
 /** Searches as the user types. `clubs` is undefined until there is a first result to show. */
-export function useClubSearch(text: string, filters: Filters = {}) {
+export function useClubSearch(text: string, { filters, isCacheOnly }: ClubSearchOptions = {}) {
   // React Compiler cannot tell when the cached clubs change.
   'use no memo';
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
+  const usesServer = useIsOnline() && !isCacheOnly;
   const centre = useMapStore((state) => state.area?.centre);
   const parameters = { q: useDebouncedValue(text.trim()), ...centre, ...filters };
   const query = useQuery({
     queryKey: clubKeys.search(parameters),
     queryFn: ({ signal }) => api.clubs.searchClubs(parameters, signal),
-    enabled: parameters.q !== '',
+    enabled: usesServer && parameters.q !== '',
     // A repeated search must find a club that has been approved since.
     staleTime: 0,
     ...SEARCH_OPTIONS,
   });
 
-  if (!isOnline || query.isError) {
+  if (!usesServer || query.isError) {
     const clubs = listCachedClubs(queryClient).filter(
       (club) => club.status === 'approved' && matchesSearchText(club.name, text),
     );
-    return { query, clubs: isOnline && clubs.length === 0 ? undefined : clubs, isFromCache: true };
+    const showsError = usesServer && clubs.length === 0;
+    return { query, clubs: showsError ? undefined : clubs, isFromCache: true };
   }
   return { query, clubs: parameters.q === '' ? undefined : query.data?.items, isFromCache: false };
 }
@@ -53,6 +60,7 @@ export function useCitySearch(text: string) {
   const isUnavailable = !isOnline || query.isError;
 
   return {
+    query,
     cities: isUnavailable || searchText === '' ? undefined : query.data?.items,
     isUnavailable,
   };

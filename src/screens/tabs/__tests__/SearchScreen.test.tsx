@@ -13,6 +13,8 @@ import {
   pressControl,
 } from '@dev/testing/testApp';
 
+const SERVER_ERROR = new ApiError('internal', 'Broken.');
+
 test('the hotspots show before typing', async () => {
   await createTestApp().launch('search');
 
@@ -136,27 +138,41 @@ test('a repeated search finds a club that was approved meanwhile', async () => {
   expect(await findButton(/^Tresor, /)).toBeOnTheScreen();
 });
 
-test('a search that fails for clubs and cities shows one error', async () => {
+test('a failed club search shows its error', async () => {
   const app = createTestApp();
-  const error = new ApiError('internal', 'Broken.');
-  jest.spyOn(app.services.api.clubs, 'searchClubs').mockRejectedValue(error);
-  jest.spyOn(app.services.api.geo, 'searchCities').mockRejectedValue(error);
+  jest.spyOn(app.services.api.clubs, 'searchClubs').mockRejectedValue(SERVER_ERROR);
   await app.launch('search');
 
   await fillField('Club or city', 'Ber');
 
   expect(await screen.findByText('Broken.')).toBeOnTheScreen();
-  expect(screen.queryByText('City search isn’t working right now.')).toBeNull();
 });
 
-test('a failed city search is replaced by a note', async () => {
-  const app = createTestApp();
-  jest
-    .spyOn(app.services.api.geo, 'searchCities')
-    .mockRejectedValue(new ApiError('internal', 'Broken.'));
-  await app.launch('search');
+describe('when the city search fails', () => {
+  async function searchWithFailure() {
+    const app = createTestApp();
+    insertClub(app.database, { name: 'Bernstein' });
+    jest.spyOn(app.services.api.geo, 'searchCities').mockRejectedValueOnce(SERVER_ERROR);
+    await app.launch();
+    await findButton(/^Bernstein, /);
+    await pressControl('Search', 'tab');
+    await fillField('Club or city', 'Ber');
+    await screen.findByText('City search isn’t working right now.');
+  }
 
-  await fillField('Club or city', 'Ber');
+  test('the cached clubs are searched', async () => {
+    await searchWithFailure();
 
-  expect(await screen.findByText('City search isn’t working right now.')).toBeOnTheScreen();
+    expect(screen.getByText('Clubs saved on your phone')).toBeOnTheScreen();
+    expect(await findButton(/^Bernstein, /)).toBeOnTheScreen();
+  });
+
+  test('Retry searches the server for cities and clubs', async () => {
+    await searchWithFailure();
+
+    await pressControl('Retry');
+
+    expect(await findButton('Berlin, Germany')).toBeOnTheScreen();
+    expect(screen.queryByText('Clubs saved on your phone')).toBeNull();
+  });
 });
