@@ -136,4 +136,10 @@ describe('own photos', () => {
     expect(await findButton('0 photos')).toBeOnTheScreen();
     expect(app.database.photos).toEqual([]);
   });
+
+  test('one can be deleted on the profile itself', async () => {
+    await createAppWithPhoto().openFromProfile('Delete your photo of Prisma');
+
+    expect(await findButton('0 photos')).toBeOnTheScreen();
+  });
 });
