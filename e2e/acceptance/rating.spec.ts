@@ -23,7 +23,7 @@ test('5. Rating: four stars give an average of 4.0 from one rating, and 10 point
 }) => {
   await rateNewClubFourStars(page);
 
-  await expect(page.getByRole('group', { name: 'Rated 4.0, 1 rating' })).toContainText('4.0');
+  await expect(page.getByRole('button', { name: 'Rated 4.0, 1 rating' })).toContainText('4.0');
   await expectProfilePoints(page, 10);
 });
 

@@ -30,6 +30,17 @@ test('Navigate opens directions to the club', async ({ page, context }) => {
   );
 });
 
+test('the average scrolls to the ratings', async ({ page }) => {
+  await launchApp(page, { path: `/clubs/${(await findDemoClub('Kesselraum')).id}` });
+  const firstRatingMenu = page.getByRole('button', { name: /^Options for / }).first();
+  await expect(firstRatingMenu).toBeAttached();
+
+  await pressButton(page, /^Rated /);
+
+  await expect(page.getByRole('heading', { name: 'Ratings' })).toBeInViewport();
+  await expect(firstRatingMenu).toBeInViewport();
+});
+
 test('blocking a user hides their rating', async ({ page }) => {
   const [club, author, account] = await Promise.all([
     createApprovedClub(),

@@ -11,7 +11,13 @@ import type { ClubSummary } from '@/lib/api/schema';
 import { describeAverage, formatAverage } from '@/lib/utils/clubText';
 import { formatNumber, joinDetails } from '@/lib/utils/text';
 
-export function ClubCounts({ club }: { club: ClubSummary }) {
+interface ClubCountsProps {
+  club: ClubSummary;
+  /** Makes the average of a rated club a button. */
+  onShowRatings?: () => void;
+}
+
+export function ClubCounts({ club, onShowRatings }: ClubCountsProps) {
   const { t } = useTranslation(['clubDetail', 'ratings']);
   const isRated = club.ratingCount > 0;
   const ratingCountLabel = t('ratings:count', { count: club.ratingCount });
@@ -29,6 +35,7 @@ export function ClubCounts({ club }: { club: ClubSummary }) {
               [describeAverage(club.averageRating), isRated && ratingCountLabel],
               ', ',
             ),
+            onPress: isRated ? onShowRatings : undefined,
           },
           {
             icon: HeartIcon,

@@ -22,10 +22,17 @@ interface ClubOverviewProps {
   clubQuery: UseQueryResult<Club>;
   /** Undefined while only a map pin is known. */
   summary: ClubSummary | undefined;
+  hasRatingCards: boolean;
+  onShowRatings: () => void;
 }
 
 /** The sections between the hero and the ratings. Those that a summary fills need no request. */
-export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
+export function ClubOverview({
+  clubQuery,
+  summary,
+  hasRatingCards,
+  onShowRatings,
+}: ClubOverviewProps) {
   const { colors, scheme } = useTheme();
   const club = clubQuery.data;
   // The photo fades into a dark page, while a light page lies on it as a sheet.
@@ -37,7 +44,7 @@ export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
   }
   return (
     <View style={[styles.sections, sheetStyle]}>
-      {isPublicClub(summary) && <ClubCounts club={summary} />}
+      {isPublicClub(summary) && <ClubCounts club={summary} onShowRatings={onShowRatings} />}
       {summary.status === 'approved' ? (
         <ClubActions club={summary} hasOwnRating={club?.ownRating !== undefined} />
       ) : (
@@ -52,7 +59,7 @@ export function ClubOverview({ clubQuery, summary }: ClubOverviewProps) {
       )}
       <ClubLocation club={summary} website={club?.website} />
       {club && club.status !== 'closed' && <ClubHours club={club} />}
-      {club && <ClubRatingsHeader club={club} />}
+      {club && <ClubRatingsHeader club={club} hasRatingCards={hasRatingCards} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EllipsisHorizontalIcon from 'react-native-heroicons/solid/EllipsisHorizontalIcon';
@@ -12,15 +12,15 @@ import { PagingFooter } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { Club, Rating } from '@/lib/api/schema';
-import { useClubRatings } from '@/lib/hooks/clubs/useRatings';
-import { loadNextPage } from '@/lib/hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '@/lib/hooks/usePagedQuery';
 
 import { FOOTER_FADE_HEIGHT } from './ClubFooter';
 
 const AnimatedList = Animated.createAnimatedComponent(FlashList<Rating>);
 
 interface ClubRatingListProps {
-  clubId: string;
+  ref: Ref<FlashListRef<Rating>>;
+  ratingsQuery: PagedQuery<Rating>;
   /** The ratings load alongside it, and show once it has arrived. */
   club: Club | undefined;
   /** The rest of the page, which scrolls with the ratings. */
@@ -29,9 +29,14 @@ interface ClubRatingListProps {
   scrollOffset: SharedValue<number>;
 }
 
-export function ClubRatingList({ clubId, club, header, scrollOffset }: ClubRatingListProps) {
+export function ClubRatingList({
+  ref,
+  ratingsQuery,
+  club,
+  header,
+  scrollOffset,
+}: ClubRatingListProps) {
   const { t } = useTranslation('ratings');
-  const ratingsQuery = useClubRatings(clubId);
   const [menuRating, setMenuRating] = useState<Rating | null>(null);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const isMissingRatings = club !== undefined && club.ratingCount > 0 && !ratingsQuery.data;
@@ -70,6 +75,7 @@ export function ClubRatingList({ clubId, club, header, scrollOffset }: ClubRatin
   return (
     <>
       <AnimatedList
+        ref={ref}
         data={club && ratingsQuery.data}
         keyExtractor={(rating) => rating.id}
         renderItem={renderRating}

@@ -10,7 +10,12 @@ import { spacing } from '@/constants/theme';
 import type { Club } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 
-export function ClubRatingsHeader({ club }: { club: Club }) {
+interface ClubRatingsHeaderProps {
+  club: Club;
+  hasRatingCards: boolean;
+}
+
+export function ClubRatingsHeader({ club, hasRatingCards }: ClubRatingsHeaderProps) {
   const { t } = useTranslation('clubDetail');
   const { performAction } = useMemberActions();
 
@@ -22,8 +27,8 @@ export function ClubRatingsHeader({ club }: { club: Club }) {
       </View>
     );
   }
-  // A removed rating does not count, but its author still sees its card below.
-  if (club.ownRating) {
+  // A removed rating does not count, but its author and moderators still see its card below.
+  if (club.ownRating || hasRatingCards) {
     return <SectionHeader title={t('ratings.title')} />;
   }
   if (club.status !== 'approved') {

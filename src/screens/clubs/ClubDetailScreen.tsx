@@ -7,8 +7,10 @@ import { ClubHero } from '@/components/clubDetail/ClubHero';
 import { ClubOverview } from '@/components/clubDetail/ClubOverview';
 import { ClubRatingList } from '@/components/clubDetail/ClubRatingList';
 import { ClubTitle } from '@/components/clubDetail/ClubTitle';
+import { useRatingsScroll } from '@/components/clubDetail/useRatingsScroll';
 import { hasErrorCode } from '@/lib/api/errors';
 import { useCachedClubSummary, useClub } from '@/lib/hooks/clubs/useClub';
+import { useClubRatings } from '@/lib/hooks/clubs/useRatings';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import type { RootRoutes, ScreenProps } from '@/navigation/types';
 
@@ -19,8 +21,10 @@ export function ClubDetailScreen({ route }: ScreenProps<'ClubDetail'>) {
 
 function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
   const clubQuery = useClub(clubId);
+  const ratingsQuery = useClubRatings(clubId);
   const cachedSummary = useCachedClubSummary(clubId);
   const scrollOffset = useSharedValue(0);
+  const { listRef, scrollToRatings } = useRatingsScroll();
   useLiveClubs([clubId]);
 
   // What a list or a pin already knows is shown at once, and also offline.
@@ -38,7 +42,8 @@ function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
     <>
       <ClubHeader name={knownClub.name} summary={summary} scrollOffset={scrollOffset} />
       <ClubRatingList
-        clubId={clubId}
+        ref={listRef}
+        ratingsQuery={ratingsQuery}
         club={clubQuery.data}
         scrollOffset={scrollOffset}
         header={
@@ -46,7 +51,12 @@ function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
             <ClubHero club={knownClub} scrollOffset={scrollOffset}>
               <ClubTitle club={knownClub} />
             </ClubHero>
-            <ClubOverview clubQuery={clubQuery} summary={summary} />
+            <ClubOverview
+              clubQuery={clubQuery}
+              summary={summary}
+              hasRatingCards={Boolean(ratingsQuery.data?.length)}
+              onShowRatings={scrollToRatings}
+            />
           </>
         }
       />

@@ -75,7 +75,7 @@ describe('the counts', () => {
 
     await createClubTestApp(counts).launchOnClub();
 
-    expect(await findGroup('Rated 4.8, 126 ratings')).toBeOnTheScreen();
+    expect(await findButton('Rated 4.8, 126 ratings')).toBeOnTheScreen();
     expect(await findGroup('312 favourites')).toBeOnTheScreen();
     expect(await findGroup('1,204 followers')).toBeOnTheScreen();
   });

@@ -60,7 +60,7 @@ describe('a first rating', () => {
 
     await submitRating(4);
 
-    expect(await findGroup('Rated 4.0, 1 rating')).toBeOnTheScreen();
+    expect(await findButton('Rated 4.0, 1 rating')).toBeOnTheScreen();
   });
 
   test('shows the points toast', async () => {
@@ -216,7 +216,7 @@ describe('an existing rating', () => {
 
     await submitRating(2);
 
-    expect(await findGroup('Rated 5.0, 1 rating')).toBeOnTheScreen();
+    expect(await findButton('Rated 5.0, 1 rating')).toBeOnTheScreen();
   });
 
   test('is removed by Delete', async () => {
