@@ -59,7 +59,10 @@ paths:
       description: When `q` names no city, the city at `lat` and `lng` is used.
       security: []
       parameters:
-        - $ref: '#/components/parameters/Query'
+        - name: q
+          in: query
+          required: true
+          schema: { type: string, minLength: 1, maxLength: 200 }
         - $ref: '#/components/parameters/OptionalLat'
         - $ref: '#/components/parameters/OptionalLng'
       responses:

@@ -71,6 +71,10 @@ func TestAddressCopiedFromAMapAppIsPlacedInItsCity(t *testing.T) {
 		{"Niceto Vega 5510, C1414BFD Cdad. Autónoma de Buenos Aires, Argentina", "Niceto Vega 5510|Buenos Aires AR"},
 		{"136 Long St, Cape Town, WC, 8001, South Africa", "136 Long St|Cape Town ZA"},
 		{"Sheikh Zayed Rd - Dubai - United Arab Emirates", "Sheikh Zayed Rd|Dubai AE"},
+		{
+			"Carretera d'Eivissa a Sant Antoni, km 5, Urbanització Sant Rafel, 07820 Sant Antoni de Portmany, Illes Balears, Spain",
+			"Carretera d'Eivissa a Sant Antoni, km 5, Urbanització Sant Rafel|Sant Antoni de Portmany ES",
+		},
 		{"Japan, 〒150-0044 Tokyo, Shibuya, Maruyamacho, 2−16", "Shibuya, Maruyamacho, 2−16|Tokyo JP"},
 	} {
 		query, expected := example[0], example[1]

@@ -17,7 +17,7 @@ export function useAddressSuggestions(text: string, origin: Coordinates | undefi
   const { api } = useServices();
   const isOnline = useIsOnline();
   const parameters = { q: useDebouncedValue(text.trim()), lat: origin?.lat, lng: origin?.lng };
-  const canSearch = isOnline && countCharacters(parameters.q) <= textRules.searchQuery.maxLength;
+  const canSearch = isOnline && countCharacters(parameters.q) <= textRules.clubAddress.maxLength;
   const query = useQuery({
     queryKey: geoKeys.addresses(parameters),
     queryFn: ({ signal }) => api.geo.searchAddresses(parameters, signal),
