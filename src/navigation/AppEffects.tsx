@@ -1,6 +1,7 @@
 import { AchievementCelebration } from '@/components/badges/AchievementCelebration';
 import { useRejectedSessionRedirect } from '@/lib/hooks/account/useRejectedSessionRedirect';
 import { useDisplayNamePrompt } from '@/lib/hooks/account/useSignInFlow';
+import { useDecisionPolling } from '@/lib/hooks/clubs/useDecisionPolling';
 import { useReminderSync } from '@/lib/hooks/events/useReminderSync';
 import { useBackgroundLocationSync } from '@/lib/hooks/location/useBackgroundLocationSync';
 import { useInterruptedPickRecovery } from '@/lib/hooks/photos/useInterruptedPickRecovery';
@@ -13,6 +14,7 @@ export function AppEffects() {
   useDisplayNamePrompt();
   useSystemAppearance();
   useLiveSocket();
+  useDecisionPolling();
   useInterruptedPickRecovery();
   useReminderSync();
   useBackgroundLocationSync();

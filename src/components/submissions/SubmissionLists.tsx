@@ -10,8 +10,14 @@ import { Field } from '@/components/ui/Field';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import type { Claim } from '@/lib/api/schema';
+import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
-import { useOwnClaims, useSubmittedClubs } from '@/lib/hooks/clubs/useSubmissions';
+import {
+  SUBMISSION_DEPENDENT_KEYS,
+  useOwnClaims,
+  useSubmittedClubs,
+} from '@/lib/hooks/clubs/useSubmissions';
+import { useRefetchOnFocus } from '@/lib/hooks/useRefetchOnFocus';
 
 import { SubmissionCard } from './SubmissionCard';
 
@@ -23,6 +29,7 @@ export function SubmittedClubList() {
   const { t } = useTranslation('claims');
   const { performAction } = useMemberActions();
   const query = useSubmittedClubs();
+  useRefetchOnFocus(SUBMISSION_DEPENDENT_KEYS);
 
   return (
     <PagedList
@@ -46,6 +53,7 @@ export function OwnClaimList() {
   const navigation = useNavigation();
   const { t } = useTranslation('claims');
   const query = useOwnClaims();
+  useRefetchOnFocus(SUBMISSION_DEPENDENT_KEYS);
 
   return (
     <PagedList
@@ -69,11 +77,12 @@ function OwnClaimCard({ claim }: { claim: Claim }) {
   const navigation = useNavigation();
   const { t } = useTranslation('claims');
   const clubId = claim.club.id;
+  const isManager = useCurrentUser()?.managedClubIds.includes(clubId);
   const status = claim.status === 'open' ? 'pending' : claim.status;
 
   return (
     <SubmissionCard club={claim.club} submission={{ ...claim, status }}>
-      {status === 'approved' ? (
+      {status === 'approved' && isManager ? (
         <Button
           size="small"
           variant="secondary"

@@ -10,8 +10,7 @@ import {
 } from '@/components/submissions/SubmissionLists';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
-import { SUBMISSION_DEPENDENT_KEYS, type SubmissionKind } from '@/lib/hooks/clubs/useSubmissions';
-import { useRefetchOnFocus } from '@/lib/hooks/useRefetchOnFocus';
+import type { SubmissionKind } from '@/lib/hooks/clubs/useSubmissions';
 import type { ScreenProps } from '@/navigation/types';
 
 const KINDS: SubmissionKind[] = ['clubs', 'claims'];
@@ -19,7 +18,6 @@ const KINDS: SubmissionKind[] = ['clubs', 'claims'];
 export function SubmissionsScreen({ navigation, route }: ScreenProps<'Submissions'>) {
   const kind = route.params?.kind ?? 'clubs';
   const { t } = useTranslation('claims');
-  useRefetchOnFocus(SUBMISSION_DEPENDENT_KEYS);
 
   return (
     <Screen header={{ title: t('submissions.title') }}>

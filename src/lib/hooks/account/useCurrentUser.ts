@@ -5,7 +5,7 @@ import { useSession } from '@/contexts/SessionContext';
 import type { User } from '@/lib/api/schema';
 import { userKeys } from '@/lib/query/keys';
 
-export function useCurrentUserQuery() {
+export function useCurrentUserQuery(options?: { refetchInterval: number | false }) {
   const { api } = useServices();
   const { isSignedIn } = useSession();
 
@@ -13,6 +13,7 @@ export function useCurrentUserQuery() {
     queryKey: userKeys.profile,
     queryFn: () => api.users.getUser(),
     enabled: isSignedIn,
+    ...options,
   });
 }
 

@@ -1,13 +1,20 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { ClaimInput } from '@/lib/api/schema';
+import type { ClaimInput, User } from '@/lib/api/schema';
 import { usePagedQuery } from '@/lib/hooks/usePagedQuery';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { clubKeys, moderationKeys, userKeys } from '@/lib/query/keys';
 
 export type SubmissionKind = 'clubs' | 'claims';
 
-/** What a submission or its decision outdates. No live update announces a decision. */
+/** What a submission or its decision outdates. */
 export const SUBMISSION_DEPENDENT_KEYS = [clubKeys.submitted, userKeys.claims, userKeys.profile];
+
+export function countOpenSubmissions({
+  pendingClubCount = 0,
+  openClaimClubIds = [],
+}: User): number {
+  return pendingClubCount + openClaimClubIds.length;
+}
 
 export function useSubmittedClubs() {
   const { api } = useServices();

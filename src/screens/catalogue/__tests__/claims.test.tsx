@@ -171,6 +171,18 @@ test('a claim approved while Your submissions is open leads to the console', asy
   expect(await findButton('New party')).toBeOnTheScreen();
 });
 
+test('the approved claim of a removed manager does not lead to the console', async () => {
+  const { app, club, claimant } = createMemberApp();
+  insertClaim(app.database, { club, claimant, status: 'approved' });
+  await openSettings(app);
+  await pressControl('Your submissions');
+
+  await pressControl('Claims', 'radio');
+
+  await screen.findByText('Approved');
+  expect(screen.queryByRole('button', { name: 'Manage club' })).toBeNull();
+});
+
 test('Your submissions shows a decision when it comes back into view', async () => {
   const { app, club, claimant } = createMemberApp();
   const claim = insertClaim(app.database, { club, claimant });
