@@ -14,10 +14,14 @@ import { insertEvent } from './factories';
 export function createFakeEvents(context: FakeContext): FakeResource<'events'> {
   const { database } = context;
 
-  function requireManagedEvent(eventId: string) {
+  /** Returns the event, and with `includeLaterWeeks` the later events of its series. */
+  function requireManagedEvents(eventId: string, includeLaterWeeks = false) {
     const event = requireItem(database.events, eventId);
     context.requireManager(event.clubId);
-    return event;
+    const laterEvents = database.events
+      .slice(database.events.indexOf(event) + 1)
+      .filter(({ seriesId }) => includeLaterWeeks && seriesId && seriesId === event.seriesId);
+    return [event, ...laterEvents] as const;
   }
 
   return {
@@ -34,17 +38,25 @@ export function createFakeEvents(context: FakeContext): FakeResource<'events'> {
     }),
     createEvents(clubId, { weekCount = 1, ...input }) {
       context.requireManager(clubId);
+      const seriesId = weekCount > 1 ? database.createId() : undefined;
       return {
         items: Array.from({ length: weekCount }, (_, weekIndex) =>
-          insertEvent(database, { ...input, ...resolveTimes(input, weekIndex), clubId }),
+          insertEvent(database, { ...input, ...resolveTimes(input, weekIndex), clubId, seriesId }),
         ),
       };
     },
-    updateEvent: (eventId, input) =>
-      Object.assign(requireManagedEvent(eventId), input, resolveTimes(input, 0)),
-    deleteEvent(eventId) {
-      const event = requireManagedEvent(eventId);
-      database.events = database.events.filter((other) => other !== event);
+    updateEvent(eventId, input, { includeLaterWeeks } = {}) {
+      const events = requireManagedEvents(eventId, includeLaterWeeks);
+      const firstStart = events[0].startsAt;
+      for (const event of events) {
+        const weekIndex = moment.utc(event.startsAt).diff(firstStart, 'weeks');
+        Object.assign(event, input, resolveTimes(input, weekIndex));
+      }
+      return events[0];
+    },
+    deleteEvent(eventId, { includeLaterWeeks } = {}) {
+      const events = requireManagedEvents(eventId, includeLaterWeeks);
+      database.events = database.events.filter((event) => !events.includes(event));
     },
   };
 }

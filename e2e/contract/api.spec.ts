@@ -206,10 +206,24 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       });
     });
 
-    test('the weekly parties of an approved manager reach the feed', async () => {
-      const { id: clubId } = await createClub();
-      const claim = await member.claims.createClaim({ clubId, note: 'I run it.' });
+    async function createManagedClub() {
+      const club = await createClub();
+      const claim = await member.claims.createClaim({ clubId: club.id, note: 'I run it.' });
       await moderator.moderation.approveClaim(claim.id);
+      return club;
+    }
+
+    test('deleting the later weeks of a party keeps the earlier one', async () => {
+      const { id: clubId } = await createManagedClub();
+      const { items } = await member.events.createEvents(clubId, { ...party, weekCount: 3 });
+
+      await member.events.deleteEvent(items[1]!.id, { includeLaterWeeks: true });
+
+      expect((await member.events.listClubEvents(clubId, {})).items).toEqual([items[0]]);
+    });
+
+    test('the weekly parties of an approved manager reach the feed', async () => {
+      const { id: clubId } = await createManagedClub();
       await member.follows.addClub(clubId);
 
       await member.events.createEvents(clubId, { ...party, weekCount: 3 });

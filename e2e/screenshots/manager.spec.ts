@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { signInToDemoAccount } from '../support/accounts';
 import {
@@ -10,14 +10,19 @@ import {
   stallRequests,
 } from '../support/app';
 import { findDemoClub } from '../support/clubs';
+import { buildEventInput } from '../support/events';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 
-test('manager console', async ({ page }) => {
+async function openConsole(page: Page) {
   await launchForScreenshots(page, {
     path: '/profile',
     account: await signInToDemoAccount('manager'),
   });
   await pressButton(page, /^Manager console/);
+}
+
+test('manager console', async ({ page }) => {
+  await openConsole(page);
   await expect(page.getByRole('button', { name: 'Manage Kesselraum' })).toBeVisible();
   await captureScreen(page, 'manager-console');
 
@@ -56,13 +61,31 @@ test('manager console', async ({ page }) => {
   await captureScreen(page, 'event-form-invalid');
 });
 
+test('weekly party', async ({ page }) => {
+  const club = await findDemoClub('Kesselraum');
+  const event = {
+    ...buildEventInput('Druckkammer'),
+    id: 'event',
+    clubId: club.id,
+    description: '',
+    seriesId: 'series',
+  };
+  await serveJson(page, `/clubs/${club.id}/events`, { items: [event] });
+  await openConsole(page);
+  await pressButton(page, 'Manage Kesselraum');
+  await pressButton(page, /^Druckkammer, /);
+
+  await pressButton(page, 'Save changes');
+  await captureScreen(page, 'event-series-save');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Delete party');
+  await captureScreen(page, 'event-series-delete');
+});
+
 test('manager loading and error', async ({ page }) => {
   await failRequests(page, /^\/me\/managed-clubs/);
-  await launchForScreenshots(page, {
-    path: '/profile',
-    account: await signInToDemoAccount('manager'),
-  });
-  await pressButton(page, /^Manager console/);
+  await openConsole(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'manager-console-error');
 
@@ -73,11 +96,7 @@ test('manager loading and error', async ({ page }) => {
 
 test('manager without clubs', async ({ page }) => {
   await serveJson(page, '/me/managed-clubs', { items: [] });
-  await launchForScreenshots(page, {
-    path: '/profile',
-    account: await signInToDemoAccount('manager'),
-  });
-  await pressButton(page, /^Manager console/);
+  await openConsole(page);
   await expect(page.getByText('No clubs to manage yet')).toBeVisible();
   await captureScreen(page, 'manager-console-empty');
 });

@@ -424,6 +424,9 @@ paths:
       operationId: updateEvent
       tags: [events]
       summary: For the club's managers.
+      description: Each later week gets the same values, with the times moved by whole weeks.
+      parameters:
+        - $ref: '#/components/parameters/IncludeLaterWeeks'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/EventInput' } } }
@@ -436,6 +439,8 @@ paths:
       operationId: deleteEvent
       tags: [events]
       summary: For the club's managers.
+      parameters:
+        - $ref: '#/components/parameters/IncludeLaterWeeks'
       responses:
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Error' }
@@ -855,6 +860,11 @@ components:
       in: query
       description: The `nextCursor` of the previous page.
       schema: { type: string, maxLength: 200 }
+    IncludeLaterWeeks:
+      name: includeLaterWeeks
+      in: query
+      description: Also applies to the later events of the event's series.
+      schema: { type: boolean }
     Query:
       { name: q, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 100 } }
     Lat: { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
@@ -1351,6 +1361,10 @@ components:
         description: { type: string }
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
+        seriesId:
+          description: Shared by the weekly events that one request created.
+          type: string
+          format: uuid
     ClubEventList:
       type: object
       required: [items]

@@ -54,7 +54,7 @@ func dumpRows(t *testing.T, store *db.Store) string {
 	return dbtest.QueryValue[string](t, store, `
 		SELECT jsonb_build_array(
 			(SELECT jsonb_agg(to_jsonb(clubs) - 'promotions_start_at' - 'promotions_end_at' ORDER BY id) FROM clubs),
-			(SELECT jsonb_agg(events ORDER BY id) FROM events)
+			(SELECT jsonb_agg(to_jsonb(events) - 'series_id' - 'week_index' ORDER BY id) FROM events)
 		)::text`)
 }
 
@@ -66,12 +66,12 @@ func listNamesWithPromotion(t *testing.T, store *db.Store) []string {
 		dbtest.Berlin.Lat, dbtest.Berlin.Lng, dbtest.StartTime)
 }
 
-func TestVersion8KeepsClubsAndEvents(t *testing.T) {
+func TestUpgradeKeepsClubsAndEvents(t *testing.T) {
 	t.Parallel()
 	store, migrator := createVersion7Database(t)
 	expected := dumpRows(t, store)
 
-	require.NoError(t, migrator.Migrate(8))
+	require.NoError(t, migrator.Up())
 
 	assert.JSONEq(t, expected, dumpRows(t, store))
 }
@@ -85,11 +85,11 @@ func TestVersion8FindsExistingPromotions(t *testing.T) {
 	assert.Equal(t, []string{"Active"}, listNamesWithPromotion(t, store))
 }
 
-func TestVersion8CanBeRolledBack(t *testing.T) {
+func TestUpgradeCanBeRolledBack(t *testing.T) {
 	t.Parallel()
 	store, migrator := createVersion7Database(t)
 	expected := dumpRows(t, store)
-	require.NoError(t, migrator.Migrate(8))
+	require.NoError(t, migrator.Up())
 
 	require.NoError(t, migrator.Migrate(7))
 

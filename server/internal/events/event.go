@@ -19,6 +19,7 @@ func NewClubEvent(event db.Event, location *time.Location) api.ClubEvent {
 		Description: event.Description,
 		StartsAt:    event.StartsAt.In(location),
 		EndsAt:      event.EndsAt.In(location),
+		SeriesID:    event.SeriesID,
 	}
 }
 

@@ -14,6 +14,8 @@ const (
 	// A year outside this range is a typing error.
 	minYear, maxYear = 2000, 2100
 	daysPerWeek      = 7
+	// maxWeekCount is the maximum of api.NewEventsInput.WeekCount.
+	maxWeekCount = 26
 )
 
 // timeLayouts are the accepted forms of api.EventTime. Those without an offset are wall-clock times.

@@ -23,9 +23,13 @@ var errNotFound = apperror.New(api.ErrorCodeNotFound, "We couldn’t find that e
 func (s *Service) CreateEvents(ctx context.Context, actor access.Actor, clubID uuid.UUID, input api.NewEventsInput) (api.ClubEventList, error) {
 	created, err := s.saveEvents(ctx, actor, clubID, input.EventInput, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
 		startTimes, endTimes := event.repeatWeekly(lo.FromPtrOr(input.WeekCount, 1))
+		var seriesID *uuid.UUID
+		if len(startTimes) > 1 {
+			seriesID = new(uuid.New())
+		}
 		return queries.InsertEvents(ctx, db.InsertEventsParams{
 			ClubID: clubID, Kind: event.kind, Title: event.title, Description: event.description,
-			CreatedBy: actor.UserID, StartTimes: startTimes, EndTimes: endTimes,
+			CreatedBy: actor.UserID, SeriesID: seriesID, StartTimes: startTimes, EndTimes: endTimes,
 		})
 	})
 	if err != nil {
@@ -34,21 +38,29 @@ func (s *Service) CreateEvents(ctx context.Context, actor access.Actor, clubID u
 	return api.ClubEventList{Items: created}, nil
 }
 
-// UpdateEvent replaces an event. Only the managers of its approved club may call it.
-func (s *Service) UpdateEvent(ctx context.Context, actor access.Actor, eventID uuid.UUID, input api.EventInput) (api.ClubEvent, error) {
-	clubID, err := s.getClubID(ctx, eventID)
+// UpdateEvent replaces an event, and with includeLaterWeeks also the later events of its series. Only
+// the managers of its approved club may call it.
+func (s *Service) UpdateEvent(
+	ctx context.Context, actor access.Actor, eventID uuid.UUID, input api.EventInput, includeLaterWeeks bool,
+) (api.ClubEvent, error) {
+	stored, err := s.getEvent(ctx, eventID)
 	if err != nil {
 		return api.ClubEvent{}, err
 	}
-	updated, err := s.saveEvents(ctx, actor, clubID, input, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
-		row, err := queries.UpdateEvent(ctx, db.UpdateEventParams{
-			ID: eventID, Kind: event.kind, Title: event.title, Description: event.description,
-			StartsAt: event.startsAt, EndsAt: event.endsAt,
+	updated, err := s.saveEvents(ctx, actor, stored.ClubID, input, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
+		startTimes, endTimes := event.repeatWeekly(maxWeekCount)
+		rows, err := queries.UpdateEvents(ctx, db.UpdateEventsParams{
+			ID: eventID, ClubID: stored.ClubID, SeriesID: lo.Ternary(includeLaterWeeks, stored.SeriesID, nil), WeekIndex: stored.WeekIndex,
+			Kind: event.kind, Title: event.title, Description: event.description, StartTimes: startTimes, EndTimes: endTimes,
 		})
-		if db.IsNotFound(err) {
+		if err != nil {
+			return nil, err
+		}
+		row, exists := lo.Find(rows, func(row db.Event) bool { return row.ID == eventID })
+		if !exists {
 			return nil, errNotFound
 		}
-		return []db.Event{row}, err
+		return []db.Event{row}, nil
 	})
 	if err != nil {
 		return api.ClubEvent{}, fmt.Errorf("update event %s: %w", eventID, err)
@@ -56,19 +68,29 @@ func (s *Service) UpdateEvent(ctx context.Context, actor access.Actor, eventID u
 	return updated[0], nil
 }
 
-// DeleteEvent deletes an event. Only the managers of its club may call it, also after it has closed.
-func (s *Service) DeleteEvent(ctx context.Context, actor access.Actor, eventID uuid.UUID) error {
-	clubID, err := s.getClubID(ctx, eventID)
+// DeleteEvent deletes an event, and with includeLaterWeeks also the later events of its series. Only
+// the managers of its club may call it, also after it has closed.
+func (s *Service) DeleteEvent(ctx context.Context, actor access.Actor, eventID uuid.UUID, includeLaterWeeks bool) error {
+	stored, err := s.getEvent(ctx, eventID)
 	if err != nil {
 		return err
 	}
-	if err := clubs.CheckManager(ctx, s.store.Queries, actor, clubID); err != nil {
+	if err := clubs.CheckManager(ctx, s.store.Queries, actor, stored.ClubID); err != nil {
 		return err
 	}
-	if err := s.store.DeleteEvent(ctx, eventID); err != nil {
+	err = s.store.RunInTransaction(ctx, func(queries *db.Queries) error {
+		// Two statements on several events of a series could otherwise deadlock.
+		if err := clubs.LockForRemoval(ctx, queries, actor, stored.ClubID); err != nil {
+			return err
+		}
+		return queries.DeleteEvents(ctx, db.DeleteEventsParams{
+			ID: eventID, ClubID: stored.ClubID, SeriesID: lo.Ternary(includeLaterWeeks, stored.SeriesID, nil), WeekIndex: stored.WeekIndex,
+		})
+	})
+	if err != nil {
 		return fmt.Errorf("delete event %s: %w", eventID, err)
 	}
-	s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: clubID})
+	s.publisher.Publish(api.LiveUpdate{Topic: api.LiveTopicEvents, ClubID: stored.ClubID})
 	return nil
 }
 
@@ -109,13 +131,13 @@ func lockManagedClub(ctx context.Context, queries *db.Queries, actor access.Acto
 	return geo.LoadTimeZone(club.TimeZone)
 }
 
-func (s *Service) getClubID(ctx context.Context, eventID uuid.UUID) (uuid.UUID, error) {
-	clubID, err := s.store.GetEventClubID(ctx, eventID)
+func (s *Service) getEvent(ctx context.Context, eventID uuid.UUID) (db.Event, error) {
+	event, err := s.store.GetEvent(ctx, eventID)
 	if db.IsNotFound(err) {
-		return uuid.Nil, errNotFound
+		return db.Event{}, errNotFound
 	}
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("load event %s: %w", eventID, err)
+		return db.Event{}, fmt.Errorf("load event %s: %w", eventID, err)
 	}
-	return clubID, nil
+	return event, nil
 }

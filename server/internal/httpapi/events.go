@@ -1,6 +1,10 @@
 package httpapi
 
-import "context"
+import (
+	"context"
+
+	"github.com/samber/lo"
+)
 
 func (h *handlers) ListFeed(ctx context.Context, request ListFeedRequestObject) (ListFeedResponseObject, error) {
 	page, err := h.Events.ListFeed(ctx, getActor(ctx), request.Params)
@@ -18,10 +22,10 @@ func (h *handlers) CreateEvents(ctx context.Context, request CreateEventsRequest
 }
 
 func (h *handlers) UpdateEvent(ctx context.Context, request UpdateEventRequestObject) (UpdateEventResponseObject, error) {
-	event, err := h.Events.UpdateEvent(ctx, getActor(ctx), request.ID, *request.Body)
+	event, err := h.Events.UpdateEvent(ctx, getActor(ctx), request.ID, *request.Body, lo.FromPtr(request.Params.IncludeLaterWeeks))
 	return UpdateEvent200JSONResponse(event), err
 }
 
 func (h *handlers) DeleteEvent(ctx context.Context, request DeleteEventRequestObject) (DeleteEventResponseObject, error) {
-	return DeleteEvent204Response{}, h.Events.DeleteEvent(ctx, getActor(ctx), request.ID)
+	return DeleteEvent204Response{}, h.Events.DeleteEvent(ctx, getActor(ctx), request.ID, lo.FromPtr(request.Params.IncludeLaterWeeks))
 }

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
@@ -7,7 +8,10 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { ClubEvent } from '@/lib/api/schema';
 import { useDeleteEvent } from '@/lib/hooks/events/useEventWrites';
 import { useConfirmWrite } from '@/lib/hooks/useConfirm';
+import { checkOnline } from '@/lib/hooks/useWrite';
 import { LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
+
+import { SeriesSheet } from './SeriesSheet';
 
 interface DeleteEventButtonProps {
   event: ClubEvent;
@@ -18,6 +22,17 @@ export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) 
   const { t } = useTranslation(['manager', 'common']);
   const confirmWrite = useConfirmWrite();
   const { mutate: deleteEvent, isPending } = useDeleteEvent();
+  const [isSeriesSheetOpen, setIsSeriesSheetOpen] = useState(false);
+
+  function deleteWeeks(includeLaterWeeks: boolean) {
+    deleteEvent({ event, includeLaterWeeks }, { onSuccess: onDeleted });
+  }
+
+  function openSeriesSheet() {
+    if (checkOnline()) {
+      setIsSeriesSheetOpen(true);
+    }
+  }
 
   async function confirmDeletion() {
     const isConfirmed = await confirmWrite({
@@ -28,7 +43,7 @@ export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) 
       confirmLabel: t('common:actions.delete'),
     });
     if (isConfirmed) {
-      deleteEvent(event, { onSuccess: onDeleted });
+      deleteWeeks(false);
     }
   }
 
@@ -36,11 +51,22 @@ export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) 
     return <Spinner />;
   }
   return (
-    <IconButton
-      icon={TrashIcon}
-      color="danger"
-      accessibilityLabel={t(`event.${event.kind}.delete`)}
-      onPress={confirmDeletion}
-    />
+    <>
+      {' '}
+      <IconButton
+        icon={TrashIcon}
+        color="danger"
+        accessibilityLabel={t(`event.${event.kind}.delete`)}
+        onPress={event.seriesId ? openSeriesSheet : confirmDeletion}
+      />
+      {isSeriesSheetOpen && (
+        <SeriesSheet
+          event={event}
+          operation="delete"
+          onChoose={deleteWeeks}
+          onClose={() => setIsSeriesSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

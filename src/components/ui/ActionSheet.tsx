@@ -5,6 +5,7 @@ import { Sheet } from './Sheet';
 
 export interface SheetAction {
   label: string;
+  description?: string;
   icon: IconComponent;
   isDestructive?: boolean;
   onPress: () => void;

@@ -9,8 +9,9 @@ export function createEventsApi({ request }: HttpClient) {
       request('get', '/clubs/{id}/events', { path: { id: clubId }, query }),
     createEvents: (clubId: string, body: NewEventsInput) =>
       request('post', '/clubs/{id}/events', { path: { id: clubId }, body }),
-    updateEvent: (id: string, body: EventInput) =>
-      request('put', '/events/{id}', { path: { id }, body }),
-    deleteEvent: (id: string) => request('delete', '/events/{id}', { path: { id } }),
+    updateEvent: (id: string, body: EventInput, query?: QueryOf<'updateEvent'>) =>
+      request('put', '/events/{id}', { path: { id }, query, body }),
+    deleteEvent: (id: string, query?: QueryOf<'deleteEvent'>) =>
+      request('delete', '/events/{id}', { path: { id }, query }),
   };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -5,14 +6,16 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { DeleteEventButton } from '@/components/manager/DeleteEventButton';
 import { RepeatField } from '@/components/manager/RepeatField';
 import { ScheduleField } from '@/components/manager/ScheduleField';
+import { SeriesSheet } from '@/components/manager/SeriesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { textRules } from '@/constants/textRules';
-import { eventKindValues, type EventKind } from '@/lib/api/schema';
+import { eventKindValues, type EventInput, type EventKind } from '@/lib/api/schema';
 import { useCreateEvents, useUpdateEvent } from '@/lib/hooks/events/useEventWrites';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useNow } from '@/lib/hooks/useNow';
+import { checkOnline } from '@/lib/hooks/useWrite';
 import {
   convertToSchedule,
   findScheduleError,
@@ -52,9 +55,15 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
   const { allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
   const { mutate: createEvents, isPending: isCreating } = useCreateEvents(club.id);
   const { mutate: updateEvent, isPending: isUpdating } = useUpdateEvent();
+  // Set while `SeriesSheet` asks which weeks it applies to.
+  const [seriesInput, setSeriesInput] = useState<EventInput | null>(null);
   // A past event can still be corrected.
   const earliestEnd = event ? undefined : getWallClockTime(club.timeZone, nowMs);
   const scheduleError = findScheduleError(schedule.value, earliestEnd);
+  const saveCallbacks = {
+    onSuccess: closeForm,
+    onError: (error: Error) => applyFieldErrors(form, error),
+  };
 
   function closeForm() {
     allowLeaving();
@@ -68,16 +77,14 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       description: values.description.trim(),
       ...values.schedule,
     };
-    const callbacks = {
-      onSuccess: closeForm,
-      onError: (error: Error) => applyFieldErrors(form, error),
-    };
     if (scheduleError) {
       showToast('error', scheduleError);
-    } else if (event) {
-      updateEvent({ ...input, id: event.id }, callbacks);
-    } else {
-      createEvents({ ...input, weekCount: values.weekCount }, callbacks);
+    } else if (!event) {
+      createEvents({ ...input, weekCount: values.weekCount }, saveCallbacks);
+    } else if (!event.seriesId) {
+      updateEvent({ event, input, includeLaterWeeks: false }, saveCallbacks);
+    } else if (checkOnline()) {
+      setSeriesInput(input);
     }
   }
 
@@ -132,6 +139,16 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
         label={t('event.description')}
         placeholder={t(`event.${kind.value}.descriptionPlaceholder`)}
       />
+      {event && seriesInput && (
+        <SeriesSheet
+          event={event}
+          operation="save"
+          onChoose={(includeLaterWeeks) =>
+            updateEvent({ event, input: seriesInput, includeLaterWeeks }, saveCallbacks)
+          }
+          onClose={() => setSeriesInput(null)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,22 +1,30 @@
 -- name: InsertEvents :many
 -- Inserts one event for each pair of start_times and end_times.
-INSERT INTO events (club_id, kind, title, description, created_by, starts_at, ends_at)
+INSERT INTO events (club_id, kind, title, description, created_by, series_id, week_index, starts_at, ends_at)
 SELECT sqlc.arg(club_id), sqlc.arg(kind), sqlc.arg(title), sqlc.arg(description), sqlc.arg(created_by)::uuid,
+       sqlc.narg(series_id), generate_subscripts(sqlc.arg(start_times)::timestamptz[], 1) - 1,
        unnest(sqlc.arg(start_times)::timestamptz[]), unnest(sqlc.arg(end_times)::timestamptz[])
 RETURNING *;
 
--- name: GetEventClubID :one
-SELECT club_id FROM events WHERE id = sqlc.arg(id);
+-- name: GetEvent :one
+SELECT * FROM events WHERE id = sqlc.arg(id);
 
--- name: UpdateEvent :one
+-- name: UpdateEvents :many
+-- Updates the event id, and the events of series_id after week_index, if series_id is not NULL.
+-- start_times and end_times have an element for each week from week_index on.
 UPDATE events
 SET kind = sqlc.arg(kind), title = sqlc.arg(title), description = sqlc.arg(description),
-    starts_at = sqlc.arg(starts_at), ends_at = sqlc.arg(ends_at)
-WHERE id = sqlc.arg(id)
+    starts_at = (sqlc.arg(start_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1],
+    ends_at = (sqlc.arg(end_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1]
+WHERE club_id = sqlc.arg(club_id)
+  AND (id = sqlc.arg(id) OR (series_id = sqlc.narg(series_id) AND week_index > sqlc.arg(week_index)))
 RETURNING *;
 
--- name: DeleteEvent :exec
-DELETE FROM events WHERE id = sqlc.arg(id);
+-- name: DeleteEvents :exec
+-- Selects events as UpdateEvents does.
+DELETE FROM events
+WHERE club_id = sqlc.arg(club_id)
+  AND (id = sqlc.arg(id) OR (series_id = sqlc.narg(series_id) AND week_index > sqlc.arg(week_index)));
 
 -- name: ListUpcomingEvents :many
 SELECT * FROM events

@@ -9,6 +9,11 @@ import { showToast } from '@/lib/utils/toast';
 /** A club embeds its next events, and its rows and pins say whether it has a promotion. */
 const EVENT_DEPENDENT_KEYS = [eventKeys.all, clubKeys.all];
 
+interface EventSelection {
+  event: ClubEvent;
+  includeLaterWeeks: boolean;
+}
+
 export function useCreateEvents(clubId: string) {
   const { api } = useServices();
   const { t } = useTranslation('manager');
@@ -26,7 +31,8 @@ export function useUpdateEvent() {
   const { t } = useTranslation('manager');
 
   return useWrite({
-    write: ({ id, ...input }: EventInput & { id: string }) => api.events.updateEvent(id, input),
+    write: ({ event, includeLaterWeeks, input }: EventSelection & { input: EventInput }) =>
+      api.events.updateEvent(event.id, input, { includeLaterWeeks }),
     invalidates: EVENT_DEPENDENT_KEYS,
     onSuccess: () => showToast('success', t('event.saved')),
   });
@@ -37,8 +43,9 @@ export function useDeleteEvent() {
   const { t } = useTranslation('manager');
 
   return useWrite({
-    write: (event: ClubEvent) => api.events.deleteEvent(event.id),
+    write: ({ event, includeLaterWeeks }: EventSelection) =>
+      api.events.deleteEvent(event.id, { includeLaterWeeks }),
     invalidates: EVENT_DEPENDENT_KEYS,
-    onSuccess: (_result, { kind }) => showToast('success', t(`event.${kind}.deleted`)),
+    onSuccess: (_result, { event }) => showToast('success', t(`event.${event.kind}.deleted`)),
   });
 }

@@ -154,6 +154,45 @@ test('deleting offline shows the toast without asking', async () => {
   expect(services.dialogs.confirm).not.toHaveBeenCalled();
 });
 
+describe('the second of three weekly parties', () => {
+  async function openSecondWeek() {
+    const { app, club } = createManagerApp();
+    for (const week of [1, 2, 3]) {
+      insertEvent(app.database, { clubId: club.id, title: `Week ${week}`, seriesId: 'series' });
+    }
+    await openManagedClub(app);
+    await pressControl(/^Week 2, /);
+    return app.database;
+  }
+
+  test.each([
+    ['Only this date', ['Week 1', 'Finale', 'Week 3']],
+    ['This and later weeks', ['Week 1', 'Finale', 'Finale']],
+  ])('is renamed for "%s"', async (choice, expected) => {
+    const database = await openSecondWeek();
+    await fillField('Title', 'Finale');
+
+    await pressControl('Save changes');
+    await pressControl(new RegExp(choice));
+
+    await screen.findByText('Changes saved');
+    expect(database.events.map((event) => event.title)).toEqual(expected);
+  });
+
+  test.each([
+    ['Only this date', ['Week 1', 'Week 3']],
+    ['This and later weeks', ['Week 1']],
+  ])('is deleted for "%s"', async (choice, expected) => {
+    const database = await openSecondWeek();
+
+    await pressControl('Delete party');
+    await pressControl(new RegExp(choice));
+
+    await screen.findByText('Party deleted');
+    expect(database.events.map((event) => event.title)).toEqual(expected);
+  });
+});
+
 test('a closed club offers no new events', async () => {
   await openManagedClub(createManagerApp({ status: 'closed' }).app);
 
