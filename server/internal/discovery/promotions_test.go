@@ -82,7 +82,7 @@ func TestDeletedPromotionIsNotActive(t *testing.T) {
 	store := dbtest.NewStore(t)
 	eventID := createPromotion(t, store, dbtest.CreateClub(t, store, dbtest.Club{}), 0)
 
-	require.NoError(t, store.DeleteEvent(t.Context(), eventID))
+	dbtest.Execute(t, store, `DELETE FROM events WHERE id = $1`, eventID)
 
 	assertHasPromotion(t, store, false)
 }
