@@ -20,7 +20,7 @@ type Service struct {
 	mailQueue    MailQueue
 	mailer       Mailer
 	hashKey      []byte
-	bcryptCost   int
+	hasher       hasher
 	supportEmail string
 	now          func() time.Time
 }
@@ -31,7 +31,7 @@ func NewService(
 ) *Service {
 	return &Service{
 		store: store, sessions: sessions, mailQueue: mailQueue, mailer: mailer,
-		hashKey: deriveHashKey(config.JWTSecret), bcryptCost: bcryptCost, supportEmail: config.SupportEmail, now: now,
+		hashKey: deriveHashKey(config.JWTSecret), hasher: newHasher(bcryptCost), supportEmail: config.SupportEmail, now: now,
 	}
 }
 

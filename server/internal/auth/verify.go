@@ -23,7 +23,7 @@ func (s *Service) VerifySignIn(ctx context.Context, input api.VerifyInput) (api.
 	var newPasswordHash *string
 	if input.NewPassword != nil {
 		// Hashing is slow, so it happens before the transaction takes a connection.
-		hash, err := HashPassword(*input.NewPassword, s.bcryptCost)
+		hash, err := s.hasher.hashInSlot(ctx, *input.NewPassword)
 		if err != nil {
 			return api.Session{}, err
 		}
