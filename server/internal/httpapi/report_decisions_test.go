@@ -37,6 +37,30 @@ func TestUpholdingASingleReportHidesTheItem(t *testing.T) {
 	assert.Empty(t, listClubPhotos(server.NewGuest(), clubID))
 }
 
+func TestRemovedPhotoLeavesTheClubForItsAuthorAndModerators(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+
+	addUpheldReport(server, api.ReportTargetTypePhoto, addPhoto(author, clubID).ID)
+
+	for _, viewer := range []*apitest.Client{author, server.SignInAsModerator()} {
+		assert.Empty(t, listClubPhotos(viewer, clubID))
+		assert.Zero(t, getClub(viewer, clubID).PhotoCount)
+	}
+}
+
+func TestRemovedRatingIsListedOnlyForItsAuthor(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, clubID := server.SignInAsMember(), server.CreateClub(dbtest.Club{})
+
+	addUpheldReport(server, api.ReportTargetTypeRating, rateClub(author, clubID, 1).ID)
+
+	assert.Len(t, listClubRatings(author, clubID), 1)
+	assert.Empty(t, listClubRatings(server.SignInAsModerator(), clubID))
+}
+
 func TestHiddenRatingIsMarkedRemovedOnlyOnceAReportIsUpheld(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -17,7 +17,7 @@ import (
 )
 
 // ListClubPhotos returns a page of a club's photos, newest first. It leaves out those of users whom
-// the actor blocked, and hidden ones unless the actor took them or is a moderator.
+// the actor blocked, removed ones, and hidden ones unless the actor took them or is a moderator.
 func (s *Service) ListClubPhotos(ctx context.Context, actor access.Actor, clubID uuid.UUID, cursor *string) (api.PhotoList, error) {
 	key, err := paging.DecodeCursor(cursor, paging.DescendingStart)
 	if err != nil {

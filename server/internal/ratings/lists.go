@@ -16,7 +16,8 @@ import (
 )
 
 // ListClubRatings returns a page of a club's ratings, newest first. It leaves out those of users
-// whom the actor blocked, and hidden ones unless the actor wrote them or is a moderator.
+// whom the actor blocked, and hidden ones unless the actor wrote them or is a moderator. Only its
+// author gets a removed one.
 func (s *Service) ListClubRatings(ctx context.Context, actor access.Actor, clubID uuid.UUID, cursor *string) (api.RatingList, error) {
 	key, err := paging.DecodeCursor(cursor, paging.DescendingStart)
 	if err != nil {

@@ -22,17 +22,11 @@ interface ClubOverviewProps {
   clubQuery: UseQueryResult<Club>;
   /** Undefined while only a map pin is known. */
   summary: ClubSummary | undefined;
-  hasRatingCards: boolean;
   onShowRatings: () => void;
 }
 
 /** The sections between the hero and the ratings. Those that a summary fills need no request. */
-export function ClubOverview({
-  clubQuery,
-  summary,
-  hasRatingCards,
-  onShowRatings,
-}: ClubOverviewProps) {
+export function ClubOverview({ clubQuery, summary, onShowRatings }: ClubOverviewProps) {
   const { colors, scheme } = useTheme();
   const club = clubQuery.data;
   // The photo fades into a dark page, while a light page lies on it as a sheet.
@@ -59,7 +53,7 @@ export function ClubOverview({
       )}
       <ClubLocation club={summary} website={club?.website} />
       {club && club.status !== 'closed' && <ClubHours club={club} />}
-      {club && <ClubRatingsHeader club={club} hasRatingCards={hasRatingCards} />}
+      {club && <ClubRatingsHeader club={club} />}
     </View>
   );
 }

@@ -12,7 +12,8 @@ import { PagingFooter } from '@/components/ui/PagedList';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import type { Club, Rating } from '@/lib/api/schema';
-import { loadNextPage, type PagedQuery } from '@/lib/hooks/usePagedQuery';
+import { useClubRatings } from '@/lib/hooks/clubs/useRatings';
+import { loadNextPage } from '@/lib/hooks/usePagedQuery';
 
 import { FOOTER_FADE_HEIGHT } from './ClubFooter';
 
@@ -20,7 +21,7 @@ const AnimatedList = Animated.createAnimatedComponent(FlashList<Rating>);
 
 interface ClubRatingListProps {
   ref: Ref<FlashListRef<Rating>>;
-  ratingsQuery: PagedQuery<Rating>;
+  clubId: string;
   /** The ratings load alongside it, and show once it has arrived. */
   club: Club | undefined;
   /** The rest of the page, which scrolls with the ratings. */
@@ -29,14 +30,9 @@ interface ClubRatingListProps {
   scrollOffset: SharedValue<number>;
 }
 
-export function ClubRatingList({
-  ref,
-  ratingsQuery,
-  club,
-  header,
-  scrollOffset,
-}: ClubRatingListProps) {
+export function ClubRatingList({ ref, clubId, club, header, scrollOffset }: ClubRatingListProps) {
   const { t } = useTranslation('ratings');
+  const ratingsQuery = useClubRatings(clubId);
   const [menuRating, setMenuRating] = useState<Rating | null>(null);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const isMissingRatings = club !== undefined && club.ratingCount > 0 && !ratingsQuery.data;

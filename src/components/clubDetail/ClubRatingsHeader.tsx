@@ -10,12 +10,7 @@ import { spacing } from '@/constants/theme';
 import type { Club } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 
-interface ClubRatingsHeaderProps {
-  club: Club;
-  hasRatingCards: boolean;
-}
-
-export function ClubRatingsHeader({ club, hasRatingCards }: ClubRatingsHeaderProps) {
+export function ClubRatingsHeader({ club }: { club: Club }) {
   const { t } = useTranslation('clubDetail');
   const { performAction } = useMemberActions();
 
@@ -27,8 +22,8 @@ export function ClubRatingsHeader({ club, hasRatingCards }: ClubRatingsHeaderPro
       </View>
     );
   }
-  // A removed rating does not count, but its author and moderators still see its card below.
-  if (club.ownRating || hasRatingCards) {
+  // A removed rating does not count, but its author still sees its card below.
+  if (club.ownRating) {
     return <SectionHeader title={t('ratings.title')} />;
   }
   if (club.status !== 'approved') {

@@ -10,7 +10,6 @@ import { ClubTitle } from '@/components/clubDetail/ClubTitle';
 import { useRatingsScroll } from '@/components/clubDetail/useRatingsScroll';
 import { hasErrorCode } from '@/lib/api/errors';
 import { useCachedClubSummary, useClub } from '@/lib/hooks/clubs/useClub';
-import { useClubRatings } from '@/lib/hooks/clubs/useRatings';
 import { useLiveClubs } from '@/lib/hooks/useLiveUpdates';
 import type { RootRoutes, ScreenProps } from '@/navigation/types';
 
@@ -21,7 +20,6 @@ export function ClubDetailScreen({ route }: ScreenProps<'ClubDetail'>) {
 
 function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
   const clubQuery = useClub(clubId);
-  const ratingsQuery = useClubRatings(clubId);
   const cachedSummary = useCachedClubSummary(clubId);
   const scrollOffset = useSharedValue(0);
   const { listRef, scrollToRatings } = useRatingsScroll();
@@ -43,7 +41,7 @@ function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
       <ClubHeader name={knownClub.name} summary={summary} scrollOffset={scrollOffset} />
       <ClubRatingList
         ref={listRef}
-        ratingsQuery={ratingsQuery}
+        clubId={clubId}
         club={clubQuery.data}
         scrollOffset={scrollOffset}
         header={
@@ -54,7 +52,7 @@ function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
             <ClubOverview
               clubQuery={clubQuery}
               summary={summary}
-              hasRatingCards={Boolean(ratingsQuery.data?.length)}
+
               onShowRatings={scrollToRatings}
             />
           </>

@@ -4,6 +4,7 @@ SELECT (
            SELECT count(*) FROM photos
            WHERE photos.club_id = sqlc.arg(club_id)
              AND (NOT photos.hidden OR photos.user_id = sqlc.arg(viewer_id) OR sqlc.arg(is_moderator)::boolean)
+             AND NOT (photos.hidden AND is_content_removed(photos.id))
              AND photos.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = sqlc.arg(viewer_id))
        )::integer AS photo_count,
        EXISTS (SELECT FROM club_managers WHERE club_managers.club_id = sqlc.arg(club_id)) AS has_manager,

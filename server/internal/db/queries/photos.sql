@@ -46,6 +46,7 @@ FROM photos
 JOIN users ON users.id = photos.user_id
 WHERE photos.club_id = sqlc.arg(club_id)
   AND (NOT photos.hidden OR photos.user_id = sqlc.arg(viewer_id) OR sqlc.arg(is_moderator)::boolean)
+  AND NOT (photos.hidden AND is_content_removed(photos.id))
   AND photos.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = sqlc.arg(viewer_id))
   AND (photos.created_at, photos.id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
 ORDER BY photos.created_at DESC, photos.id DESC

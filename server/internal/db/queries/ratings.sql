@@ -48,7 +48,7 @@ SELECT sqlc.embed(ratings), sqlc.embed(users)
 FROM ratings
 JOIN users ON users.id = ratings.user_id
 WHERE ratings.club_id = sqlc.arg(club_id)
-  AND (NOT ratings.hidden OR ratings.user_id = sqlc.arg(viewer_id) OR sqlc.arg(is_moderator)::boolean)
+  AND (NOT ratings.hidden OR ratings.user_id = sqlc.arg(viewer_id) OR (sqlc.arg(is_moderator)::boolean AND NOT ratings.is_removed))
   AND ratings.user_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = sqlc.arg(viewer_id))
   AND (ratings.created_at, ratings.id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
 ORDER BY ratings.created_at DESC, ratings.id DESC
