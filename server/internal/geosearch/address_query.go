@@ -38,6 +38,7 @@ func parseAddress(query string, finder cityFinder) addressQuery {
 		)
 	}
 	parsed = narrowToTown(parsed, finder)
+	parsed.isCityCertain = parsed.isCityCertain && !finder.isAmbiguous(parsed.cities)
 	parsed.text = joinWords(words)
 	return parsed
 }

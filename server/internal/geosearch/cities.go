@@ -30,7 +30,11 @@ func (s *Service) SearchCities(ctx context.Context, query string) (api.CityList,
 	if err != nil {
 		return api.CityList{}, err
 	}
-	matches := s.cities.SearchCities(query, listGeoNamesIDs(hotspots), resultLimit)
+	finder := cityFinder{table: s.cities, hotspotIDs: listGeoNamesIDs(hotspots)}
+	matches := s.cities.SearchCities(query, finder.hotspotIDs, resultLimit)
+	if len(matches) == 0 {
+		matches = findMentionedCity(query, finder)
+	}
 	return api.CityList{Items: lo.Map(matches, func(match geocoder.Match, _ int) api.City {
 		return newCity(match, hotspots)
 	})}, nil

@@ -15,6 +15,8 @@ const (
 	minMajorPopulation = 100_000
 	// When the best match is within regionRadiusKm of the origin, the ones beyond it are left out.
 	regionRadiusKm = 2000
+	// A name means its largest city if that is minDominanceRatio times as large as the next.
+	minDominanceRatio = 5
 )
 
 // cityFinder looks up the cities that a part of an address can name.
@@ -62,6 +64,15 @@ func (f cityFinder) selectPlausible(text string, cities []geocoder.Match) []geoc
 		return slices.DeleteFunc(cities, func(city geocoder.Match) bool { return !f.isInOriginRegion(city) })
 	}
 	return cities
+}
+
+// isAmbiguous reports whether cities, best first, are distant namesakes in several countries, none of
+// which stands out. The address is then more likely in a village near the origin that the table lacks.
+func (f cityFinder) isAmbiguous(cities []geocoder.Match) bool {
+	if f.origin == nil || len(cities) < 2 || f.isInOriginRegion(cities[0]) {
+		return false
+	}
+	return cities[0].Country != cities[1].Country && cities[0].Population < minDominanceRatio*cities[1].Population
 }
 
 func (f cityFinder) isWellKnown(city geocoder.Match) bool {

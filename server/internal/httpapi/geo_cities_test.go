@@ -118,3 +118,30 @@ func TestSymbolsMatchNoCity(t *testing.T) {
 		assert.Empty(t, searchCities(server, query), query)
 	}
 }
+
+func TestCityIsFoundBesideOtherWords(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for query, expected := range map[string]string{
+		"ibiza clubs":                  "Ibiza",
+		"Bangkok nightlife":            "Bangkok",
+		"NYC clubs":                    "New York",
+		"clubs in Sitges":              "Sitges",
+		"techno berlin":                "Berlin",
+		"münchen techno":               "Munich",
+		"best house clubs in new york": "New York",
+	} {
+		cities := searchCities(server, query)
+
+		require.Len(t, cities, 1, query)
+		assert.Equal(t, expected, cities[0].Name, query)
+	}
+}
+
+func TestWordOfAClubNameIsNotReadAsACity(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, query := range []string{"Sol Negro", "Golden Gate Club Night", "Ministry of Sound"} {
+		assert.Empty(t, searchCities(server, query), query)
+	}
+}

@@ -10,6 +10,7 @@ import (
 // genericWords name a kind of club, and do not distinguish one from another.
 var genericWords = []string{
 	"the", "club", "klub", "nightclub", "nachtclub", "disco", "discotheque", "discoteca", "diskothek", "bar", "lounge",
+	"clubs", "nightclubs", "nightlife",
 }
 
 // RemoveGenericWords returns the normalized words without those such as "the" and "club".
