@@ -11,6 +11,7 @@ export const clubKeys = {
   all: ['clubs'],
   lists: ['clubs', 'list'],
   nearbyLists: ['clubs', 'list', 'nearby'],
+  searchLists: ['clubs', 'list', 'search'],
   recommendedLists: ['clubs', 'list', 'recommended'],
   pinLists: ['clubs', 'pins'],
   details: ['clubs', 'detail'],

@@ -18,7 +18,12 @@ const RELATIONS = {
 
 const RELATION_DEPENDENT_KEYS = [
   userKeys.all,
-  clubKeys.lists,
+  clubKeys.nearbyLists,
+  clubKeys.searchLists,
+  clubKeys.recommended({ newToMe: false }),
+  clubKeys.favourites,
+  clubKeys.follows,
+  clubKeys.managed,
   clubKeys.details,
   clubKeys.pins({ favouritesOnly: true }),
   eventKeys.feeds,
@@ -90,6 +95,8 @@ export function useSetClubRelation(relation: ClubRelation) {
       const isLastChange = queryClient.isMutating({ mutationKey: [relation] }) === 1;
       if (isLastChange) {
         void invalidateKeys(queryClient, RELATION_DEPENDENT_KEYS);
+        // Refetching this list now would put another club's heart under the user's finger.
+        void invalidateKeys(queryClient, [clubKeys.recommended({ newToMe: true })], 'none');
       }
     },
   });

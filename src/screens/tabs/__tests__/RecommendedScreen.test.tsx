@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/errors';
 import type { ClubSummary } from '@/lib/api/schema';
@@ -107,6 +107,30 @@ test('New to me leaves the followed club out', async () => {
 
   expect(await screen.findByText('Prisma')).toBeOnTheScreen();
   expect(screen.queryByText('Kesselraum')).not.toBeOnTheScreen();
+});
+
+describe('a club that is favourited in New to me', () => {
+  async function favouriteTopPick() {
+    await createMemberApp().launch('recommended');
+    await pressControl('New to me', 'radio');
+    await pressControl('Add to favourites');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  test('stays in view', async () => {
+    await favouriteTopPick();
+
+    expect(screen.getByText('Prisma')).toBeOnTheScreen();
+  });
+
+  test('is gone when the tab is opened again', async () => {
+    await favouriteTopPick();
+
+    await pressControl('Feed', 'tab');
+    await pressControl('Recommended', 'tab');
+
+    await waitFor(() => expect(screen.queryByText('Prisma')).not.toBeOnTheScreen());
+  });
 });
 
 test('Open tonight keeps only the clubs that open', async () => {
