@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from '@/contexts/SessionContext';
 import { useSetClubRelation } from '@/lib/hooks/clubs/useClubRelation';
 import { useRecommendClub } from '@/lib/hooks/clubs/useRecommendClub';
+import { useUnfollowClub } from '@/lib/hooks/clubs/useUnfollowClub';
 import { useEnableReminder } from '@/lib/hooks/events/useEnableReminder';
 import { checkOnline } from '@/lib/hooks/useWrite';
 import { usePendingActionStore, type MemberAction } from '@/lib/stores/pendingActionStore';
@@ -16,6 +17,7 @@ export function useMemberActions() {
   const { mutate: setFavourite } = useSetClubRelation('favourites');
   const { mutate: setFollow } = useSetClubRelation('follows');
   const { mutate: recommendClub } = useRecommendClub();
+  const unfollowClub = useUnfollowClub();
   const enableReminder = useEnableReminder();
 
   function runAction(action: MemberAction) {
@@ -23,7 +25,9 @@ export function useMemberActions() {
       case 'favourite':
         return setFavourite({ clubId: action.club.id, isActive: action.isActive });
       case 'follow':
-        return setFollow({ clubId: action.club.id, isActive: action.isActive });
+        return action.isActive
+          ? setFollow({ clubId: action.club.id, isActive: true })
+          : unfollowClub(action.club);
       case 'recommend':
         return recommendClub(action.club);
       case 'remind':

@@ -5,7 +5,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useConfirm } from '@/lib/hooks/useConfirm';
 import { usePhotoDraftStore } from '@/lib/photos/drafts';
+import { hasEnabledReminders } from '@/lib/reminders/parties';
 import { queueRevocation } from '@/lib/session/revocation';
+import { useReminderStore } from '@/lib/stores/reminderStore';
+import { joinDetails } from '@/lib/utils/text';
 
 /** `signOut` asks for confirmation, and ends the session on this device even when offline. */
 export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: boolean } {
@@ -24,10 +27,14 @@ export function useSignOut(): { signOut: () => Promise<void>; isSigningOut: bool
 
   async function signOut() {
     const draftCount = usePhotoDraftStore.getState().drafts.length;
+    const sentences = [
+      draftCount > 0 && t('signOut.draftMessage', { count: draftCount }),
+      hasEnabledReminders(useReminderStore.getState()) && t('signOut.reminderMessage'),
+      t('signOut.message'),
+    ];
     const isConfirmed = await confirm({
       title: t('signOut.title'),
-      message:
-        draftCount > 0 ? t('signOut.draftMessage', { count: draftCount }) : t('signOut.message'),
+      message: joinDetails(sentences, ' '),
       confirmLabel: t('signOut.confirm'),
     });
     if (isConfirmed) {

@@ -78,14 +78,15 @@ export function useSetClubRelation(relation: ClubRelation) {
     scope: { id: relation },
     write: async ({ clubId, isActive }: RelationChange) => {
       if (isActive) {
-        showPointsToast((await api[relation].addClub(clubId)).pointsAwarded);
-      } else {
-        await api[relation].removeClub(clubId);
+        return api[relation].addClub(clubId);
       }
+      await api[relation].removeClub(clubId);
+      return { pointsAwarded: 0 };
     },
     onMutate: ({ clubId, isActive }) => adjustCount(clubId, isActive ? 1 : -1),
     onError: (_error, { clubId, isActive }) => adjustCount(clubId, isActive ? -1 : 1),
-    onSuccess: (_result, { clubId, isActive }) => {
+    onSuccess: ({ pointsAwarded }, { clubId, isActive }) => {
+      showPointsToast(pointsAwarded);
       queryClient.setQueryData<User>(userKeys.profile, (user) => {
         const otherIds = user?.[idsField].filter((id) => id !== clubId) ?? [];
         return user && { ...user, [idsField]: isActive ? [...otherIds, clubId] : otherIds };

@@ -43,9 +43,10 @@ export function useEnableReminder(): (event: ClubEvent, club: ClubSummary) => Pr
     // Read at the call: after Sign-in this function comes from a render that had no user.
     const user = getCachedUser(queryClient);
     const needsFollow = !user?.followedClubIds.includes(club.id);
+    let pointsAwarded = 0;
     if (needsFollow) {
       try {
-        await setFollow({ clubId: club.id, isActive: true });
+        ({ pointsAwarded } = await setFollow({ clubId: club.id, isActive: true }));
       } catch {
         // The mutation has shown its error.
         return;
@@ -53,9 +54,9 @@ export function useEnableReminder(): (event: ClubEvent, club: ClubSummary) => Pr
     }
     setPartyReminder({ ...event, club }, true);
     const sentences = [
-      needsFollow && t('nowFollowing', { name: club.name }),
+      needsFollow && t('nowFollowing', { name: club.name, count: pointsAwarded }),
       t(`enabled.${getReminderTiming(event.startsAt, Date.now())}`, { count: REMINDER_LEAD_HOURS }),
     ];
-    showToast('success', joinDetails(sentences, ' '));
+    showToast(pointsAwarded > 0 ? 'points' : 'success', joinDetails(sentences, ' '));
   };
 }

@@ -78,6 +78,18 @@ describe('opting in', () => {
     expect(user.followedClubIds).toEqual([clubId]);
   });
 
+  test('the bell announces the points of its follow', async () => {
+    const { clubId, signInAsMember, launch } = createPartyApp();
+    signInAsMember();
+    await launch(`clubs/${clubId}`);
+
+    await pressControl(BELL_NAME, 'switch');
+
+    expect(
+      await screen.findByText(/^\+2 points for following Goldfisch\. We’ll/),
+    ).toBeOnTheScreen();
+  });
+
   test('a failed follow leaves the bell off', async () => {
     const { services, clubId, signInAsMember, launch } = createPartyApp();
     signInAsMember();
@@ -197,6 +209,28 @@ describe('the schedule', () => {
 
     await expectSchedule(device, ['Gold Rush']);
   });
+});
+
+test('unfollowing says that the club’s reminders are off', async () => {
+  await launchWithReminder();
+  await pressControl(/^Gold Rush, /);
+  await pressControl('View club');
+
+  await pressControl('Following');
+
+  expect(await screen.findByText('Your reminders for Goldfisch are off too.')).toBeOnTheScreen();
+});
+
+test('the sign-out confirmation names the reminders', async () => {
+  const { services } = await launchWithReminder();
+  await pressControl('Profile', 'tab');
+  await pressControl('Settings');
+
+  await pressControl('Sign out');
+
+  expect(services.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining('reminders will be turned off') }),
+  );
 });
 
 test('Feed says so when the permission is withdrawn later', async () => {
