@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import type { Club, ClubPin, ClubSummary } from '@/lib/api/schema';
-import { useDistanceFromDevice } from '@/lib/hooks/location/useDistance';
+import { useCityIfDistant, useDistanceFromDevice } from '@/lib/hooks/location/useDistance';
 import { formatDressCode, formatPriceLevel } from '@/lib/utils/clubFacts';
 import { describeAverage } from '@/lib/utils/clubText';
 
@@ -19,6 +19,7 @@ const MEDIUM_NAME_LENGTH = 40;
 /** Shows as much as is known: a pin has the least, a list's summary more, the loaded club all. */
 export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
   const distance = useDistanceFromDevice(club);
+  const city = useCityIfDistant(club);
 
   return (
     <View style={styles.title}>
@@ -32,6 +33,7 @@ export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
         ) : (
           <Text variant="detailStrong">{describeAverage(club.averageRating)}</Text>
         )}
+        {city}
         {distance}
         {'currencySymbol' in club && [formatPriceLevel(club), formatDressCode(club)]}
       </DetailLine>

@@ -11,13 +11,9 @@ import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
+import { useClubLabel } from '@/lib/hooks/clubs/useClubLabel';
 import { useNow } from '@/lib/hooks/useNow';
-import {
-  formatEventClub,
-  formatEventTimes,
-  getEventPhase,
-  LONG_DATE_FORMAT,
-} from '@/lib/utils/eventTime';
+import { formatEventTimes, getEventPhase, LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
 import { joinDetails } from '@/lib/utils/text';
 
 import { DATE_TILE_WIDTH, DateTile } from './DateTile';
@@ -35,13 +31,12 @@ interface EventRowProps {
 export function EventRow({ event, club, isInFeed = false, accessory, onPress }: EventRowProps) {
   const { t } = useTranslation('events');
   const nowMs = useNow();
+  const clubLabel = useClubLabel(club);
   const start = moment.parseZone(event.startsAt);
   const isActive = getEventPhase(event, nowMs) === 'active';
   const details = [
     event.kind === 'promotion' && t('kinds.promotion'),
-    isInFeed
-      ? formatEventClub(event, club)
-      : !start.isSame(nowMs, 'month') && start.format('D MMM'),
+    isInFeed ? clubLabel : !start.isSame(nowMs, 'month') && start.format('D MMM'),
     formatEventTimes(event),
   ];
   const spokenDate = isActive ? t('onNow') : start.format(LONG_DATE_FORMAT);

@@ -10,9 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
+import { useClubLabel } from '@/lib/hooks/clubs/useClubLabel';
 import { useNow } from '@/lib/hooks/useNow';
 import {
-  formatEventClub,
   formatEventEnd,
   formatEventTimes,
   getEventPhase,
@@ -37,12 +37,13 @@ export function PromotionCard({ event, club, isInFeed = false, onPress }: Promot
   const { colors } = useTheme();
   const { t } = useTranslation('events');
   const nowMs = useNow();
+  const clubLabel = useClubLabel(club);
   const isActive = getEventPhase(event, nowMs) === 'active';
   const prefix = isActive
     ? t('kinds.promotion')
     : moment.parseZone(event.startsAt).format(SHORT_DATE_FORMAT);
   const details = [
-    isInFeed ? formatEventClub(event, club) : prefix,
+    isInFeed ? clubLabel : prefix,
     isActive ? formatEventEnd(event, nowMs) : formatEventTimes(event),
   ];
 

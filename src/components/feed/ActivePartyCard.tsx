@@ -5,7 +5,8 @@ import { OnNowTag } from '@/components/events/OnNowTag';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Text } from '@/components/ui/Text';
 import type { FeedEvent } from '@/lib/api/schema';
-import { formatEventClub, formatEventTimes } from '@/lib/utils/eventTime';
+import { useClubLabel } from '@/lib/hooks/clubs/useClubLabel';
+import { formatEventTimes } from '@/lib/utils/eventTime';
 import { joinDetails } from '@/lib/utils/text';
 
 export const PARTY_CARD_HEIGHT = 216;
@@ -17,7 +18,7 @@ interface ActivePartyCardProps {
 
 export function ActivePartyCard({ event, onPress }: ActivePartyCardProps) {
   const { t } = useTranslation('events');
-  const details = [formatEventClub(event, event.club), formatEventTimes(event)];
+  const details = [useClubLabel(event.club), formatEventTimes(event)];
 
   return (
     <ClubPhotoCard

@@ -1,6 +1,6 @@
 import moment, { type Moment } from 'moment';
 
-import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
+import type { ClubEvent } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
 export const SHORT_DATE_FORMAT = 'ddd D MMM';
@@ -40,16 +40,6 @@ export function formatEventEnd(event: EventTimes, nowMs: number): string {
   return remainingMinutes < 60
     ? i18n.t('events:endsIn', { count: remainingMinutes })
     : i18n.t('events:until', { time: end.format(selectTimeFormat(moment(nowMs), end)) });
-}
-
-/** Adds the city to the club's name when its time differs from the phone's. */
-export function formatEventClub(
-  event: EventTimes,
-  club: Pick<ClubSummary, 'name' | 'city'>,
-): string {
-  const isPhoneOffset =
-    moment.parseZone(event.startsAt).utcOffset() === moment(event.startsAt).utcOffset();
-  return isPhoneOffset ? club.name : `${club.name}, ${club.city}`;
 }
 
 function selectTimeFormat(start: Moment, end: Moment): string {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '@dev/fake-api';
+import { IBIZA } from '@dev/fake-api/database';
 import {
   getTimestamp,
   insertEvent,
@@ -19,6 +20,12 @@ describe('the facts', () => {
     expect(await screen.findByText('€€')).toBeOnTheScreen();
     expect(screen.getByText('Casual')).toBeOnTheScreen();
     expect(screen.getByText('1.1 km')).toBeOnTheScreen();
+  });
+
+  test('name the city of a distant club', async () => {
+    await createClubTestApp({ ...IBIZA, city: 'Ibiza', address: 'Passeig 1' }).launchOnClub();
+
+    expect(await screen.findByText('Ibiza')).toBeOnTheScreen();
   });
 
   test('leave the distance out without a device position', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { ApiError } from '@/lib/api/errors';
+import { BERLIN, IBIZA } from '@dev/fake-api/database';
 import { insertClub, insertEvent } from '@dev/fake-api/factories';
 import {
   createTestApp,
@@ -35,6 +36,19 @@ test('a party from 23:00 to 06:00 is on now at 01:30, in the night of Friday', a
   expect(await findButton(/^Pressure Drop, On now, Kesselraum.* 23:00 – 06:00$/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Tonight' })).toBeOnTheScreen();
   expect(screen.getByText('Fri 8 Jan')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Berlin', 'Kesselraum', BERLIN],
+  ['Ibiza', 'Kesselraum, Berlin', IBIZA],
+])('a phone in %s names the club "%s"', async (_city, expected, position) => {
+  const { database, device, clubId, launch } = createFollowerApp();
+  insertEvent(database, { clubId });
+  device.position = { ...position, isApproximate: false };
+
+  await launch('feed');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('a party is gone at its end, without a request', async () => {
