@@ -10,8 +10,11 @@ import { spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import type { Club, ClubPin, ClubSummary } from '@/lib/api/schema';
 import { useCityIfDistant, useDistanceFromDevice } from '@/lib/hooks/location/useDistance';
+import { useNow } from '@/lib/hooks/useNow';
 import { formatDressCode, formatPriceLevel } from '@/lib/utils/clubFacts';
 import { describeAverage } from '@/lib/utils/clubText';
+import { getEventPhase } from '@/lib/utils/eventTime';
+import { getOpenStatus } from '@/lib/utils/openStatus';
 
 const SHORT_NAME_LENGTH = 14;
 const MEDIUM_NAME_LENGTH = 40;
@@ -29,7 +32,7 @@ export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
       </Text>
       <DetailLine>
         {'status' in club ? (
-          <OpenStatus club={club} />
+          <CurrentStatus club={club} />
         ) : (
           <Text variant="detailStrong">{describeAverage(club.averageRating)}</Text>
         )}
@@ -39,6 +42,25 @@ export function ClubTitle({ club }: { club: Club | ClubSummary | ClubPin }) {
       </DetailLine>
     </View>
   );
+}
+
+/** A party can run outside the club's regular hours, or when those are unknown. */
+function CurrentStatus({ club }: { club: Club | ClubSummary }) {
+  const { t } = useTranslation('clubDetail');
+  const nowMs = useNow();
+  const events = 'events' in club && club.status === 'approved' ? club.events : [];
+  const hasActiveParty = events.some(
+    (event) => event.kind === 'party' && getEventPhase(event, nowMs) === 'active',
+  );
+
+  if (hasActiveParty && !getOpenStatus(club, nowMs).isOpen) {
+    return (
+      <Text variant="detailStrong" color="success">
+        {t('partyOnNow')}
+      </Text>
+    );
+  }
+  return <OpenStatus club={club} />;
 }
 
 function GenreTags({ club }: { club: Club | ClubSummary }) {

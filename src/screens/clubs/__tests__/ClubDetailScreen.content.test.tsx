@@ -38,6 +38,15 @@ describe('the facts', () => {
     expect(screen.queryByText(/\d k?m$/)).toBeNull();
   });
 
+  test('say that a party is on outside the known hours', async () => {
+    const { database, club, launchOnClub } = createClubTestApp({ openingIntervals: [] });
+    insertEvent(database, { clubId: club.id, startsAt: getTimestamp(-1), endsAt: getTimestamp(3) });
+
+    await launchOnClub();
+
+    expect(screen.getByText('Party on now')).toBeOnTheScreen();
+  });
+
   test('attribute genres that come from ratings to members', async () => {
     await createClubTestApp({ genres: ['techno'], areGenresFromMembers: true }).launchOnClub();
 
