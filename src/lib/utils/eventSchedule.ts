@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import type { Club, ClubEvent } from '@/lib/api/schema';
+import type { Club, ClubEvent, EventKind } from '@/lib/api/schema';
 import { i18n } from '@/lib/i18n';
 
 import { joinDetails } from './text';
@@ -42,12 +42,18 @@ export function getWallClockTime(timeZone: string, nowMs: number): string {
   }
 }
 
-/** Returns the club's next opening, or with unknown hours the coming Friday night. */
+/**
+ * Returns the club's next opening, which for a promotion may have begun. With unknown hours it returns
+ * the coming Friday night.
+ */
 export function suggestSchedule(
   club: Pick<Club, 'openingIntervals' | 'timeZone'>,
+  kind: EventKind,
   nowMs: number,
 ): Schedule {
-  const opening = club.openingIntervals.find(({ opensAt }) => Date.parse(opensAt) > nowMs);
+  const opening = club.openingIntervals.find(
+    ({ opensAt, closesAt }) => Date.parse(kind === 'promotion' ? closesAt : opensAt) > nowMs,
+  );
   if (opening) {
     return convertToSchedule({ startsAt: opening.opensAt, endsAt: opening.closesAt });
   }

@@ -44,7 +44,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       kind: route.params.kind,
       title: event?.title ?? '',
       description: event?.description ?? '',
-      schedule: event ? convertToSchedule(event) : suggestSchedule(club, nowMs),
+      schedule: event ? convertToSchedule(event) : suggestSchedule(club, route.params.kind, nowMs),
       weekCount: 1,
     },
   });

@@ -29,7 +29,10 @@ test('an unknown time zone falls back to the time of the phone', () => {
   );
 });
 
-test('the suggestion is the next opening that has not begun', () => {
+test.each([
+  ['party', { startsAt: '2027-01-09T21:00', endsAt: '2027-01-10T03:00' }],
+  ['promotion', { startsAt: '2027-01-07T22:00', endsAt: '2027-01-08T05:00' }],
+] as const)('while the club is open, the suggestion for a %s is %j', (kind, expected) => {
   const openingIntervals = [
     { opensAt: '2027-01-07T22:00:00+01:00', closesAt: '2027-01-08T05:00:00+01:00' },
     { opensAt: '2027-01-09T21:00:00+01:00', closesAt: '2027-01-10T03:00:00+01:00' },
@@ -38,12 +41,10 @@ test('the suggestion is the next opening that has not begun', () => {
   expect(
     suggestSchedule(
       { openingIntervals, timeZone: 'Europe/Berlin' },
+      kind,
       Date.parse('2027-01-08T01:00Z'),
     ),
-  ).toEqual({
-    startsAt: '2027-01-09T21:00',
-    endsAt: '2027-01-10T03:00',
-  });
+  ).toEqual(expected);
 });
 
 test.each([
@@ -53,7 +54,7 @@ test.each([
 ])('without hours, the suggestion in Tokyo at %s starts on Friday %s', (now, expected) => {
   const club = { openingIntervals: [], timeZone: 'Asia/Tokyo' };
 
-  expect(suggestSchedule(club, Date.parse(now)).startsAt).toBe(expected);
+  expect(suggestSchedule(club, 'party', Date.parse(now)).startsAt).toBe(expected);
 });
 
 test('moving the start onto a clock change keeps the wall-clock duration', () => {
