@@ -42,11 +42,11 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
   const hasCities = cities !== undefined && cities.length > 0;
   const hasNoClubs = clubs?.length === 0;
   const genres = findGenres(text);
-  const isFilteredOut = hasNoClubs && !isFromCache && countActiveFilters(filters) > 0;
+  const isFiltered = clubs !== undefined && !isFromCache && countActiveFilters(filters) > 0;
   const hasNoResults =
     hasNoClubs && genres.length === 0 && (areCitiesUnavailable || cities?.length === 0);
   const unfilteredTextKey = isFromCache ? 'noSavedResults' : 'noResults';
-  const emptyTextKey = isFilteredOut ? 'noFilteredResults' : unfilteredTextKey;
+  const emptyTextKey = isFiltered ? 'noFilteredResults' : unfilteredTextKey;
   const resetAction = { label: t('resetFilters'), onPress: () => setFilters({}) };
   const retryAction = { label: t('common:actions.retry'), onPress: () => cityQuery.refetch() };
 
@@ -67,7 +67,7 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
           onChoose={onChoose}
         />
       )}
-      {isFilteredOut && !hasNoResults && (
+      {isFiltered && !hasNoResults && (
         <Notice
           icon={AdjustmentsHorizontalIcon}
           message={t('filtersActive')}
@@ -89,10 +89,10 @@ export function SearchResults({ text, onChoose, onChooseGenre }: SearchResultsPr
           icon={MagnifyingGlassIcon}
           title={t(`${emptyTextKey}.title`)}
           message={t(`${emptyTextKey}.message`, { text })}
-          action={isFilteredOut ? resetAction : undefined}
+          action={isFiltered ? resetAction : undefined}
         />
       )}
-      {clubs && !isFromCache && !isFilteredOut && (
+      {clubs && !isFromCache && !isFiltered && (
         <ListGroup>
           <ListRow
             icon={PlusCircleIcon}

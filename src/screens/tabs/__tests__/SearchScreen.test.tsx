@@ -76,6 +76,15 @@ describe('after picking a genre', () => {
     expect(await screen.findByText(/^Filters skip clubs/)).toBeOnTheScreen();
   });
 
+  test('a search with results says that the filters apply', async () => {
+    await pickTechno();
+    await pressControl('Search', 'tab');
+
+    await fillField('Club or city', 'Kessel');
+
+    expect(await screen.findByText('Your filters may be hiding clubs.')).toBeOnTheScreen();
+  });
+
   test('"Reset filters" reveals a searched club of another genre', async () => {
     await pickTechno();
     await pressControl('Search', 'tab');
