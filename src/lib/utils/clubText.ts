@@ -19,5 +19,6 @@ export function formatGenres(genres: Genre[]): string {
 }
 
 export function formatAddress({ address, city }: Pick<ClubSummary, 'address' | 'city'>): string {
-  return address.endsWith(city) ? address : joinDetails([address, city], ', ');
+  const hasCity = address.endsWith(city) || address.split(', ').includes(city);
+  return hasCity ? address : joinDetails([address, city], ', ');
 }
