@@ -6,6 +6,7 @@ const EQUATOR_KM = 40_075;
 export const TILE_SIZE = 256;
 /** Keeps a framed pin clear of the edges and of the map's buttons. */
 const FRAME_PADDING = { horizontal: 76, vertical: 44 };
+const MIN_EDGE_DISTANCE = 32;
 const MIN_FRAMED_HEIGHT = 90;
 const MAX_MERCATOR_LAT = 85;
 
@@ -51,6 +52,20 @@ export function getWidthKm({ lat, lngDelta }: Pick<MapRegion, 'lat' | 'lngDelta'
 export function getVisibleCentre(region: MapRegion, frame: MapFrame): Coordinates {
   const y = projectLat(region.lat) + getVisibleOffset(frame) / getWorldSize(region, frame);
   return { lat: unprojectLat(y), lng: wrapLng(region.lng) };
+}
+
+/** Reports whether `point` is in the uncovered part, far enough from its edges to show a whole pin. */
+export function isInView(point: Coordinates, region: MapRegion, frame: MapFrame): boolean {
+  const worldSize = getWorldSize(region, frame);
+  const x = frame.width / 2 + (wrapLng(point.lng - region.lng) / 360) * worldSize;
+  const y = frame.height / 2 + (projectLat(point.lat) - projectLat(region.lat)) * worldSize;
+  const edgeDistances = [
+    x,
+    frame.width - x,
+    y - frame.coveredTop,
+    frame.height - frame.coveredBottom - y,
+  ];
+  return Math.min(...edgeDistances) >= MIN_EDGE_DISTANCE;
 }
 
 /** Returns the region that fits `points` into the uncovered part, at least `minWidthKm` wide. */

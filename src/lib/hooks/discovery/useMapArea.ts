@@ -4,7 +4,7 @@ import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useDeviceLocation } from '@/contexts/LocationContext';
 import type { Coordinates } from '@/lib/api/schema';
 import { useFallbackCity } from '@/lib/hooks/location/useReferencePosition';
-import type { MapFrame } from '@/lib/map/geometry';
+import { isInView, type MapFrame } from '@/lib/map/geometry';
 import { frameArea, frameCircle } from '@/lib/map/searchArea';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
 import {
@@ -119,6 +119,21 @@ export function useMapArea(mapRef: RefObject<MapViewHandle | null>, frame: MapFr
       framePins();
     }
   }, [area, arePinsCurrent]);
+
+  const filtersKey = JSON.stringify(filters);
+  const revealedFiltersKey = useRef(filtersKey);
+  const revealFilteredPins = useEffectEvent(() => {
+    const hasPinInView = pins?.some((pin) => isInView(pin, camera.region, frame));
+    if (area && pins?.length && !hasPinInView && !filters.radius) {
+      camera.moveCamera(frameArea(area, pins, frame));
+    }
+  });
+  useEffect(() => {
+    if (arePinsCurrent && filtersKey !== revealedFiltersKey.current) {
+      revealedFiltersKey.current = filtersKey;
+      revealFilteredPins();
+    }
+  }, [filtersKey, arePinsCurrent]);
 
   const frameRadius = useEffectEvent((radiusKm: number) => {
     if (area) {

@@ -33,6 +33,30 @@ test('a pin opens Club detail', async () => {
   expect(await findButton('Navigate')).toBeOnTheScreen();
 });
 
+test('a filter whose pins are all out of view moves the map to them', async () => {
+  const app = createTestApp();
+  Array.from({ length: 6 }, () => insertClub(app.database));
+  insertClub(app.database, { name: 'Sisyphos', lat: BERLIN.lat + 0.3, hasPromotion: true });
+  await app.launch();
+  await findButton('Group of 6 clubs');
+
+  await pressControl('Has promotion', 'checkbox');
+
+  expect(await findButton(/^Pin: Sisyphos/)).toBeOnTheScreen();
+});
+
+test('a filter that leaves a pin in view keeps the camera', async () => {
+  const app = createTestApp();
+  insertClub(app.database, { lat: BERLIN.lat + 0.02, hasPromotion: true });
+  await launchWithClub(app);
+  const { camera } = useMapStore.getState();
+
+  await pressControl('Has promotion', 'checkbox');
+
+  await screen.findByText('1 club');
+  expect(useMapStore.getState().camera).toBe(camera);
+});
+
 test.each([
   ['pin', 'Pin: Kesselraum, Rated 5.0'],
   ['row', /^Kesselraum, .*Rated 5\.0/],
