@@ -11,7 +11,6 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { StarInput } from '@/components/ui/Stars';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
-import { useSession } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { dressCodeValues, genreValues } from '@/lib/api/schema';
 import { useFormatDistance } from '@/lib/hooks/location/useDistance';
@@ -19,7 +18,7 @@ import { formatAverage } from '@/lib/utils/clubText';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM, toggleValue, type Filters } from '@/lib/utils/filters';
 
 import { CheckboxChip } from './CheckboxChip';
-import { TOGGLE_FILTERS } from './toggleFilters';
+import { useToggleFilters } from './useToggleFilters';
 
 const COMMON_GENRE_COUNT = 5;
 
@@ -31,7 +30,7 @@ interface FilterFieldsProps {
 export function FilterFields({ filters, onChange }: FilterFieldsProps) {
   const { genres = [], dressCodes = [], minRating = 0, radius = MAX_RADIUS_KM } = filters;
   const { colors } = useTheme();
-  const { isSignedIn } = useSession();
+  const toggleFilters = useToggleFilters();
   const formatDistance = useFormatDistance();
   const { t } = useTranslation(['filters', 'clubs']);
   const [showsAllGenres, setShowsAllGenres] = useState(() =>
@@ -41,17 +40,15 @@ export function FilterFields({ filters, onChange }: FilterFieldsProps) {
   return (
     <>
       <ListGroup>
-        {TOGGLE_FILTERS.filter(({ needsMember }) => isSignedIn || !needsMember).map(
-          ({ name, icon }) => (
-            <SwitchRow
-              key={name}
-              icon={icon}
-              label={t(name)}
-              isOn={filters[name] ?? false}
-              onChange={(isOn) => onChange({ [name]: isOn })}
-            />
-          ),
-        )}
+        {toggleFilters.map(({ name, icon }) => (
+          <SwitchRow
+            key={name}
+            icon={icon}
+            label={t(name)}
+            isOn={filters[name] ?? false}
+            onChange={(isOn) => onChange({ [name]: isOn })}
+          />
+        ))}
       </ListGroup>
 
       <Field label={t('genres')}>

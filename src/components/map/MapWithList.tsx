@@ -16,7 +16,6 @@ import { useBackPress } from '@/lib/hooks/useBackPress';
 import { playHaptic } from '@/lib/utils/haptics';
 
 import { LegendButton } from './Legend';
-import { QuickFilters } from './QuickFilters';
 import type { useMapLayout } from './useMapLayout';
 
 const [COLLAPSED_INDEX, HALF_INDEX, FULL_INDEX] = [0, 1, 2];
@@ -28,6 +27,7 @@ interface MapWithListProps {
   mapButtons: ReactNode;
   topBar: ReactNode;
   listHeader: ReactNode;
+  quickFilters: ReactNode;
   list: ReactNode;
 }
 
@@ -38,6 +38,7 @@ export function MapWithList({
   mapButtons,
   topBar,
   listHeader,
+  quickFilters,
   list,
 }: MapWithListProps) {
   const { listHeights, slideDistance, frame } = layout;
@@ -108,9 +109,7 @@ export function MapWithList({
             onPress={() => sheetRef.current?.snapToIndex(isFull ? COLLAPSED_INDEX : snapIndex + 1)}
           />
         </View>
-        <Animated.View style={[styles.margins, revealStyle]}>
-          <QuickFilters />
-        </Animated.View>
+        <Animated.View style={[styles.margins, revealStyle]}>{quickFilters}</Animated.View>
         <BottomSheetScrollView>
           <Animated.View style={[styles.margins, { paddingBottom }, revealStyle]}>
             {list}

@@ -24,6 +24,7 @@ import { useMapArea } from '@/lib/hooks/discovery/useMapArea';
 import { useLocateDevice } from '@/lib/hooks/location/useLocateDevice';
 import { isZoomedFarOut } from '@/lib/map/searchArea';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
+import { countActiveFilters } from '@/lib/utils/filters';
 
 export function MapScreen() {
   const { map } = useServices();
@@ -41,6 +42,8 @@ export function MapScreen() {
     <MapTopBar centre={area?.centre} onLocate={locateDevice} onLayout={layout.measureTopBar} />
   );
   const listHeader = <AreaListHeader area={area} areaClubs={areaClubs} />;
+  const hasNoClubs = areaClubs.clubs ? areaClubs.clubs.length === 0 : areaClubs.query.isError;
+  const quickFilters = (!hasNoClubs || countActiveFilters(filters) > 0) && <QuickFilters />;
   const list = <AreaClubList areaClubs={areaClubs} onAddClub={addClub} />;
   const buttons = (
     <MapButtons
@@ -60,7 +63,7 @@ export function MapScreen() {
             {listHeader}
             {buttons}
           </View>
-          <QuickFilters />
+          {quickFilters}
           {list}
         </ScrollContent>
       </View>
@@ -89,6 +92,7 @@ export function MapScreen() {
             listHeader
           )
         }
+        quickFilters={quickFilters}
         list={showsHotspots ? <HotspotList /> : list}
       />
     </View>

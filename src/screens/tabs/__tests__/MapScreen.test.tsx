@@ -189,6 +189,34 @@ describe('filters', () => {
     expect(screen.getByText('Far Club')).toBeOnTheScreen();
   });
 
+  test('a guest has no Favourites chip', async () => {
+    await createAppWithClubs().launch();
+
+    await screen.findByRole('checkbox', { name: 'Open now' });
+
+    expect(screen.queryByRole('checkbox', { name: 'Favourites' })).toBeNull();
+  });
+
+  test('an area without clubs has no chips', async () => {
+    await createTestApp().launch();
+
+    await findButton('Add the first club');
+
+    expect(screen.queryByRole('checkbox', { name: 'Open now' })).toBeNull();
+  });
+
+  test('the chip of an applied genre removes it', async () => {
+    await createAppWithClubs().launch();
+    await pressControl('Filters');
+    await pressControl('Techno', 'checkbox');
+    await pressControl(/^Apply/);
+    await screen.findByText('No clubs match');
+
+    await pressControl('Remove filter: Techno');
+
+    expect(await screen.findByText('Near Club')).toBeOnTheScreen();
+  });
+
   test('Reset brings the clubs back after no match', async () => {
     await createAppWithClubs().launch();
     await pressControl('Has promotion', 'checkbox');
