@@ -9,6 +9,8 @@ import { useDiscovery } from '@/contexts/DiscoveryContext';
 import { useFormatDistance } from '@/lib/hooks/location/useDistance';
 import { countActiveFilters, MAX_RADIUS_KM, mergeFilters } from '@/lib/utils/filters';
 
+import { AreaWithoutClubs } from './AreaWithoutClubs';
+
 export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
   const { filters, setFilters } = useDiscovery();
   const formatDistance = useFormatDistance();
@@ -17,14 +19,7 @@ export function EmptyArea({ onAddClub }: { onAddClub: () => void }) {
   const marginTop = isSmallPhone ? 0 : spacing.md;
 
   if (countActiveFilters(filters) === 0) {
-    return (
-      <EmptyState
-        isCondensed={isSmallPhone}
-        title={t('noClubs.title')}
-        message={t('noClubs.message')}
-        action={{ label: t('noClubs.action'), onPress: onAddClub }}
-      />
-    );
+    return <AreaWithoutClubs onAddClub={onAddClub} />;
   }
   return (
     <EmptyState

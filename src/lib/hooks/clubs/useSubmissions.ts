@@ -16,12 +16,13 @@ export function countOpenSubmissions({
   return pendingClubCount + openClaimClubIds.length;
 }
 
-export function useSubmittedClubs() {
+export function useSubmittedClubs({ enabled } = { enabled: true }) {
   const { api } = useServices();
 
   return usePagedQuery({
     queryKey: clubKeys.submitted,
     fetchPage: (cursor) => api.clubs.listSubmittedClubs(cursor),
+    enabled,
     staleTime: 0,
   });
 }

@@ -80,6 +80,15 @@ describe('the list', () => {
     expect(await findButton('Add the first club')).toBeOnTheScreen();
   });
 
+  test('mentions the member’s pending club in an empty area', async () => {
+    const app = createTestApp();
+    insertClub(app.database, { status: 'pending', createdBy: app.signInAsMember().id });
+
+    await app.launch();
+
+    expect(await screen.findByText('Your club is awaiting review')).toBeOnTheScreen();
+  });
+
   test('loads on Retry after an error', async () => {
     const app = createAppWithClubs();
     const request = jest
