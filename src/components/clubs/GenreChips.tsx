@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
@@ -16,6 +17,8 @@ interface GenreChipsProps {
 /** Selects up to `maxCount` genres. Put it in a `Field`. */
 export function GenreChips({ value, maxCount, layout, onChange }: GenreChipsProps) {
   const { t } = useTranslation(['clubs', 'ratings']);
+  // A saved genre comes first, where a scrolling row shows it. Toggling does not reorder the chips.
+  const [orderedGenres] = useState(() => [...new Set([...value, ...genreValues])]);
 
   function toggleGenre(genre: Genre) {
     if (value.includes(genre) || value.length < maxCount) {
@@ -27,7 +30,7 @@ export function GenreChips({ value, maxCount, layout, onChange }: GenreChipsProp
 
   return (
     <ChipGroup layout={layout}>
-      {genreValues.map((genre) => (
+      {orderedGenres.map((genre) => (
         <Chip
           key={genre}
           label={t(`genres.${genre}`)}

@@ -193,6 +193,12 @@ describe('an existing rating', () => {
     expect(screen.getByLabelText('Your night')).toHaveDisplayValue('Hot.');
   });
 
+  test('has its genre first in the row', async () => {
+    await openRatingForm({ genresHeard: ['pop'] });
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Pop');
+  });
+
   test('opens pre-filled straight after a guest signs in', async () => {
     const { database, club, launchOnClub } = createClubTestApp();
     const author = insertUser(database, CREDENTIALS);
