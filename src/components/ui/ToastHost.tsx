@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import CheckCircleIcon from 'react-native-heroicons/solid/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/solid/ExclamationCircleIcon';
@@ -6,22 +6,14 @@ import SignalSlashIcon from 'react-native-heroicons/solid/SignalSlashIcon';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import {
-  MIN_TOUCH_TARGET,
-  radii,
-  SCREEN_MARGIN,
-  shadows,
-  spacing,
-  themeColors,
-} from '@/constants/theme';
+import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
+import { radii, SCREEN_MARGIN, shadows, spacing, themeColors } from '@/constants/theme';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastKind } from '@/lib/utils/toast';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-
-const HEADER_BUTTON_CLEARANCE = SCREEN_MARGIN + MIN_TOUCH_TARGET + 6;
 
 const TOAST_ICONS: Record<ToastKind, IconComponent> = {
   success: CheckCircleIcon,
@@ -31,30 +23,36 @@ const TOAST_ICONS: Record<ToastKind, IconComponent> = {
 };
 
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
-  return isVisible ? <ToastMessage kind={type as ToastKind} message={text1} /> : null;
+function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown>) {
+  return isVisible ? (
+    <ToastMessage kind={type as ToastKind} message={text1} onDismiss={() => hide()} />
+  ) : null;
 }
 
 const toastConfig: ToastConfig = Object.fromEntries(
   Object.keys(TOAST_ICONS).map((kind) => [kind, renderToast]),
 );
 
-/** Draws what `showToast` is given, over the header. A native `Modal` needs a host of its own. */
+/** Draws what `showToast` is given, below the header. A native `Modal` needs a host of its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + SCREEN_HEADER_HEIGHT} />;
 }
 
-function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) {
+interface ToastMessageProps {
+  kind: ToastKind;
+  message?: string;
+  onDismiss: () => void;
+}
+
+function ToastMessage({ kind, message, onDismiss }: ToastMessageProps) {
   const { colors } = useTheme();
-  // Covers all that lies between a header's buttons, and neither of them.
-  const width = useWindowDimensions().width - 2 * HEADER_BUTTON_CLEARANCE;
   const backgroundColor = kind === 'points' ? colors.accent : colors.text;
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
   return (
-    <View accessible role="alert" style={[styles.toast, { width, backgroundColor }]}>
+    <Pressable role="alert" onPress={onDismiss} style={[styles.toast, { backgroundColor }]}>
       <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
       <Text
         variant="bodyStrong"
@@ -64,12 +62,14 @@ function ToastMessage({ kind, message }: { kind: ToastKind; message?: string }) 
       >
         {message}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: SCREEN_MARGIN - spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     // The light theme's toast is dark, like the photo viewer behind it.
     borderWidth: 1,
     borderColor: themeColors.dark.border,
-    borderRadius: radii.card + 2,
+    borderRadius: radii.lg,
     boxShadow: shadows.floating,
   },
   message: { flexShrink: 1 },
