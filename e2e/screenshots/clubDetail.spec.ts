@@ -40,7 +40,7 @@ test('a full club', async ({ page, context }) => {
   await scrollToCentre(getHeading(page, 'Ratings'));
   await captureScreen(page, 'club-hours');
   const ratingMenuButton = page.getByRole('button', { name: /’s rating$/ }).nth(1);
-  await scrollToCentre(ratingMenuButton);
+  await pressButton(page, /^Rated /);
   await captureScreen(page, 'club-ratings');
   await ratingMenuButton.click();
   await captureWhenVisible(page.getByText(/^Block /), 'club-rating-menu');
@@ -48,6 +48,15 @@ test('a full club', async ({ page, context }) => {
   await scrollToCentre(page.getByText('1 / 8'));
   await context.setOffline(true);
   await captureScreen(page, 'club-offline');
+});
+
+test('a promotion of a club that is not followed', async ({ page }) => {
+  await openDemoClub(page, 'Kesselraum');
+  await page
+    .getByRole('button', { name: /Promotion/ })
+    .first()
+    .click();
+  await captureWhenVisible(page.getByText('Follow club'), 'event-sheet-promotion');
 });
 
 for (const [name, state, section] of [

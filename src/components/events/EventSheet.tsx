@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { ClubEvent, ClubSummary } from '@/lib/api/schema';
+import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useEventReminder } from '@/lib/hooks/events/useReminders';
 import { useDirections } from '@/lib/hooks/location/useDirections';
 import { useNow } from '@/lib/hooks/useNow';
@@ -46,6 +47,7 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
   const { height: windowHeight } = useWindowDimensions();
   const nowMs = useNow();
   const openDirections = useDirections();
+  const { performAction } = useMemberActions();
   const reminder = useEventReminder(event, club);
   const reminderDescription = joinDetails(
     [
@@ -99,6 +101,14 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
             variant="secondary"
             label={t('viewClub')}
             onPress={() => navigation.navigate('ClubDetail', { clubId: club.id })}
+            style={styles.action}
+          />
+        )}
+        {event.kind === 'promotion' && !reminder.isFollowing && (
+          <Button
+            variant="secondary"
+            label={t('followClub')}
+            onPress={() => performAction({ type: 'follow', club, isActive: true })}
             style={styles.action}
           />
         )}

@@ -193,6 +193,24 @@ describe('the events', () => {
     expect(screen.getByText('Free entry')).toBeOnTheScreen();
   });
 
+  test('offer to follow the club from a promotion', async () => {
+    const { database, club, signInAsMember, launchOnClub } = createClubTestApp();
+    const member = signInAsMember();
+    insertEvent(database, {
+      clubId: club.id,
+      kind: 'promotion',
+      title: 'Free entry',
+      startsAt: getTimestamp(-1),
+    });
+    await launchOnClub();
+    await pressControl(/^Free entry/);
+
+    await pressControl('Follow club');
+
+    await screen.findByText('+2 points');
+    expect(member.followedClubIds).toEqual([club.id]);
+  });
+
   test('leave out a party that has ended since the club was loaded', async () => {
     const { database, services, club, launchOnClub } = createClubTestApp();
     const times = { startsAt: getTimestamp(-9), endsAt: getTimestamp(-1) };
