@@ -40,8 +40,11 @@ test('member profile', async ({ page, context }) => {
   await scrollToHeading(page, 'Your night map');
   await captureScreen(page, 'profile-night-map');
 
-  await scrollToHeading(page, 'Your photos');
+  await scrollToHeading(page, 'Your ratings');
   await captureScreen(page, 'profile-contributions');
+
+  await scrollToHeading(page, 'Your photos');
+  await captureScreen(page, 'profile-end');
 
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Edit profile' }).scrollIntoViewIfNeeded();

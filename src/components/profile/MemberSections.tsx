@@ -8,6 +8,7 @@ import { SlideInView } from '@/components/ui/SlideInView';
 import type { User } from '@/lib/api/schema';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
+import { AccountEntries } from './AccountEntries';
 import { ActivitySections } from './ActivitySections';
 import { FavouritesSection } from './FavouritesSection';
 import { PointsCard } from './PointsCard';
@@ -35,6 +36,7 @@ export function MemberSections({ user }: { user: User }) {
       )}
       <FavouritesSection favouriteCount={favouriteCount} />
       <ActivitySections />
+      <AccountEntries />
     </>
   );
 }

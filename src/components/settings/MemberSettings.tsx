@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import InboxStackIcon from 'react-native-heroicons/outline/InboxStackIcon';
-import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import NoSymbolIcon from 'react-native-heroicons/outline/NoSymbolIcon';
 import UserCircleIcon from 'react-native-heroicons/outline/UserCircleIcon';
@@ -14,6 +13,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { radii } from '@/constants/theme';
 import { useCurrentUserQuery } from '@/lib/hooks/account/useCurrentUser';
 
+import { ClaimClubRow } from './ClaimClubRow';
 import { ExportDataRow } from './ExportDataRow';
 import { NightsOutSettings } from './NightsOutSettings';
 
@@ -58,12 +58,7 @@ export function MemberSettings() {
         <ExportDataRow />
       </ListGroup>
       <ListGroup title={t('groups.clubs')}>
-        <ListRow
-          icon={KeyIcon}
-          label={t('claimClub')}
-          description={t('claimClubDescription')}
-          onPress={() => navigation.navigate('FindClubToClaim')}
-        />
+        <ClaimClubRow />
         <ListRow
           icon={InboxStackIcon}
           label={t('submissions')}

@@ -99,6 +99,15 @@ test('invites a new member to find a club on the map', async () => {
   expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
 });
 
+test.each([
+  ['Claim a club', 'Which club do you run?'],
+  ['Account and settings', 'Settings'],
+])('"%s" leads to "%s"', async (buttonName, expectedHeading) => {
+  await createProfileApp().openFromProfile(buttonName);
+
+  expect(await findHeading(expectedHeading)).toBeOnTheScreen();
+});
+
 test('pulling down loads what changed elsewhere', async () => {
   const app = createProfileApp();
   await app.openFromProfile();
