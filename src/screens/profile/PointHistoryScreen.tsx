@@ -9,6 +9,7 @@ import { ProfileGlow } from '@/components/profile/ProfileGlow';
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { SummaryRowsSkeleton } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { usePointEntries } from '@/lib/hooks/account/useActivity';
@@ -46,14 +47,26 @@ export function PointHistoryScreen({ navigation }: ScreenProps<'PointHistory'>) 
             <PointEntryRow entry={item} />
           </View>
         )}
-        skeleton={<SummaryRowsSkeleton rowCount={8} />}
+        skeleton={<HistorySkeleton />}
         emptyState={<EmptyCollection collection="history" />}
       />
     </Screen>
   );
 }
 
+function HistorySkeleton() {
+  return (
+    <>
+      <View style={styles.monthSkeleton}>
+        <Skeleton width={116} height={20} />
+      </View>
+      <SummaryRowsSkeleton rowCount={8} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   summary: { marginVertical: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
   month: { marginTop: spacing.sm },
+  monthSkeleton: { marginTop: spacing.sm, paddingVertical: spacing.md },
 });
