@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { signInToDemoAccount } from '../support/accounts';
+import { createMember, signInToDemoAccount } from '../support/accounts';
 import { failRequests, pressButton, selectStars, serveJson, stallRequests } from '../support/app';
 import { BERLIN, findDemoClub, findEmptyArea } from '../support/clubs';
 import { getClubRow, getMap } from '../support/map';
@@ -93,6 +93,14 @@ test('empty area', async ({ page }) => {
   await launchForScreenshots(page, { location: await findEmptyArea() });
   await expect(page.getByText('No clubs here yet')).toBeVisible();
   await captureScreen(page, 'map-empty');
+});
+
+test('empty area with a pending club', async ({ page }) => {
+  const [account, location] = await Promise.all([createMember(), findEmptyArea()]);
+  await account.api.clubs.createClub({ name: 'Polar Night', address: 'Lenina 1', ...location });
+  await launchForScreenshots(page, { account, location });
+  await expect(page.getByText('Your club is awaiting review')).toBeVisible();
+  await captureScreen(page, 'map-pending-club');
 });
 
 test('loading', async ({ page }) => {
