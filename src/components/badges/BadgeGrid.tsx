@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { CellLabel, Text } from '@/components/ui/Text';
@@ -20,6 +21,11 @@ const CELL_LAYOUTS = {
 } as const;
 
 type ColumnCount = keyof typeof CELL_LAYOUTS;
+
+/** Returns the number of badges in a single row, as on Profile. */
+export function useBadgeRowLength(): ColumnCount {
+  return useIsSmallPhone() ? 3 : 4;
+}
 
 interface BadgeGridProps {
   badges: Badge[];

@@ -13,7 +13,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { CellLabel } from '@/components/ui/Text';
 import { IS_MATERIAL } from '@/constants/platform';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
 import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useHasClubRelation } from '@/lib/hooks/clubs/useClubRelation';
@@ -80,6 +80,6 @@ function ActionButton({ label, icon, isActive = false, onPress }: ActionButtonPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  row: { flexDirection: 'row' },
   button: { flex: 1, alignItems: 'center', gap: 6, borderRadius: radii.sm },
 });

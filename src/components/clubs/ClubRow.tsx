@@ -91,7 +91,7 @@ export function ClubRow({
         </View>
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text variant="name" numberOfLines={lineCount} style={styles.fill}>
+            <Text variant="name" numberOfLines={isNarrow ? 2 : 1} style={styles.fill}>
               {club.name}
             </Text>
             {!isTextLarge && <AverageRating value={club.averageRating} />}

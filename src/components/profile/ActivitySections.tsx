@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BadgeGrid } from '@/components/badges/BadgeGrid';
+import { BadgeGrid, useBadgeRowLength } from '@/components/badges/BadgeGrid';
 import { NightMapSection } from '@/components/nightMap/NightMapSection';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -14,12 +14,11 @@ import { LatestPhotosSection } from './LatestPhotosSection';
 import { LatestRatingsSection } from './LatestRatingsSection';
 import { ActivitySkeleton } from './ProfileSkeleton';
 
-const FEATURED_BADGE_COUNT = 4;
-
 export function ActivitySections() {
   const navigation = useNavigation();
   const { t } = useTranslation('badges');
   const query = useActivity();
+  const badgeCount = useBadgeRowLength();
 
   if (!query.data) {
     return <QueryFallback isCompact query={query} skeleton={<ActivitySkeleton />} />;
@@ -37,10 +36,7 @@ export function ActivitySections() {
           })}
           onPress={() => navigation.navigate('Badges')}
         />
-        <BadgeGrid
-          badges={selectFeaturedBadges(badges, FEATURED_BADGE_COUNT)}
-          columnCount={FEATURED_BADGE_COUNT}
-        />
+        <BadgeGrid badges={selectFeaturedBadges(badges, badgeCount)} columnCount={badgeCount} />
       </View>
       <NightMapSection activity={query.data} />
       <GenreMixSection genreMix={genreMix} />

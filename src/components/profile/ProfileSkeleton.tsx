@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeGridSkeleton } from '@/components/badges/BadgeGrid';
+import { BadgeGridSkeleton, useBadgeRowLength } from '@/components/badges/BadgeGrid';
 import { STATIC_MAP_HEIGHT } from '@/components/nightMap/StaticCityMap';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/constants/theme';
@@ -21,10 +21,12 @@ export function ProfileSkeleton() {
 }
 
 export function ActivitySkeleton() {
+  const badgeCount = useBadgeRowLength();
+
   return (
     <View style={styles.sections}>
       <Skeleton width="25%" height={22} />
-      <BadgeGridSkeleton columnCount={4} rowCount={1} />
+      <BadgeGridSkeleton columnCount={badgeCount} rowCount={1} />
       <Skeleton height={STATIC_MAP_HEIGHT} radius={radii.card} />
     </View>
   );

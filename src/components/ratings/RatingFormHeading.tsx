@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClubCover } from '@/components/clubs/ClubCover';
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import type { ClubSummary } from '@/lib/api/schema';
@@ -18,12 +19,13 @@ interface RatingFormHeadingProps {
 
 export function RatingFormHeading({ club, children }: RatingFormHeadingProps) {
   const { t } = useTranslation('ratings');
+  const isSmallPhone = useIsSmallPhone();
 
   return (
     <View style={styles.heading}>
-      <ClubCover club={club} height={COVER_SIZE} style={styles.cover} />
+      {!isSmallPhone && <ClubCover club={club} height={COVER_SIZE} style={styles.cover} />}
       <Text
-        variant={club.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+        variant={isSmallPhone || club.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
         role="heading"
         align="center"
       >

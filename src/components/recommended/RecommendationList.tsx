@@ -11,7 +11,7 @@ import { SummaryRow } from '@/components/ui/SummaryRow';
 import { radii, spacing } from '@/constants/theme';
 import type { Recommendation } from '@/lib/hooks/discovery/useRecommendations';
 
-import { TOP_PICK_HEIGHT, TopPickCard } from './TopPickCard';
+import { TopPickCard, useTopPickHeight } from './TopPickCard';
 
 interface RecommendationListProps {
   /** At most 20, best first. */
@@ -53,9 +53,11 @@ export function RecommendationList({ recommendations, isPersonalised }: Recommen
 }
 
 export function RecommendationListSkeleton() {
+  const topPickHeight = useTopPickHeight();
+
   return (
     <>
-      <Skeleton height={TOP_PICK_HEIGHT} radius={radii.card} />
+      <Skeleton height={topPickHeight} radius={radii.card} />
       <View style={styles.skeletonHeading}>
         <Skeleton width={132} height={20} />
       </View>

@@ -6,6 +6,7 @@ import { AverageRating } from '@/components/clubs/AverageRating';
 import { ClubPhotoCard } from '@/components/clubs/ClubPhotoCard';
 import { FavouriteButton } from '@/components/clubs/FavouriteButton';
 import { OpenStatus } from '@/components/clubs/OpenStatus';
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { DetailLine } from '@/components/ui/DetailLine';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -16,11 +17,17 @@ import { describeAverage, formatGenres } from '@/lib/utils/clubText';
 import { getOpenStatus } from '@/lib/utils/openStatus';
 import { joinDetails } from '@/lib/utils/text';
 
-export const TOP_PICK_HEIGHT = 272;
+const HEIGHT = 272;
+const SMALL_PHONE_HEIGHT = 184;
 const MAX_GENRE_COUNT = 2;
+
+export function useTopPickHeight(): number {
+  return useIsSmallPhone() ? SMALL_PHONE_HEIGHT : HEIGHT;
+}
 
 export function TopPickCard({ club, distanceLabel, reason }: Recommendation) {
   const navigation = useNavigation();
+  const minHeight = useTopPickHeight();
   const details = joinDetails([distanceLabel, formatGenres(club.genres.slice(0, MAX_GENRE_COUNT))]);
   const spokenParts = [
     club.name,
@@ -33,7 +40,7 @@ export function TopPickCard({ club, distanceLabel, reason }: Recommendation) {
   return (
     <ClubPhotoCard
       club={club}
-      minHeight={TOP_PICK_HEIGHT}
+      minHeight={minHeight}
       tag={<Tag variant="floating" icon={SparklesIcon} iconColor="accentText" label={reason} />}
       accessory={<FavouriteButton club={club} variant="floating" />}
       accessibilityLabel={joinDetails(spokenParts, ', ')}
