@@ -56,7 +56,7 @@ test('a promotion of a club that is not followed', async ({ page }) => {
     .getByRole('button', { name: /Promotion/ })
     .first()
     .click();
-  await captureWhenVisible(page.getByText('Follow club'), 'event-sheet-promotion');
+  await captureWhenVisible(page.getByRole('dialog').getByText('Navigate'), 'event-sheet-promotion');
 });
 
 for (const [name, state, section] of [

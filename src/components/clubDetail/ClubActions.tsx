@@ -8,6 +8,7 @@ import StarIcon from 'react-native-heroicons/outline/StarIcon';
 import SolidBellIcon from 'react-native-heroicons/solid/BellIcon';
 import SolidStarIcon from 'react-native-heroicons/solid/StarIcon';
 
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -66,6 +67,8 @@ interface ActionButtonProps {
 }
 
 function ActionButton({ label, icon, isActive = false, onPress }: ActionButtonProps) {
+  const isSmallPhone = useIsSmallPhone();
+
   return (
     <PressableSurface
       shape="chip"
@@ -74,7 +77,7 @@ function ActionButton({ label, icon, isActive = false, onPress }: ActionButtonPr
       style={styles.button}
     >
       <IconCircle icon={icon} size={CIRCLE_SIZE} color={isActive ? 'accentText' : 'text'} />
-      <CellLabel variant="captionStrong">{label}</CellLabel>
+      <CellLabel variant={isSmallPhone ? 'tab' : 'captionStrong'}>{label}</CellLabel>
     </PressableSurface>
   );
 }

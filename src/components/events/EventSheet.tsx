@@ -107,7 +107,7 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
         {event.kind === 'promotion' && !reminder.isFollowing && (
           <Button
             variant="secondary"
-            label={t('followClub')}
+            label={t('follow.inactive')}
             onPress={() => performAction({ type: 'follow', club, isActive: true })}
             style={styles.action}
           />

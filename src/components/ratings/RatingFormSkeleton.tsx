@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   form: { gap: spacing.xxl },
   field: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stars: { justifyContent: 'center' },
+  stars: { justifyContent: 'center', marginBottom: spacing.sm },
 });

@@ -72,7 +72,7 @@ export function EmptyState({
         <Button
           size="small"
           variant={isSection ? 'secondary' : 'primary'}
-          style={[styles.action, !isCondensed && styles.belowMessage]}
+          style={styles.action}
           {...action}
         />
       )}
@@ -87,6 +87,5 @@ const styles = StyleSheet.create({
   ring: { padding: 10, borderWidth: 1, borderRadius: radii.capsule },
   outerRing: { marginBottom: spacing.md },
   message: { maxWidth: 330 },
-  action: { paddingHorizontal: spacing.xl },
-  belowMessage: { marginTop: spacing.md },
+  action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -42,8 +42,9 @@ export function MapScreen() {
     <MapTopBar centre={area?.centre} onLocate={locateDevice} onLayout={layout.measureTopBar} />
   );
   const listHeader = <AreaListHeader area={area} areaClubs={areaClubs} />;
-  const hasNoClubs = areaClubs.clubs ? areaClubs.clubs.length === 0 : areaClubs.query.isError;
-  const quickFilters = (!hasNoClubs || countActiveFilters(filters) > 0) && <QuickFilters />;
+  const isAreaEmpty = areaClubs.clubs?.length === 0 && countActiveFilters(filters) === 0;
+  const hasFailed = !areaClubs.clubs && areaClubs.query.isError;
+  const quickFilters = !isAreaEmpty && !hasFailed && <QuickFilters />;
   const list = <AreaClubList areaClubs={areaClubs} onAddClub={addClub} />;
   const buttons = (
     <MapButtons

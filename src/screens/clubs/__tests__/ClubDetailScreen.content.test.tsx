@@ -205,7 +205,7 @@ describe('the events', () => {
     await launchOnClub();
     await pressControl(/^Free entry/);
 
-    await pressControl('Follow club');
+    await pressControl('Follow');
 
     await screen.findByText('+2 points');
     expect(member.followedClubIds).toEqual([club.id]);
