@@ -15,8 +15,10 @@ const (
 	minMajorPopulation = 100_000
 	// When the best match is within regionRadiusKm of the origin, the ones beyond it are left out.
 	regionRadiusKm = 2000
-	// A name means its largest city if that is minDominanceRatio times as large as the next.
-	minDominanceRatio = 5
+	// A name means its largest city if that is minDominanceRatio times as large as the next, or has
+	// minDominantPopulation.
+	minDominanceRatio     = 5
+	minDominantPopulation = 300_000
 )
 
 // cityFinder looks up the cities that a part of an address can name.
@@ -69,10 +71,11 @@ func (f cityFinder) selectPlausible(text string, cities []geocoder.Match) []geoc
 // isAmbiguous reports whether cities, best first, are distant namesakes in several countries, none of
 // which stands out. The address is then more likely in a village near the origin that the table lacks.
 func (f cityFinder) isAmbiguous(cities []geocoder.Match) bool {
-	if f.origin == nil || len(cities) < 2 || f.isInOriginRegion(cities[0]) {
+	if f.origin == nil || len(cities) < 2 || f.isInOriginRegion(cities[0]) || f.isHotspot(cities[0]) {
 		return false
 	}
-	return cities[0].Country != cities[1].Country && cities[0].Population < minDominanceRatio*cities[1].Population
+	best, next := cities[0], cities[1]
+	return best.Country != next.Country && best.Population < min(minDominanceRatio*next.Population, minDominantPopulation)
 }
 
 func (f cityFinder) isWellKnown(city geocoder.Match) bool {
@@ -80,7 +83,11 @@ func (f cityFinder) isWellKnown(city geocoder.Match) bool {
 }
 
 func (f cityFinder) isMajor(city geocoder.Match) bool {
-	return city.Population >= minMajorPopulation || slices.Contains(f.hotspotIDs, city.GeoNamesID)
+	return city.Population >= minMajorPopulation || f.isHotspot(city)
+}
+
+func (f cityFinder) isHotspot(city geocoder.Match) bool {
+	return slices.Contains(f.hotspotIDs, city.GeoNamesID)
 }
 
 // isExpected reports whether the stated country or the origin points to city.

@@ -92,6 +92,16 @@ func TestVillageWithDistantNamesakesIsPlacedAtTheOrigin(t *testing.T) {
 	assert.Equal(t, "Carretera Ibiza a San Antonio, Km 5, San Rafael|Ibiza ES", lo.FirstOrEmpty(actual))
 }
 
+func TestLargeDistantCityRanksAboveTheOrigin(t *testing.T) {
+	t.Parallel()
+	server, newYork := apitest.NewServer(t), api.Coordinates{Lat: 40.7143, Lng: -74.006}
+	for city, country := range map[string]string{"Barcelona": "ES", "Vancouver": "CA", "Tokyo": "JP"} {
+		actual := formatAddresses(searchAddresses(server, "Rua Nova 1, "+city, &newYork))
+
+		assert.Equal(t, "Rua Nova 1|"+city+" "+country, lo.FirstOrEmpty(actual))
+	}
+}
+
 func TestCityOrRegionMayHaveACountrysName(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

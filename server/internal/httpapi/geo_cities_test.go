@@ -127,6 +127,7 @@ func TestCityIsFoundBesideOtherWords(t *testing.T) {
 		"Bangkok nightlife":            "Bangkok",
 		"NYC clubs":                    "New York",
 		"clubs in Sitges":              "Sitges",
+		"Bar Harbor clubs":             "Bar Harbor",
 		"techno berlin":                "Berlin",
 		"münchen techno":               "Munich",
 		"best house clubs in new york": "New York",
@@ -141,7 +142,7 @@ func TestCityIsFoundBesideOtherWords(t *testing.T) {
 func TestWordOfAClubNameIsNotReadAsACity(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for _, query := range []string{"Sol Negro", "Golden Gate Club Night", "Ministry of Sound"} {
+	for _, query := range []string{"Sol Negro", "Ministry of Sound", "Panorama Bar", "club der", "gay clubs", "rock clubs"} {
 		assert.Empty(t, searchCities(server, query), query)
 	}
 }

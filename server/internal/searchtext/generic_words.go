@@ -7,11 +7,13 @@ import (
 	"github.com/samber/lo"
 )
 
+// CollectiveWords ask for all the clubs of a place, as in "ibiza clubs".
+var CollectiveWords = []string{"clubs", "nightclubs", "nightlife"}
+
 // genericWords name a kind of club, and do not distinguish one from another.
-var genericWords = []string{
+var genericWords = slices.Concat(CollectiveWords, []string{
 	"the", "club", "klub", "nightclub", "nachtclub", "disco", "discotheque", "discoteca", "diskothek", "bar", "lounge",
-	"clubs", "nightclubs", "nightlife",
-}
+})
 
 // RemoveGenericWords returns the normalized words without those such as "the" and "club".
 func RemoveGenericWords(words []string) []string {
