@@ -11,6 +11,11 @@ const devImports = {
   message: 'Only dev/ and tests import from dev/.',
 };
 const viewImports = { group: ['@/components/*', '@/screens/*'], message: 'lib/ imports no view.' };
+const spaceOutsideText = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
+  message: 'React Native renders a string only inside Text.',
+};
 
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { paths: iconIndexes, patterns }] };
@@ -23,6 +28,7 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': ['error', spaceOutsideText],
       // TypeScript checks imports, and these rules would parse every dependency again.
       'import/namespace': 'off',
       'import/default': 'off',

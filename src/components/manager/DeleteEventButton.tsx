@@ -52,7 +52,6 @@ export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) 
   }
   return (
     <>
-      {' '}
       <IconButton
         icon={TrashIcon}
         color="danger"
