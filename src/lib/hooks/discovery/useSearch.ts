@@ -31,7 +31,7 @@ export function useClubSearch(text: string, { filters, isCacheOnly }: ClubSearch
   const query = useQuery({
     queryKey: clubKeys.search(parameters),
     queryFn: ({ signal }) => api.clubs.searchClubs(parameters, signal),
-    enabled: usesServer && parameters.q !== '',
+    enabled: !isCacheOnly && parameters.q !== '',
     // A repeated search must find a club that has been approved since.
     staleTime: 0,
     ...SEARCH_OPTIONS,

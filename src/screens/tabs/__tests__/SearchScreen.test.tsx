@@ -147,6 +147,20 @@ test('a repeated search finds a club that was approved meanwhile', async () => {
   expect(await findButton(/^Tresor, /)).toBeOnTheScreen();
 });
 
+test('offline, the filter sheet shows no count for a changed draft', async () => {
+  const app = createTestApp();
+  insertClub(app.database, { name: 'Bernstein' });
+  await app.launch('search');
+  await fillField('Club or city', 'Bern');
+  await pressControl('Filters');
+  await findButton('Apply · 1 club');
+  await app.setConnected(false);
+
+  await pressControl('Techno', 'checkbox');
+
+  expect(await findButton('Apply')).toBeOnTheScreen();
+});
+
 test('a failed club search shows its error', async () => {
   const app = createTestApp();
   jest.spyOn(app.services.api.clubs, 'searchClubs').mockRejectedValue(SERVER_ERROR);
@@ -182,6 +196,7 @@ describe('when the city search fails', () => {
     await pressControl('Retry');
 
     expect(await findButton('Berlin, Germany')).toBeOnTheScreen();
+    expect(await findButton(/^Bernstein, /)).toBeOnTheScreen();
     expect(screen.queryByText('Clubs saved on your phone')).toBeNull();
   });
 });
