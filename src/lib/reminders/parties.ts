@@ -24,6 +24,10 @@ export function hasEnabledReminders({ areAllEnabled, parties }: ReminderState): 
   return areAllEnabled || parties.some((party) => party.isEnabled);
 }
 
+export function isReminderEnabled(party: StoredParty | undefined, areAllEnabled: boolean): boolean {
+  return party?.isEnabled ?? areAllEnabled;
+}
+
 export function createStoredParty(event: FeedEvent, changedAt: number): StoredParty {
   const { id, clubId, title, startsAt, club } = event;
   return { id, clubId, title, startsAt, clubName: club.name, changedAt };

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { i18n } from '@/lib/i18n';
 import type { Reminder } from '@/lib/services/types';
 
-import type { ReminderState, StoredParty } from './parties';
+import { isReminderEnabled, type ReminderState, type StoredParty } from './parties';
 
 export const REMINDER_LEAD_HOURS = 2;
 /** iOS keeps at most 64 pending notifications. */
@@ -22,7 +22,7 @@ export function planReminders(
   nowMs: number,
 ): Reminder[] {
   return parties
-    .filter((party) => party.isEnabled ?? areAllEnabled)
+    .filter((party) => isReminderEnabled(party, areAllEnabled))
     .map(createReminder)
     .filter((reminder) => reminder.triggerAt.getTime() > nowMs)
     .sort((a, b) => a.triggerAt.getTime() - b.triggerAt.getTime())

@@ -96,7 +96,7 @@ export function useSetClubRelation(relation: ClubRelation) {
       const isLastChange = queryClient.isMutating({ mutationKey: [relation] }) === 1;
       if (isLastChange) {
         void invalidateKeys(queryClient, RELATION_DEPENDENT_KEYS);
-        // Refetching this list now would put another club's heart under the user's finger.
+        // A refetch now would move another club's favourite button to the pressed position.
         void invalidateKeys(queryClient, [clubKeys.recommended({ newToMe: true })], 'none');
       }
     },

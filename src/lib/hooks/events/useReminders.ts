@@ -9,7 +9,7 @@ import { useIsInForeground } from '@/lib/hooks/useConnectivity';
 import { useNow } from '@/lib/hooks/useNow';
 import { checkOnline } from '@/lib/hooks/useWrite';
 import { eventKeys } from '@/lib/query/keys';
-import { hasEnabledReminders } from '@/lib/reminders/parties';
+import { hasEnabledReminders, isReminderEnabled } from '@/lib/reminders/parties';
 import { getReminderTiming } from '@/lib/reminders/planner';
 import { setAllReminders, setPartyReminder, useReminderStore } from '@/lib/stores/reminderStore';
 import { getEventPhase } from '@/lib/utils/eventTime';
@@ -24,7 +24,7 @@ export function useEventReminder(event: ClubEvent, club: ClubSummary) {
   const isFollowing = useHasClubRelation('follows', club.id);
   const { areAllEnabled, parties } = useReminderStore();
   const storedParty = parties.find((party) => party.id === event.id);
-  const isEnabled = isFollowing && (storedParty?.isEnabled ?? areAllEnabled);
+  const isEnabled = isFollowing && isReminderEnabled(storedParty, areAllEnabled);
   const setAtMs = isEnabled && storedParty ? storedParty.changedAt : nowMs;
 
   function setEnabled(shouldEnable: boolean) {

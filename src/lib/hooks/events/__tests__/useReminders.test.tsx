@@ -221,6 +221,17 @@ test('unfollowing says that the club’s reminders are off', async () => {
   expect(await screen.findByText('Your reminders for Goldfisch are off too.')).toBeOnTheScreen();
 });
 
+test('unfollowing says so with all reminders on too', async () => {
+  const { device, clubId, launch } = createFollowerApp();
+  setAllReminders(true);
+  await launch(`clubs/${clubId}`);
+  await expectSchedule(device, ['Gold Rush', 'Throwback']);
+
+  await pressControl('Following');
+
+  expect(await screen.findByText('Your reminders for Goldfisch are off too.')).toBeOnTheScreen();
+});
+
 test('the sign-out confirmation names the reminders', async () => {
   const { services } = await launchWithReminder();
   await pressControl('Profile', 'tab');
