@@ -38,7 +38,7 @@ export function ClubOverview({ clubQuery, summary, onShowRatings }: ClubOverview
   }
   return (
     <View style={[styles.sections, sheetStyle]}>
-      {isPublicClub(summary) && <ClubCounts club={summary} onShowRatings={onShowRatings} />}
+      {isPublicClub(summary) && <ClubCounts club={summary} onShowRatings={club && onShowRatings} />}
       {summary.status === 'approved' ? (
         <ClubActions club={summary} hasOwnRating={club?.ownRating !== undefined} />
       ) : (

@@ -49,12 +49,7 @@ function ClubDetail({ clubId, pin }: RootRoutes['ClubDetail']) {
             <ClubHero club={knownClub} scrollOffset={scrollOffset}>
               <ClubTitle club={knownClub} />
             </ClubHero>
-            <ClubOverview
-              clubQuery={clubQuery}
-              summary={summary}
-
-              onShowRatings={scrollToRatings}
-            />
+            <ClubOverview clubQuery={clubQuery} summary={summary} onShowRatings={scrollToRatings} />
           </>
         }
       />

@@ -28,7 +28,7 @@ describe('before the club has loaded', () => {
     await pressControl(MAP_CONTROLS.list);
 
     expect(await findHeading('Kesselraum')).toBeOnTheScreen();
-    expect(await findButton('Rated 4.8, 126 ratings')).toBeOnTheScreen();
+    expect(await findGroup('Rated 4.8, 126 ratings')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
   });
 
