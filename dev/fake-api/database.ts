@@ -16,6 +16,7 @@ export type StoredUser = User & {
   isSuspended?: boolean;
   blockedUserIds: string[];
 };
+export type StoredEvent = ClubEvent & { weekIndex: number };
 export type StoredClub = Club & { createdBy?: string; createdAt: string };
 
 export const BERLIN = { lat: 52.52, lng: 13.405 };
@@ -51,7 +52,7 @@ export class FakeDatabase {
   /** Outlives the rating, so that a repost is removed too. */
   ratingRemovals: { clubId: string; userId: string }[] = [];
   photos: (Photo & { idempotencyKey?: string })[] = [];
-  events: ClubEvent[] = [];
+  events: StoredEvent[] = [];
   pointEntries: (PointEntry & { userId: string; sourceId?: string })[] = [];
   claims: Claim[] = [];
   reports: (Report & { reporterId: string })[] = [];

@@ -41,16 +41,20 @@ export function createFakeEvents(context: FakeContext): FakeResource<'events'> {
       const seriesId = weekCount > 1 ? database.createId() : undefined;
       return {
         items: Array.from({ length: weekCount }, (_, weekIndex) =>
-          insertEvent(database, { ...input, ...resolveTimes(input, weekIndex), clubId, seriesId }),
+          insertEvent(database, {
+            ...input,
+            ...resolveTimes(input, weekIndex),
+            clubId,
+            seriesId,
+            weekIndex,
+          }),
         ),
       };
     },
     updateEvent(eventId, input, { includeLaterWeeks } = {}) {
       const events = requireManagedEvents(eventId, includeLaterWeeks);
-      const firstStart = events[0].startsAt;
       for (const event of events) {
-        const weekIndex = moment.utc(event.startsAt).diff(firstStart, 'weeks');
-        Object.assign(event, input, resolveTimes(input, weekIndex));
+        Object.assign(event, input, resolveTimes(input, event.weekIndex - events[0].weekIndex));
       }
       return events[0];
     },

@@ -1,6 +1,12 @@
-import type { ClubEvent, Photo, PublicUser, Rating } from '@/lib/api/schema';
+import type { Photo, PublicUser, Rating } from '@/lib/api/schema';
 
-import { BERLIN, type FakeDatabase, type StoredClub, type StoredUser } from './database';
+import {
+  BERLIN,
+  type FakeDatabase,
+  type StoredClub,
+  type StoredEvent,
+  type StoredUser,
+} from './database';
 
 const HOUR_MS = 3_600_000;
 
@@ -144,15 +150,16 @@ export function insertPhoto(
 
 export function insertEvent(
   database: FakeDatabase,
-  fields: Partial<ClubEvent> & { clubId: string },
-): ClubEvent {
-  const event: ClubEvent = {
+  fields: Partial<StoredEvent> & { clubId: string },
+): StoredEvent {
+  const event: StoredEvent = {
     id: database.createId(),
     kind: 'party',
     title: 'Test Party',
     description: '',
     startsAt: getTimestamp(48),
     endsAt: getTimestamp(55),
+    weekIndex: 0,
     ...fields,
   };
   database.events.push(event);

@@ -29,6 +29,7 @@ const PRIVATE_FIELDS = [
   'userId',
   'sourceId',
   'reporterId',
+  'weekIndex',
 ];
 
 function omitPrivateField(name: string, value: unknown) {

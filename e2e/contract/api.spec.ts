@@ -213,6 +213,16 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       return club;
     }
 
+    test('updating the later weeks of a party resets one that was moved', async () => {
+      const { id: clubId } = await createManagedClub();
+      const { items } = await member.events.createEvents(clubId, { ...party, weekCount: 2 });
+      await member.events.updateEvent(items[1]!.id, party);
+
+      await member.events.updateEvent(items[0]!.id, party, { includeLaterWeeks: true });
+
+      expect((await member.events.listClubEvents(clubId, {})).items).toEqual(items);
+    });
+
     test('deleting the later weeks of a party keeps the earlier one', async () => {
       const { id: clubId } = await createManagedClub();
       const { items } = await member.events.createEvents(clubId, { ...party, weekCount: 3 });
