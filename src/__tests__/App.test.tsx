@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
+import { showToast } from '@/lib/utils/toast';
 import { createTestApp, pressControl } from '@dev/testing/testApp';
 
 test('the app opens on the Map tab', async () => {
@@ -32,6 +33,15 @@ test('a cold-start link that the system delivers late is still opened', async ()
   render(<App services={createTestApp().services} />);
 
   expect(await screen.findByRole('tab', { name: 'Feed' })).toBeSelected();
+});
+
+test.each(['press', 'touchEnd'])('a toast is dismissed by the event %s', async (eventName) => {
+  await createTestApp().launch();
+  await act(async () => showToast('success', 'Saved'));
+
+  await act(async () => fireEvent(screen.getByRole('alert'), eventName));
+
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('a crash while rendering shows the error screen and is reported', async () => {

@@ -6,12 +6,12 @@ import BoltIcon from 'react-native-heroicons/solid/BoltIcon';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
+import { TOAST_CLEARANCE } from '@/components/ui/ToastHost';
 import { springs } from '@/constants/motion';
 import { radii, SCREEN_MARGIN, shadows, spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
@@ -68,7 +68,7 @@ function AchievementBanner({ kind, id }: Achievement) {
   }, [id, name, scale, title]);
 
   return (
-    <View style={[styles.overlay, { top: insets.top + SCREEN_HEADER_HEIGHT + spacing.xs }]}>
+    <View style={[styles.overlay, { top: insets.top + TOAST_CLEARANCE }]}>
       <Confetti />
       <Animated.View style={scaleStyle}>
         <PressableSurface

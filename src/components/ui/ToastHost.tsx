@@ -15,6 +15,9 @@ import type { ToastKind } from '@/lib/utils/toast';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+/** The distance from the safe area's top to below a toast of two lines. */
+export const TOAST_CLEARANCE = SCREEN_HEADER_HEIGHT + 70;
+
 const TOAST_ICONS: Record<ToastKind, IconComponent> = {
   success: CheckCircleIcon,
   error: ExclamationCircleIcon,
@@ -52,7 +55,13 @@ function ToastMessage({ kind, message, onDismiss }: ToastMessageProps) {
   const contentColor = kind === 'points' ? 'onAccent' : 'background';
 
   return (
-    <Pressable role="alert" onPress={onDismiss} style={[styles.toast, { backgroundColor }]}>
+    <Pressable
+      role="alert"
+      onPress={onDismiss}
+      // The library takes the responder once a finger moves by 2 points, which cancels the press.
+      onTouchEnd={onDismiss}
+      style={[styles.toast, { backgroundColor }]}
+    >
       <Icon icon={TOAST_ICONS[kind]} size={20} color={contentColor} />
       <Text
         variant="bodyStrong"
