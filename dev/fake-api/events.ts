@@ -11,6 +11,8 @@ import {
 import type { FakeDatabase } from './database';
 import { insertEvent } from './factories';
 
+const TEXT_FIELDS = ['kind', 'title', 'description'] as const;
+
 export function createFakeEvents(context: FakeContext): FakeResource<'events'> {
   const { database } = context;
 
@@ -53,8 +55,17 @@ export function createFakeEvents(context: FakeContext): FakeResource<'events'> {
     },
     updateEvent(eventId, input, { includeLaterWeeks } = {}) {
       const events = requireManagedEvents(eventId, includeLaterWeeks);
+      const stored = { ...events[0] };
+      const { startsAt, endsAt } = resolveTimes(input, 0);
+      const isMoved = startsAt !== stored.startsAt || endsAt !== stored.endsAt;
+      const changedFields = TEXT_FIELDS.filter((field) => (input[field] ?? '') !== stored[field]);
+      const changes = Object.fromEntries(changedFields.map((field) => [field, input[field] ?? '']));
       for (const event of events) {
-        Object.assign(event, input, resolveTimes(input, event.weekIndex - events[0].weekIndex));
+        Object.assign(
+          event,
+          changes,
+          isMoved && resolveTimes(input, event.weekIndex - stored.weekIndex),
+        );
       }
       return events[0];
     },

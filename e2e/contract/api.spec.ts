@@ -213,14 +213,21 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       return club;
     }
 
-    test('updating the later weeks of a party resets one that was moved', async () => {
+    test('renaming the later weeks of a party keeps one that was moved', async () => {
       const { id: clubId } = await createManagedClub();
       const { items } = await member.events.createEvents(clubId, { ...party, weekCount: 2 });
-      await member.events.updateEvent(items[1]!.id, party);
+      const movedEvent = await member.events.updateEvent(items[1]!.id, party);
 
-      await member.events.updateEvent(items[0]!.id, party, { includeLaterWeeks: true });
+      await member.events.updateEvent(
+        items[0]!.id,
+        { ...party, title: 'Finale' },
+        { includeLaterWeeks: true },
+      );
 
-      expect((await member.events.listClubEvents(clubId, {})).items).toEqual(items);
+      expect((await member.events.listClubEvents(clubId, {})).items).toContainEqual({
+        ...movedEvent,
+        title: 'Finale',
+      });
     });
 
     test('deleting the later weeks of a party keeps the earlier one', async () => {

@@ -424,7 +424,7 @@ paths:
       operationId: updateEvent
       tags: [events]
       summary: For the club's managers.
-      description: Each later week gets the same values, with the times moved by whole weeks.
+      description: A later week gets only the values that changed, with times moved by whole weeks.
       parameters:
         - $ref: '#/components/parameters/IncludeLaterWeeks'
       requestBody:

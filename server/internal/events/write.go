@@ -38,8 +38,8 @@ func (s *Service) CreateEvents(ctx context.Context, actor access.Actor, clubID u
 	return api.ClubEventList{Items: created}, nil
 }
 
-// UpdateEvent replaces an event, and with includeLaterWeeks also the later events of its series. Only
-// the managers of its approved club may call it.
+// UpdateEvent replaces an event. With includeLaterWeeks, the values that changed also reach the later
+// events of its series. Only the managers of its approved club may call it.
 func (s *Service) UpdateEvent(
 	ctx context.Context, actor access.Actor, eventID uuid.UUID, input api.EventInput, includeLaterWeeks bool,
 ) (api.ClubEvent, error) {
@@ -48,11 +48,7 @@ func (s *Service) UpdateEvent(
 		return api.ClubEvent{}, err
 	}
 	updated, err := s.saveEvents(ctx, actor, stored.ClubID, input, func(queries *db.Queries, event parsedEvent) ([]db.Event, error) {
-		startTimes, endTimes := event.repeatWeekly(maxWeekCount)
-		rows, err := queries.UpdateEvents(ctx, db.UpdateEventsParams{
-			ID: eventID, ClubID: stored.ClubID, SeriesID: lo.Ternary(includeLaterWeeks, stored.SeriesID, nil), WeekIndex: stored.WeekIndex,
-			Kind: event.kind, Title: event.title, Description: event.description, StartTimes: startTimes, EndTimes: endTimes,
-		})
+		rows, err := queries.UpdateEvents(ctx, buildUpdate(stored, event, includeLaterWeeks))
 		if err != nil {
 			return nil, err
 		}
@@ -66,6 +62,23 @@ func (s *Service) UpdateEvent(
 		return api.ClubEvent{}, fmt.Errorf("update event %s: %w", eventID, err)
 	}
 	return updated[0], nil
+}
+
+// buildUpdate leaves unchanged values out, so that later weeks keep what was edited in them singly.
+func buildUpdate(stored db.Event, event parsedEvent, includeLaterWeeks bool) db.UpdateEventsParams {
+	params := db.UpdateEventsParams{
+		ID:          stored.ID,
+		ClubID:      stored.ClubID,
+		SeriesID:    lo.Ternary(includeLaterWeeks, stored.SeriesID, nil),
+		WeekIndex:   stored.WeekIndex,
+		Kind:        lo.Ternary(event.kind != stored.Kind, new(string(event.kind)), nil),
+		Title:       lo.Ternary(event.title != stored.Title, &event.title, nil),
+		Description: lo.Ternary(event.description != stored.Description, &event.description, nil),
+	}
+	if !event.startsAt.Equal(stored.StartsAt) || !event.endsAt.Equal(stored.EndsAt) {
+		params.StartTimes, params.EndTimes = event.repeatWeekly(maxWeekCount)
+	}
+	return params
 }
 
 // DeleteEvent deletes an event, and with includeLaterWeeks also the later events of its series. Only

@@ -74,9 +74,32 @@ func TestUpdateOfLaterWeeksKeepsADeletedWeekFree(t *testing.T) {
 	series := createTestSeries(t, 3)
 	series.manager.Delete(series.eventPaths[1]).RequireSuccess()
 
-	series.manager.Put(series.eventPaths[0]+withLaterWeeks, firstWeekInput).RequireSuccess()
+	series.manager.Put(series.eventPaths[0]+withLaterWeeks, newPartyInput("2027-03-12T22:00", "2027-03-13T05:00")).RequireSuccess()
 
-	assert.Equal(t, []string{"2027-03-13T23:00:00+01:00", "2027-03-27T23:00:00+01:00"}, series.listStarts())
+	assert.Equal(t, []string{"2027-03-12T22:00:00+01:00", "2027-03-26T22:00:00+01:00"}, series.listStarts())
+}
+
+func TestLaterWeekKeepsItsOwnValuesThatTheUpdateDoesNotChange(t *testing.T) {
+	t.Parallel()
+	series, renamedInput, movedInput := createTestSeries(t, 2), firstWeekInput, newPartyInput("2027-03-19T22:00", "2027-03-20T05:00")
+	movedInput.Description = "With a guest DJ"
+	expected := apitest.Decode[api.ClubEvent](series.manager.Put(series.eventPaths[1], movedInput))
+	renamedInput.Title, expected.Title = "Finale", "Finale"
+
+	series.manager.Put(series.eventPaths[0]+withLaterWeeks, renamedInput).RequireSuccess()
+
+	assert.Equal(t, expected, apitest.Decode[api.ClubEventList](series.manager.Get(series.listPath)).Items[1])
+}
+
+func TestUpdateCanClearTheDescription(t *testing.T) {
+	t.Parallel()
+	series, input := createTestSeries(t, 1), firstWeekInput
+	input.Description = "Free entry"
+	series.manager.Put(series.eventPaths[0], input).RequireSuccess()
+
+	actual := apitest.Decode[api.ClubEvent](series.manager.Put(series.eventPaths[0], firstWeekInput))
+
+	assert.Empty(t, actual.Description)
 }
 
 func TestUpdateRenamesEveryWeekOfTheLongestSeries(t *testing.T) {

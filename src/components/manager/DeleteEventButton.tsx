@@ -60,7 +60,7 @@ export function DeleteEventButton({ event, onDeleted }: DeleteEventButtonProps) 
       />
       {isSeriesSheetOpen && (
         <SeriesSheet
-          event={event}
+          startsAt={event.startsAt}
           operation="delete"
           onChoose={deleteWeeks}
           onClose={() => setIsSeriesSheetOpen(false)}

@@ -4,18 +4,17 @@ import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
 import CalendarIcon from 'react-native-heroicons/outline/CalendarIcon';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import type { ClubEvent } from '@/lib/api/schema';
 import { LONG_DATE_FORMAT } from '@/lib/utils/eventTime';
 
 interface SeriesSheetProps {
-  event: ClubEvent;
+  startsAt: string;
   operation: 'save' | 'delete';
   onChoose: (includeLaterWeeks: boolean) => void;
   onClose: () => void;
 }
 
-/** Asks whether `operation` also applies to the later weeks of the event's series. */
-export function SeriesSheet({ event, operation, onChoose, onClose }: SeriesSheetProps) {
+/** Asks whether `operation` also applies to the later weeks of an event's series. */
+export function SeriesSheet({ startsAt, operation, onChoose, onClose }: SeriesSheetProps) {
   const { t } = useTranslation('manager');
   const isDestructive = operation === 'delete';
 
@@ -25,7 +24,7 @@ export function SeriesSheet({ event, operation, onChoose, onClose }: SeriesSheet
       actions={[
         {
           label: t('event.series.oneWeek'),
-          description: moment.parseZone(event.startsAt).format(LONG_DATE_FORMAT),
+          description: moment.parseZone(startsAt).format(LONG_DATE_FORMAT),
           icon: CalendarIcon,
           isDestructive,
           onPress: () => onChoose(false),

@@ -141,7 +141,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       />
       {event && seriesInput && (
         <SeriesSheet
-          event={event}
+          startsAt={seriesInput.startsAt}
           operation="save"
           onChoose={(includeLaterWeeks) =>
             updateEvent({ event, input: seriesInput, includeLaterWeeks }, saveCallbacks)

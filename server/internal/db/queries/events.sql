@@ -11,11 +11,13 @@ SELECT * FROM events WHERE id = sqlc.arg(id);
 
 -- name: UpdateEvents :many
 -- Updates the event id, and the events of series_id after week_index, if series_id is not NULL.
--- start_times and end_times have an element for each week from week_index on.
+-- start_times and end_times have an element for each week from week_index on. NULL keeps a value.
 UPDATE events
-SET kind = sqlc.arg(kind), title = sqlc.arg(title), description = sqlc.arg(description),
-    starts_at = (sqlc.arg(start_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1],
-    ends_at = (sqlc.arg(end_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1]
+SET kind = coalesce(sqlc.narg(kind)::text, kind),
+    title = coalesce(sqlc.narg(title), title),
+    description = coalesce(sqlc.narg(description), description),
+    starts_at = coalesce((sqlc.arg(start_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1], starts_at),
+    ends_at = coalesce((sqlc.arg(end_times)::timestamptz[])[week_index - sqlc.arg(week_index) + 1], ends_at)
 WHERE club_id = sqlc.arg(club_id)
   AND (id = sqlc.arg(id) OR (series_id = sqlc.narg(series_id) AND week_index > sqlc.arg(week_index)))
 RETURNING *;
