@@ -106,3 +106,13 @@ test('sign-in link and password change for a member', async ({ page }) => {
   await pressButton(page, /password/i);
   await captureScreen(page, 'set-password-change');
 });
+
+test('a link whose new password was lost', async ({ page }) => {
+  const request = JSON.stringify({ state: { requestedAt: Date.now() }, version: 1 });
+  await launchForScreenshots(page, {
+    path: '/sign-in?token=unused',
+    storage: { 'nightpin.passwordRequest': request },
+  });
+  await expect(page.getByText('One more time')).toBeVisible();
+  await captureScreen(page, 'sign-in-link-repeat-password');
+});

@@ -9,7 +9,7 @@ import { PasswordField } from '@/components/auth/PasswordField';
 import { Button } from '@/components/ui/Button';
 import { useRequestSignInMail } from '@/lib/hooks/account/useAuth';
 import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
-import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
+import { clearPendingPassword, setPendingPassword } from '@/lib/stores/pendingPasswordStore';
 import { findNewPasswordError, MIN_PASSWORD_LENGTH, normalizeEmail } from '@/lib/utils/credentials';
 import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,13 +22,13 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
   const { mutate: requestMail, isPending } = useRequestSignInMail();
 
   // This screen stays mounted under the code and link screens, for exactly as long as the flow.
-  useEffect(() => () => pendingPasswordStore.setState({ newPassword: undefined }), []);
+  useEffect(() => clearPendingPassword, []);
 
   const submitForm = form.handleSubmit((values) => {
     const email = memberEmail ?? normalizeEmail(values.email);
     requestMail(email, {
       onSuccess: () => {
-        pendingPasswordStore.setState({ newPassword: values.newPassword });
+        setPendingPassword(values.newPassword);
         navigation.navigate('SignInCode', { email });
       },
       onError: (error) => showRefusal(form, memberEmail ? 'newPassword' : 'email', error),

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import CheckIcon from 'react-native-heroicons/outline/CheckIcon';
 import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 
+import { RepeatPasswordForm } from '@/components/auth/RepeatPasswordForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,11 +16,28 @@ import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/SessionContext';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { useVerifySignIn } from '@/lib/hooks/account/useAuth';
-import { pendingPasswordStore } from '@/lib/stores/pendingPasswordStore';
+import {
+  clearPendingPassword,
+  isPendingPasswordLost,
+  pendingPasswordStore,
+} from '@/lib/stores/pendingPasswordStore';
 import type { ScreenProps } from '@/navigation/types';
 
 /** Opened by `nightpin://sign-in?token=…`. */
-export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>) {
+export function SignInLinkScreen(props: ScreenProps<'SignInLink'>) {
+  const [wasPasswordLost] = useState(isPendingPasswordLost);
+  const [needsPassword, setNeedsPassword] = useState(wasPasswordLost);
+
+  // Otherwise the password belongs to the SetPassword screen below this one.
+  useEffect(() => (wasPasswordLost ? clearPendingPassword : undefined), [wasPasswordLost]);
+
+  if (needsPassword) {
+    return <RepeatPasswordForm onDone={() => setNeedsPassword(false)} />;
+  }
+  return <LinkVerification {...props} />;
+}
+
+function LinkVerification({ navigation, route }: ScreenProps<'SignInLink'>) {
   const token = route.params?.token ?? '';
   const { t } = useTranslation(['auth', 'common']);
   const { isSignedIn } = useSession();

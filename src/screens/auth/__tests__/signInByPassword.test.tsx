@@ -99,6 +99,39 @@ test('the link of an abandoned reset leaves the password unchanged', async () =>
   expect(user.password).toBe(oldPassword);
 });
 
+describe('when the link restarts the app during a reset', () => {
+  async function restartFromLink() {
+    const { user, launch } = await openPasswordSignIn();
+    await pressControl('Forgot password?');
+    await requestPasswordCode();
+    // A terminated app runs no cleanup, so its storage stays as it was.
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    await screen.unmountAsync();
+    await AsyncStorage.multiSet(entries.map(([key, value]) => [key, value ?? '']));
+    await launch(`sign-in?token=${EMAIL}`);
+    return user;
+  }
+
+  test('the password is asked for again, and saved', async () => {
+    const user = await restartFromLink();
+
+    await fillField('New password', newPassword);
+    await pressControl('Save password');
+
+    await findRateHeading();
+    expect(user.password).toBe(newPassword);
+  });
+
+  test('"Not now" signs in and keeps the old password', async () => {
+    const user = await restartFromLink();
+
+    await pressControl('Not now');
+
+    await findRateHeading();
+    expect(user.password).toBe(oldPassword);
+  });
+});
+
 test('a password that waits for its code is not written to storage', async () => {
   await openPasswordSignIn();
   await pressControl('Forgot password?');
