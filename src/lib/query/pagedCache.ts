@@ -2,6 +2,12 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
 import type { Page } from '@/lib/api/types';
 
+/** Returns the items of every cached page of the list at `queryKey`. */
+export function listPagedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  const pages = queryClient.getQueryData<InfiniteData<Page<Item>>>(queryKey)?.pages ?? [];
+  return pages.flatMap((page) => page.items);
+}
+
 /** Replaces the items of each page of every paged list under `queryKey`, without a request. */
 export function updatePagedItems<Item>(
   queryClient: QueryClient,

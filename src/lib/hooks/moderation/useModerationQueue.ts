@@ -15,7 +15,7 @@ import {
   moderationKeys,
   userKeys,
 } from '@/lib/query/keys';
-import { removePagedItems } from '@/lib/query/pagedCache';
+import { listPagedItems, removePagedItems } from '@/lib/query/pagedCache';
 import { showToast } from '@/lib/utils/toast';
 
 type QueueName = Parameters<typeof moderationKeys.queue>[0];
@@ -137,6 +137,10 @@ function useDecision<Input extends Decision = Decision>(
         showToast('error', t('alreadyDecided'));
       }
       removePagedItems<{ id: string }>(queryClient, queryKey, (item) => item.id === input.id);
+      // Items may have arrived since the queue was loaded.
+      if (listPagedItems(queryClient, queryKey).length === 0) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
     },
   });
 }

@@ -68,6 +68,17 @@ describe('clubs', () => {
     expect(await screen.findByLabelText('Map showing the club’s position')).toBeOnTheScreen();
   });
 
+  test('deciding the last one loads a club that arrived meanwhile', async () => {
+    const { app, member } = createModeratorApp();
+    await openQueue(app);
+    await findButton('Approve club');
+    insertClub(app.database, { name: 'Lichthof', status: 'pending', createdBy: member.id });
+
+    await pressControl('Approve club');
+
+    expect(await screen.findByText('Lichthof')).toBeOnTheScreen();
+  });
+
   test('a card shows the duplicate candidates', async () => {
     await openQueue(createModeratorApp().app);
 
