@@ -11,6 +11,7 @@ import { useRef } from 'react';
 
 import { createOfflineError, hasErrorCode } from '@/lib/api/errors';
 import { invalidateKeys } from '@/lib/query/invalidateKeys';
+import { userKeys } from '@/lib/query/keys';
 import { showErrorToast } from '@/lib/utils/toast';
 
 interface WriteOptions<Result, Input> extends Omit<
@@ -51,6 +52,10 @@ export function useWrite<Result, Input = void>({
         : !hasErrorCode(error, 'cancelled');
       if (needsToast) {
         showErrorToast(error);
+      }
+      // The user may have lost a role, which screens read from the profile.
+      if (hasErrorCode(error, 'forbidden')) {
+        void invalidateKeys(queryClient, [userKeys.profile]);
       }
       return options.onError?.(error, ...parameters);
     },

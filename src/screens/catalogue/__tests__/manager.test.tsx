@@ -211,3 +211,16 @@ test('a removed manager is offered a claim', async () => {
 
   expect(await findButton('Send claim')).toBeOnTheScreen();
 });
+
+test('a refused write reveals that the manager was removed', async () => {
+  const { app, user } = createManagerApp();
+  await openManagedClub(app);
+  await pressControl('New party');
+  await fillField('Title', 'Klubnacht');
+  user.managedClubIds = [];
+
+  await pressControl('Post party');
+  await pressControl('Close');
+
+  expect(await screen.findByText('You don’t manage this club')).toBeOnTheScreen();
+});
