@@ -203,16 +203,18 @@ describe('claims', () => {
   test('a page that arrives after a decision does not bring the card back', async () => {
     const { app, club, member } = createModeratorApp();
     const firstClaim = insertClaim(app.database, { club, claimant: member, note: 'First page' });
+    const remainingClaim = insertClaim(app.database, { club, claimant: member });
     const secondClaim = insertClaim(app.database, { club, claimant: member, note: 'Second page' });
     const secondPage = createDeferred<ClaimList>();
     jest
       .spyOn(app.services.api.moderation, 'listOpenClaims')
       .mockImplementation(async (cursor) =>
-        cursor ? secondPage.promise : { items: [firstClaim], nextCursor: '2' },
+        cursor ? secondPage.promise : { items: [firstClaim, remainingClaim], nextCursor: '2' },
       );
     await openQueue(app, /^Claims/);
+    const [firstButton] = await screen.findAllByRole('button', { name: 'Approve claim' });
 
-    await pressControl('Approve claim');
+    await act(async () => fireEvent.press(firstButton!));
     await screen.findByText(/now manages/);
     await act(async () => secondPage.resolve({ items: [secondClaim] }));
 
