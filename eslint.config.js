@@ -29,6 +29,8 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-nested-ternary': 'error',
       'no-restricted-syntax': ['error', spaceOutsideText],
+      // Prettier keeps a blank line between two props.
+      'react/jsx-props-no-multi-spaces': 'error',
       // TypeScript checks imports, and these rules would parse every dependency again.
       'import/namespace': 'off',
       'import/default': 'off',

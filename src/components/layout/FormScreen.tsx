@@ -52,11 +52,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         style={styles.viewport}
       >
-        <ScrollContent
-          ref={scrollViewRef}
-
-          contentContainerStyle={styles.content}
-        >
+        <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
           <View ref={contentTopRef} style={styles.contentTop} />
           <FormViewportContext value={{ height: viewportHeight, revealField }}>
             {children}
