@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BellIcon from 'react-native-heroicons/outline/BellIcon';
@@ -49,6 +50,7 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
   const openDirections = useDirections();
   const { performAction } = useMemberActions();
   const reminder = useEventReminder(event, club);
+  const [offersFollow] = useState(event.kind === 'promotion' && !reminder.isFollowing);
   const reminderDescription = joinDetails(
     [
       t(`reminders:timing.${reminder.timing}`, {
@@ -104,11 +106,11 @@ export function EventSheet({ event, club, isInFeed = false, onClose }: EventShee
             style={styles.action}
           />
         )}
-        {event.kind === 'promotion' && !reminder.isFollowing && (
+        {offersFollow && (
           <Button
             variant="secondary"
-            label={t('follow.inactive')}
-            onPress={() => performAction({ type: 'follow', club, isActive: true })}
+            label={t(reminder.isFollowing ? 'follow.active' : 'follow.inactive')}
+            onPress={() => performAction({ type: 'follow', club, isActive: !reminder.isFollowing })}
             style={styles.action}
           />
         )}
