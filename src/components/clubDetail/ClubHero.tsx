@@ -6,6 +6,7 @@ import PhotoIcon from 'react-native-heroicons/outline/PhotoIcon';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { SCREEN_HEADER_HEIGHT } from '@/components/layout/ScreenHeader';
+import { RingArtwork } from '@/components/ui/RingArtwork';
 import { Tag } from '@/components/ui/Tag';
 import { photoFade, photoScrim } from '@/constants/palettes';
 import { MIN_TOUCH_TARGET, SCREEN_MARGIN, spacing, themeColors } from '@/constants/theme';
@@ -44,12 +45,16 @@ export function ClubHero({ club, scrollOffset, children }: ClubHeroProps) {
         <Animated.View style={[styles.frame, { height }, stretchStyle]}>
           <Animated.View style={parallaxStyle}>
             {hasPhotos ? (
-              <PhotoCarousel
-                club={club}
-                width={width}
-                height={height}
-                onIndexChange={setPhotoIndex}
-              />
+              <>
+                {/* Shows until a photo has loaded, and so offline. */}
+                <RingArtwork seed={club.name} ringWidth={0.4} />
+                <PhotoCarousel
+                  club={club}
+                  width={width}
+                  height={height}
+                  onIndexChange={setPhotoIndex}
+                />
+              </>
             ) : (
               <HeroCover club={club} height={height} />
             )}
