@@ -8,7 +8,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Tag } from '@/components/ui/Tag';
-import { radii } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { OwnPhoto } from '@/lib/api/schema';
 import { joinDetails } from '@/lib/utils/text';
@@ -26,7 +26,11 @@ export function OwnPhotoTile({ photo }: { photo: OwnPhoto }) {
         ', ',
       )}
       onPress={() => navigation.navigate('PhotoViewer', { photoId: photo.id })}
-      style={[styles.tile, { backgroundColor: colors.controlBackground }]}
+      style={[
+        styles.tile,
+        photo.hidden && styles.tagged,
+        { backgroundColor: colors.controlBackground },
+      ]}
     >
       {!photo.hidden && <Icon icon={PhotoIcon} color="textMuted" />}
       <PhotoImage photo={photo} size="thumbnail" style={StyleSheet.absoluteFill} />
@@ -43,4 +47,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.lg,
   },
+  tagged: { justifyContent: 'flex-start', paddingTop: spacing.sm },
 });
