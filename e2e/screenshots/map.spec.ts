@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createMember, signInToDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { failRequests, pressButton, selectStars, serveJson, stallRequests } from '../support/app';
 import { BERLIN, findDemoClub, findEmptyArea } from '../support/clubs';
 import { getClubRow, getMap } from '../support/map';
@@ -114,6 +115,13 @@ test('error', async ({ page }) => {
   await launchForScreenshots(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'map-error');
+});
+
+test('a first launch offline', async ({ page }) => {
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await launchForScreenshots(page, { location: 'undetermined' });
+  await expect(page.getByText('Not available offline')).toBeVisible();
+  await captureScreen(page, 'map-offline-first-launch');
 });
 
 test('a build without a map key', async ({ page }) => {

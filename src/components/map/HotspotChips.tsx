@@ -17,7 +17,7 @@ const HOTSPOT_RADIUS_KM = 25;
 
 export function HotspotChips({ centre }: { centre: Coordinates | undefined }) {
   const { chooseCity } = useDiscovery();
-  const { data: hotspots = [] } = useHotspots();
+  const { data: hotspots = [], isLoading } = useHotspots();
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -51,7 +51,7 @@ export function HotspotChips({ centre }: { centre: Coordinates | undefined }) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={isLoading && styles.loadingRow}>
       <ChipGroup layout="scroll" scrollRef={scrollRef}>
         {hotspots.map(renderChip)}
       </ChipGroup>
@@ -60,5 +60,5 @@ export function HotspotChips({ centre }: { centre: Coordinates | undefined }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_TARGET },
+  loadingRow: { minHeight: MIN_TOUCH_TARGET },
 });

@@ -11,9 +11,11 @@ export function QuickFilters() {
   const { filters, setFilters } = useDiscovery();
   const toggleFilters = useToggleFilters();
   const { t } = useTranslation('filters');
+  const { genres, dressCodes, minRating, radius } = filters;
 
   return (
-    <ChipGroup layout="scroll">
+    // A new key scrolls the row back to the active filters.
+    <ChipGroup key={[genres, dressCodes, minRating, radius].join()} layout="scroll">
       <ActiveFilterChips />
       {toggleFilters.map(({ name, icon }) => (
         <Chip

@@ -42,9 +42,10 @@ export function MapScreen() {
     <MapTopBar centre={area?.centre} onLocate={locateDevice} onLayout={layout.measureTopBar} />
   );
   const listHeader = <AreaListHeader area={area} areaClubs={areaClubs} />;
-  const isAreaEmpty = areaClubs.clubs?.length === 0 && countActiveFilters(filters) === 0;
-  const hasFailed = !areaClubs.clubs && areaClubs.query.isError;
-  const quickFilters = !isAreaEmpty && !hasFailed && <QuickFilters />;
+  const { clubs, query } = areaClubs;
+  const isAreaEmpty = clubs?.length === 0 && countActiveFilters(filters) === 0;
+  const isUnavailable = !clubs && (query.isError || query.isPaused);
+  const quickFilters = !isAreaEmpty && !isUnavailable && <QuickFilters />;
   const list = <AreaClubList areaClubs={areaClubs} onAddClub={addClub} />;
   const buttons = (
     <MapButtons
