@@ -10,6 +10,7 @@ import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useDiscovery } from '@/contexts/DiscoveryContext';
 import type { Coordinates, Hotspot } from '@/lib/api/schema';
 import { useHotspots } from '@/lib/hooks/discovery/useHotspots';
+import { useIsOnline } from '@/lib/hooks/useConnectivity';
 import { computeDistanceKm } from '@/lib/utils/distance';
 
 /** A hotspot's chip is selected while the area's centre is this close to it. */
@@ -18,6 +19,7 @@ const HOTSPOT_RADIUS_KM = 25;
 export function HotspotChips({ centre }: { centre: Coordinates | undefined }) {
   const { chooseCity } = useDiscovery();
   const { data: hotspots = [], isLoading } = useHotspots();
+  const isOnline = useIsOnline();
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -51,7 +53,7 @@ export function HotspotChips({ centre }: { centre: Coordinates | undefined }) {
   }
 
   return (
-    <View style={isLoading && styles.loadingRow}>
+    <View style={isLoading && isOnline && styles.loadingRow}>
       <ChipGroup layout="scroll" scrollRef={scrollRef}>
         {hotspots.map(renderChip)}
       </ChipGroup>

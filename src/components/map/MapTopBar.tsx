@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/filters/FilterButton';
+import { useIsSmallPhone } from '@/components/layout/useIsSmallPhone';
 import { FloatingBackground } from '@/components/ui/FloatingBackground';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
@@ -25,6 +26,7 @@ interface MapTopBarProps {
 export function MapTopBar({ centre, onLocate, onLayout }: MapTopBarProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isSmallPhone = useIsSmallPhone();
   const { t } = useTranslation('search');
 
   return (
@@ -47,13 +49,14 @@ export function MapTopBar({ centre, onLocate, onLayout }: MapTopBarProps) {
       </View>
       <HotspotChips centre={centre} />
       <LocationBanner onLocate={onLocate} />
-      <OfflineNotice />
+      <OfflineNotice style={isSmallPhone && styles.besideMapButtons} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  besideMapButtons: { alignItems: 'flex-start' },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import SignalSlashIcon from 'react-native-heroicons/outline/SignalSlashIcon';
 
 import { spacing } from '@/constants/theme';
@@ -8,7 +8,7 @@ import { useIsOnline } from '@/lib/hooks/useConnectivity';
 import { Tag } from './Tag';
 
 /** Renders nothing while the app is online. */
-export function OfflineNotice() {
+export function OfflineNotice({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -16,7 +16,7 @@ export function OfflineNotice() {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View aria-live="polite" style={[styles.container, style]}>
       <Tag
         variant="floating"
         icon={SignalSlashIcon}

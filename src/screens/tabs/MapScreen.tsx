@@ -22,6 +22,7 @@ import { useMemberActions } from '@/lib/hooks/account/useMemberActions';
 import { useAreaClubs } from '@/lib/hooks/discovery/useAreaClubs';
 import { useMapArea } from '@/lib/hooks/discovery/useMapArea';
 import { useLocateDevice } from '@/lib/hooks/location/useLocateDevice';
+import { useIsOnline } from '@/lib/hooks/useConnectivity';
 import { isZoomedFarOut } from '@/lib/map/searchArea';
 import type { MapViewHandle } from '@/lib/services/mapTypes';
 import { countActiveFilters } from '@/lib/utils/filters';
@@ -31,6 +32,7 @@ export function MapScreen() {
   const { filters } = useDiscovery();
   const { performAction } = useMemberActions();
   const { t } = useTranslation('map');
+  const isOnline = useIsOnline();
   const mapRef = useRef<MapViewHandle>(null);
   const layout = useMapLayout();
   const { area, pins, camera, showDevice } = useMapArea(mapRef, layout.frame);
@@ -44,7 +46,7 @@ export function MapScreen() {
   const listHeader = <AreaListHeader area={area} areaClubs={areaClubs} />;
   const { clubs, query } = areaClubs;
   const isAreaEmpty = clubs?.length === 0 && countActiveFilters(filters) === 0;
-  const isUnavailable = !clubs && (query.isError || query.isPaused);
+  const isUnavailable = !clubs && (query.isError || !isOnline);
   const quickFilters = !isAreaEmpty && !isUnavailable && <QuickFilters />;
   const list = <AreaClubList areaClubs={areaClubs} onAddClub={addClub} />;
   const buttons = (
