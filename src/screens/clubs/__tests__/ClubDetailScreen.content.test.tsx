@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createFakeApi } from '@dev/fake-api';
 import { IBIZA } from '@dev/fake-api/database';
@@ -204,8 +204,9 @@ describe('the events', () => {
     });
     await launchOnClub();
     await pressControl(/^Free entry/);
+    const sheet = within(screen.getByLabelText('Free entry'));
 
-    await pressControl('Follow');
+    await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Follow' })));
 
     await screen.findByText('+2 points');
     expect(member.followedClubIds).toEqual([club.id]);
