@@ -4,10 +4,9 @@ import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 
 import { Button } from '@/components/ui/Button';
 import { setPendingPassword } from '@/lib/stores/pendingPasswordStore';
-import { findNewPasswordError, MIN_PASSWORD_LENGTH } from '@/lib/utils/credentials';
 
 import { AuthFormScreen } from './AuthFormScreen';
-import { PasswordField } from './PasswordField';
+import { NewPasswordField } from './NewPasswordField';
 
 /** Asks again for a pending password that was lost. `onDone` also runs if the user skips it. */
 export function RepeatPasswordForm({ onDone }: { onDone: () => void }) {
@@ -30,13 +29,9 @@ export function RepeatPasswordForm({ onDone }: { onDone: () => void }) {
         </>
       }
     >
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
-        label={t('password.newLabel')}
-        hint={t('password.hint', { count: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-        findError={findNewPasswordError}
         onSubmitEditing={() => submitForm()}
       />
     </AuthFormScreen>

@@ -5,12 +5,12 @@ import KeyIcon from 'react-native-heroicons/outline/KeyIcon';
 
 import { AuthFormScreen } from '@/components/auth/AuthFormScreen';
 import { EmailField } from '@/components/auth/EmailField';
-import { PasswordField } from '@/components/auth/PasswordField';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Button } from '@/components/ui/Button';
 import { useRequestSignInMail } from '@/lib/hooks/account/useAuth';
 import { useCurrentUser } from '@/lib/hooks/account/useCurrentUser';
 import { clearPendingPassword, setPendingPassword } from '@/lib/stores/pendingPasswordStore';
-import { findNewPasswordError, MIN_PASSWORD_LENGTH, normalizeEmail } from '@/lib/utils/credentials';
+import { normalizeEmail } from '@/lib/utils/credentials';
 import { showRefusal } from '@/lib/utils/formErrors';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -54,13 +54,9 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
       )}
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
-        label={t('password.newLabel')}
-        hint={t('password.hint', { count: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-        findError={findNewPasswordError}
         onSubmitEditing={() => submitForm()}
       />
     </AuthFormScreen>
