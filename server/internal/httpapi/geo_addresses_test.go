@@ -137,7 +137,7 @@ func TestCityAtTheGivenPositionIsAlwaysSuggested(t *testing.T) {
 	for _, query := range []string{"Rua Nova 1, Tokyo", "Rua Nova 1, Sant"} {
 		addresses := formatAddresses(searchAddresses(server, query, &lisbon))
 
-		assert.Contains(t, addresses, query+"|Lisbon PT")
+		assert.Equal(t, query+"|Lisbon PT", lo.LastOrEmpty(addresses))
 		assert.LessOrEqual(t, len(addresses), 8)
 	}
 }

@@ -171,6 +171,18 @@ test('a failed club search shows its error', async () => {
   expect(await screen.findByText('Broken.')).toBeOnTheScreen();
 });
 
+test('a search that fails for clubs and cities shows one error', async () => {
+  const app = createTestApp();
+  jest.spyOn(app.services.api.clubs, 'searchClubs').mockRejectedValue(SERVER_ERROR);
+  jest.spyOn(app.services.api.geo, 'searchCities').mockRejectedValue(SERVER_ERROR);
+  await app.launch('search');
+
+  await fillField('Club or city', 'Ber');
+
+  expect(await screen.findByText('City search isn’t working right now.')).toBeOnTheScreen();
+  expect(screen.queryByText('Broken.')).toBeNull();
+});
+
 describe('when the city search fails', () => {
   async function searchWithFailure() {
     const app = createTestApp();
