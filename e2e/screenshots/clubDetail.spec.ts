@@ -4,7 +4,8 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { createMember, signInToDemoAccount, type Account } from '../support/accounts';
 import { failRequests, pressButton, selectStars, stallRequests } from '../support/app';
-import { createApprovedClub, findDemoClub } from '../support/clubs';
+import { createApprovedClub, createManager, findDemoClub } from '../support/clubs';
+import { buildEventInput, createEvent } from '../support/events';
 import { captureScreen, launchForScreenshots } from '../support/screenshots';
 
 const CLUB_REQUEST = /^\/clubs\/[\w-]{36}$/;
@@ -48,6 +49,19 @@ test('a full club', async ({ page, context }) => {
   await scrollToCentre(page.getByText('1 / 8'));
   await context.setOffline(true);
   await captureScreen(page, 'club-offline');
+});
+
+test('a club whose photos do not load', async ({ page }) => {
+  await failRequests(page, /^\/photos\//);
+  await openDemoClub(page, 'Kesselraum');
+  await captureScreen(page, 'club-photos-unavailable');
+});
+
+test('a party outside the known hours', async ({ page }) => {
+  const { id } = await createApprovedClub();
+  await createEvent(await createManager(id), id, buildEventInput('Winter Special', -1));
+  await launchForScreenshots(page, { path: `/clubs/${id}` });
+  await captureWhenVisible(page.getByText('Party on now'), 'club-party-on-now');
 });
 
 test('a promotion of a club that is not followed', async ({ page }) => {

@@ -119,6 +119,15 @@ test('favourite with a long name', async ({ page }) => {
   await captureSubscreen(page, /^Open your night map/, 'Not rated yet', 'night-map-long-name');
 });
 
+test('a hidden photo', async ({ page }) => {
+  const { api } = await signInToDemoAccount('member');
+  const [photo, ...otherPhotos] = (await api.photos.listOwnPhotos()).items;
+  await serveJson(page, '/me/photos', { items: [{ ...photo, hidden: true }, ...otherPhotos] });
+  await launchDemoProfile(page);
+  await scrollToHeading(page, 'Your photos');
+  await captureScreen(page, 'profile-hidden-photo');
+});
+
 test('new member', async ({ page }) => {
   const account = await createMember('Maximiliane Featherstonehaugh');
   await launchForScreenshots(page, { path: '/profile', account });

@@ -54,4 +54,8 @@ test('a genre and its filter', async ({ page }) => {
   await searchFor(page, 'Goldfisch');
   await expect(page.getByText('Nothing fits your filters')).toBeVisible();
   await captureScreen(page, 'search-filtered-out');
+
+  await searchFor(page, 'Kessel');
+  await expect(page.getByText('Your filters may be hiding clubs.')).toBeVisible();
+  await captureScreen(page, 'search-filtered');
 });

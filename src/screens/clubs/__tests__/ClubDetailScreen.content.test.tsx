@@ -179,37 +179,44 @@ describe('the opening hours', () => {
 });
 
 describe('the events', () => {
-  test('include an active promotion', async () => {
-    const { database, club, launchOnClub } = createClubTestApp();
-    insertEvent(database, {
-      clubId: club.id,
+  function createAppWithPromotion() {
+    const app = createClubTestApp();
+    insertEvent(app.database, {
+      clubId: app.club.id,
       kind: 'promotion',
       title: 'Free entry',
       startsAt: getTimestamp(-1),
     });
+    return app;
+  }
 
-    await launchOnClub();
+  test('include an active promotion', async () => {
+    await createAppWithPromotion().launchOnClub();
 
     expect(screen.getByText('Free entry')).toBeOnTheScreen();
   });
 
-  test('offer to follow the club from a promotion', async () => {
-    const { database, club, signInAsMember, launchOnClub } = createClubTestApp();
+  async function followFromPromotion() {
+    const { club, signInAsMember, launchOnClub } = createAppWithPromotion();
     const member = signInAsMember();
-    insertEvent(database, {
-      clubId: club.id,
-      kind: 'promotion',
-      title: 'Free entry',
-      startsAt: getTimestamp(-1),
-    });
     await launchOnClub();
     await pressControl(/^Free entry/);
     const sheet = within(screen.getByLabelText('Free entry'));
-
     await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Follow' })));
-
     await screen.findByText('+2 points');
+    return { member, club, sheet };
+  }
+
+  test('offer to follow the club from a promotion', async () => {
+    const { member, club } = await followFromPromotion();
+
     expect(member.followedClubIds).toEqual([club.id]);
+  });
+
+  test('keep a promotion’s button, as Following', async () => {
+    const { sheet } = await followFromPromotion();
+
+    expect(await sheet.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
   });
 
   test('leave out a party that has ended since the club was loaded', async () => {
